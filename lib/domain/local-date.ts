@@ -1,0 +1,18 @@
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the calendar date in the device's time zone as `yyyy-MM-dd`. */
+export function toLocalDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the start of the day `yyyy-MM-dd` in the device's time zone. */
+export function parseLocalDate(text: string): Date {
+  return parseISO(text);
+}
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getWeekday(date: Date): number {
+  return getISODay(date);
+}

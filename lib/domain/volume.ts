@@ -1,0 +1,15 @@
+import type { SetLog, TrackingType } from '@/lib/api/generated/types.gen';
+
+type VolumeSet = Pick<SetLog, 'setType' | 'loadKg' | 'actualReps'>;
+
+export function isWorkingSet(set: Pick<SetLog, 'setType'>): boolean {
+  return set.setType !== 'warmup';
+}
+
+/** Returns load × reps over the working sets of one exercise. Assistance and holds add nothing. */
+export function getVolumeKg(sets: readonly VolumeSet[], trackingType: TrackingType): number {
+  if (trackingType === 'assisted_reps' || trackingType === 'duration') return 0;
+  return sets
+    .filter(isWorkingSet)
+    .reduce((total, set) => total + (set.loadKg ?? 0) * (set.actualReps ?? 0), 0);
+}
