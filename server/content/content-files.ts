@@ -1,9 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { localeSchema } from './content-schemas.ts';
-
-type Locale = z.infer<typeof localeSchema>;
+import { localeSchema, type Locale } from '../src/schemas/enums.ts';
 
 /** English is required; another locale is absent until it is translated. */
 type Localized<T> = { en: T } & Partial<Record<Locale, T>>;

@@ -1,51 +1,16 @@
 import { z } from 'zod';
-
-export const localeSchema = z.enum(['en', 'es', 'fr', 'de', 'pt-BR', 'ar']);
-const difficultySchema = z.enum(['beginner', 'intermediate', 'advanced']);
-const muscleSchema = z.enum([
-  'chest',
-  'shoulders',
-  'triceps',
-  'biceps',
-  'forearms',
-  'lats',
-  'upper_back',
-  'traps',
-  'lower_back',
-  'abs',
-  'obliques',
-  'glutes',
-  'quads',
-  'hamstrings',
-  'adductors',
-  'calves',
-]);
-const equipmentSchema = z.enum([
-  'barbell',
-  'dumbbell',
-  'kettlebell',
-  'ez_bar',
-  'trap_bar',
-  'plate',
-  'cable',
-  'machine',
-  'smith_machine',
-  'band',
-  'bench',
-  'box',
-  'pull_up_bar',
-  'dip_bars',
-  'ab_wheel',
-  'bodyweight',
-]);
-const trackingTypeSchema = z.enum(['weight_reps', 'bodyweight_reps', 'assisted_reps', 'duration']);
+import {
+  difficultySchema,
+  equipmentSchema,
+  muscleSchema,
+  trackingTypeSchema,
+} from '../src/schemas/enums.ts';
+import { createTextSchema, loadKgSchema } from '../src/schemas/primitives.ts';
+import { programWeekSchema } from '../src/schemas/program.ts';
+import { workoutExerciseSchema } from '../src/schemas/workout.ts';
 
 const keySchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
-const setCountSchema = z.int().min(1).max(20);
-const repCountSchema = z.int().min(1).max(100);
-const targetSecSchema = z.int().min(1).max(3600);
-const restSecSchema = z.int().min(0).max(600);
-const weekSchema = z.int().min(1).max(12);
+const workoutExerciseFields = workoutExerciseSchema.shape;
 
 const exerciseFactsSchema = z.strictObject({
   nameKey: keySchema,
@@ -55,13 +20,13 @@ const exerciseFactsSchema = z.strictObject({
   /** Everything that the exercise requires, the main item first. */
   equipment: z.array(equipmentSchema).min(1),
   trackingType: trackingTypeSchema,
-  defaultSets: setCountSchema,
+  defaultSets: workoutExerciseFields.sets,
   /** Per side for a unilateral exercise. */
-  defaultReps: repCountSchema.nullable(),
-  defaultSec: targetSecSchema.nullable(),
-  defaultRestSec: restSecSchema,
+  defaultReps: workoutExerciseFields.reps,
+  defaultSec: workoutExerciseFields.targetSec,
+  defaultRestSec: workoutExerciseFields.restSec,
   /** Includes the bar; per dumbbell; the assistance for assisted_reps; null for bodyweight. */
-  defaultLoadKg: z.number().positive().max(1000).nullable(),
+  defaultLoadKg: loadKgSchema.nullable(),
   popularityRank: z.int().min(1),
 });
 
@@ -72,24 +37,26 @@ export const exerciseFactsFileSchema = z.array(exerciseFactsSchema);
 export const exerciseTextFileSchema = z.record(
   keySchema,
   z.strictObject({
-    name: z.string().min(1).max(80),
-    description: z.string(),
-    formCues: z.array(z.string().min(1)),
+    name: createTextSchema(80),
+    description: z.string().min(1),
+    formCues: z.array(z.string().min(1)).min(3).max(4),
     /** The importer matches on these, so each one must identify exactly one exercise. */
     aliases: z.array(z.string().min(1)),
   }),
 );
 
-const planExerciseSchema = z.strictObject({
-  exercise: keySchema,
-  sets: setCountSchema,
-  reps: repCountSchema.optional(),
-  repsMax: repCountSchema.optional(),
-  targetSec: targetSecSchema.optional(),
-  restSec: restSecSchema,
-  warmupSetCount: z.int().min(0).max(5).default(0),
-  supersetGroup: z.int().min(0).max(99).optional(),
-});
+const planExerciseSchema = workoutExerciseSchema
+  .pick({
+    sets: true,
+    reps: true,
+    repsMax: true,
+    targetSec: true,
+    restSec: true,
+    warmupSetCount: true,
+    supersetGroup: true,
+  })
+  .extend({ exercise: keySchema })
+  .strict();
 
 const planWorkoutSchema = z.strictObject({
   progressionEnabled: z.boolean().default(true),
@@ -97,8 +64,8 @@ const planWorkoutSchema = z.strictObject({
 });
 
 const scheduleBlockSchema = z.strictObject({
-  firstWeek: weekSchema,
-  lastWeek: weekSchema,
+  firstWeek: programWeekSchema,
+  lastWeek: programWeekSchema,
   /** ISO weekday (1 is Monday) to workout key. */
   weekdays: z.record(z.string().regex(/^[1-7]$/), keySchema),
 });
@@ -106,7 +73,7 @@ const scheduleBlockSchema = z.strictObject({
 /** plans/<key>.json */
 export const planFileSchema = z.strictObject({
   level: difficultySchema,
-  weeks: weekSchema,
+  weeks: programWeekSchema,
   equipment: z.array(equipmentSchema).min(1),
   coverExercise: keySchema,
   sortOrder: z.int().min(1),
@@ -118,9 +85,9 @@ export const planFileSchema = z.strictObject({
 export const planTextFileSchema = z.record(
   keySchema,
   z.strictObject({
-    name: z.string().min(1).max(60),
-    description: z.string().min(1).max(1000),
-    workouts: z.record(keySchema, z.string().min(1).max(60)),
+    name: createTextSchema(60),
+    description: createTextSchema(1000),
+    workouts: z.record(keySchema, createTextSchema(60)),
   }),
 );
 

@@ -1,3 +1,4 @@
+import type { Exercise } from '../src/schemas/catalog.ts';
 import {
   hasContentFile,
   listContentKeys,
@@ -33,7 +34,7 @@ function loadExerciseGroup(group: string) {
   );
 }
 
-export function loadExercises() {
+export function loadExercises(): Omit<Exercise, 'updatedAt'>[] {
   const media = hasContentFile(MEDIA_MANIFEST_PATH)
     ? readContentFile(MEDIA_MANIFEST_PATH, mediaManifestSchema)
     : {};

@@ -1,3 +1,4 @@
+import type { CuratedProgram } from '../src/schemas/catalog.ts';
 import {
   listContentKeys,
   readContentFile,
@@ -13,17 +14,11 @@ import {
 } from './content-schemas.ts';
 
 function buildWorkoutExercises(planKey: string, workoutKey: string, workout: PlanWorkout) {
-  return workout.exercises.map((entry, position) => ({
+  return workout.exercises.map(({ exercise, ...targets }, position) => ({
+    ...targets,
     id: derivePlanId(planKey, 'workouts', workoutKey, position),
-    exerciseId: deriveExerciseId(entry.exercise),
+    exerciseId: deriveExerciseId(exercise),
     position,
-    sets: entry.sets,
-    reps: entry.reps ?? null,
-    repsMax: entry.repsMax ?? null,
-    targetSec: entry.targetSec ?? null,
-    restSec: entry.restSec,
-    warmupSetCount: entry.warmupSetCount,
-    supersetGroup: entry.supersetGroup ?? null,
     progressionEnabled: workout.progressionEnabled,
     // The app sets the load from the lifter's history when it copies the plan.
     loadKg: null,
@@ -49,7 +44,7 @@ function expandSchedule(planKey: string, schedule: PlanFile['schedule']) {
   return slots;
 }
 
-export function loadPrograms() {
+export function loadPrograms(): Omit<CuratedProgram, 'updatedAt'>[] {
   const texts = readLocalizedFile('plans.json', planTextFileSchema);
 
   const programs = listContentKeys('plans').map((planKey) => {
