@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '@/lib/services/services';
+
+import { createFakeAppLifecycle } from './fake-app-lifecycle';
+import { createFakeClock } from './fake-clock';
+import { createFakeConnectivity } from './fake-connectivity';
+import { createFakeCrashReporter } from './fake-crash-reporter';
+import { createFakeDeviceLocale } from './fake-device-locale';
+import { createFakeFilePicker } from './fake-file-picker';
+import { createFakeFileSharer } from './fake-file-sharer';
+import { createFakeHaptics } from './fake-haptics';
+import { createFakeKeepAwake } from './fake-keep-awake';
+import { createFakeLayoutDirection } from './fake-layout-direction';
+import { createFakeMediaStore } from './fake-media-store';
+import { createFakeNotifier } from './fake-notifier';
+import { createFakePreferenceStore } from './fake-preference-store';
+import { createFakeSocialSignIn } from './fake-social-sign-in';
+import { createFakeSoundPlayer } from './fake-sound-player';
+import { createFakeSystemSettings } from './fake-system-settings';
+import { createFakeTokenStore } from './fake-token-store';
+
+/** Every service for a test in Node, except `sqlStorage`, `api` and the input components. */
+export function createFakeDevice(clock = createFakeClock()) {
+  const appLifecycle = createFakeAppLifecycle();
+  return {
+    clock,
+    createId: (): string => randomUUID(),
+    tokenStore: createFakeTokenStore(),
+    connectivity: createFakeConnectivity(),
+    appLifecycle,
+    notifier: createFakeNotifier({ clock, appLifecycle }),
+    systemSettings: createFakeSystemSettings(),
+    soundPlayer: createFakeSoundPlayer(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    preferenceStore: createFakePreferenceStore(),
+    deviceLocale: createFakeDeviceLocale(),
+    layoutDirection: createFakeLayoutDirection(),
+    fileSharer: createFakeFileSharer(),
+    filePicker: createFakeFilePicker(),
+    mediaStore: createFakeMediaStore(),
+    socialSignIn: createFakeSocialSignIn(),
+    crashReporter: createFakeCrashReporter(),
+    appVersion: '1.0.0',
+  } satisfies Partial<Services>;
+}

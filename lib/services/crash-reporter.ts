@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an error that the app handled. Never throws. */
+  captureError(error: unknown): void;
+}
