@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { appVersion } from '@/lib/services/adapters/app-version';
+import { expoConnectivity } from '@/lib/services/adapters/connectivity';
+import { expoDeviceLocale } from '@/lib/services/adapters/device-locale';
+import { createExpoSoundPlayer } from '@/lib/services/adapters/sound-player';
+import { expoSqlStorage } from '@/lib/services/adapters/sql-storage';
+import { systemClock } from '@/lib/services/clock';
+import type { LayoutDirection } from '@/lib/services/layout-direction';
+import type { Services } from '@/lib/services/services';
+
+import { consoleCrashReporter } from '../console-crash-reporter';
+import { getDevApiUrl } from '../dev-api-url';
+import { createDevSocialSignIn } from '../dev-social-sign-in';
+import { createFakeAppLifecycle } from '../fake-app-lifecycle';
+import { createFakeHaptics } from '../fake-haptics';
+import { fakeInputs } from '../fake-inputs';
+import { createFakeKeepAwake } from '../fake-keep-awake';
+import { createFakeMediaStore } from '../fake-media-store';
+import { createFakeNotifier } from '../fake-notifier';
+import { createFakeSoundPlayer } from '../fake-sound-player';
+import { createFakeSystemSettings } from '../fake-system-settings';
+import { browserFilePicker, browserFileSharer, downloadToMemory } from './browser-files';
+import { browserTokenStore } from './browser-token-store';
+import type { HeftwellDev } from './dev-globals';
+
+const browserLayoutDirection: LayoutDirection = {
+  async apply(direction) {
+    document.documentElement.dir = direction;
+  },
+};
+
+function createControllableServices(): HeftwellDev {
+  const appLifecycle = createFakeAppLifecycle();
+  document.addEventListener('visibilitychange', () =>
+    appLifecycle.setInForeground(!document.hidden),
+  );
+  return {
+    appLifecycle,
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    notifier: createFakeNotifier({ clock: systemClock, appLifecycle }),
+    soundPlayer: createFakeSoundPlayer(createExpoSoundPlayer()),
+    systemSettings: createFakeSystemSettings(),
+  };
+}
+
+export function createBrowserServices(): Services {
+  const baseUrl = globalThis.heftwellApiUrl ?? getDevApiUrl(location.hostname);
+  globalThis.heftwellDev = createControllableServices();
+  return {
+    ...globalThis.heftwellDev,
+    ...fakeInputs,
+    clock: systemClock,
+    createId: randomUUID,
+    api: { baseUrl },
+    sqlStorage: expoSqlStorage,
+    tokenStore: browserTokenStore,
+    connectivity: expoConnectivity,
+    preferenceStore: AsyncStorage,
+    deviceLocale: expoDeviceLocale,
+    layoutDirection: browserLayoutDirection,
+    fileSharer: browserFileSharer,
+    filePicker: browserFilePicker,
+    mediaStore: createFakeMediaStore((_path, url) => downloadToMemory(url)),
+    socialSignIn: createDevSocialSignIn(baseUrl, randomUUID),
+    crashReporter: consoleCrashReporter,
+    appVersion,
+  };
+}
