@@ -1,28 +1,11 @@
+import type { z } from 'zod';
+import type { muscleSchema } from '../../../src/schemas/enums.ts';
 import type { Vector } from '../math/vector.ts';
 import type { BodySide, BoneName } from '../rig/skeleton.ts';
 
-export const CATALOG_MUSCLES = [
-  'chest',
-  'shoulders',
-  'triceps',
-  'biceps',
-  'forearms',
-  'lats',
-  'upper_back',
-  'traps',
-  'lower_back',
-  'abs',
-  'obliques',
-  'glutes',
-  'quads',
-  'hamstrings',
-  'adductors',
-  'calves',
-] as const;
-
 /** `shoulders` stands for all three deltoids. */
 export type MuscleRegion =
-  | (typeof CATALOG_MUSCLES)[number]
+  | z.infer<typeof muscleSchema>
   | 'front_deltoid'
   | 'side_deltoid'
   | 'rear_deltoid'

@@ -1,25 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
-import { z } from 'zod';
-import { CATALOG_MUSCLES } from '../body/anatomy.ts';
+import { listContentKeys, readContentFile } from '../../../content/content-files.ts';
+import { exerciseFactsFileSchema } from '../../../content/content-schemas.ts';
 import type { Exercise } from '../body/scene.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 
 const POSES_DIRECTORY = new URL('../poses/', import.meta.url);
-const CONTENT_DIRECTORY = new URL('../../../content/exercises/', import.meta.url);
-
-const muscleSchema = z.enum(CATALOG_MUSCLES);
-const contentFileSchema = z.array(
-  z.object({
-    nameKey: z.string(),
-    primaryMuscle: muscleSchema,
-    secondaryMuscles: z.array(muscleSchema),
-  }),
-);
 
 function loadMusclesByNameKey() {
-  const entries = readdirSync(CONTENT_DIRECTORY).flatMap((fileName) =>
-    contentFileSchema.parse(JSON.parse(readFileSync(new URL(fileName, CONTENT_DIRECTORY), 'utf8'))),
+  const entries = listContentKeys('exercises').flatMap((group) =>
+    readContentFile(`exercises/${group}.json`, exerciseFactsFileSchema),
   );
   return new Map(entries.map((entry) => [entry.nameKey, entry]));
 }
