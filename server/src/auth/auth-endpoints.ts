@@ -15,6 +15,16 @@ const authResultSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: 'AuthResult' });
 
+const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema, ...initialSettingsShape });
+export type SignUp = z.infer<typeof signUpSchema>;
+
+const resetConfirmationSchema = z.object({
+  email: emailSchema,
+  code: z.string().regex(/^[0-9]{6}$/, 'Expected 6 digits'),
+  password: newPasswordSchema,
+});
+export type ResetConfirmation = z.infer<typeof resetConfirmationSchema>;
+
 const providerSignInSchema = z.object({
   provider: identityProviderSchema,
   idToken: createTextSchema(8192),
@@ -31,7 +41,7 @@ export const signUpEndpoint = {
   schema: {
     operationId: 'signUp',
     summary: 'Create an account with a password',
-    body: z.object({ email: emailSchema, password: newPasswordSchema, ...initialSettingsShape }),
+    body: signUpSchema,
     response: { 200: authResultSchema, ...errorResponses },
   },
 };
@@ -97,11 +107,7 @@ export const confirmPasswordResetEndpoint = {
   schema: {
     operationId: 'confirmPasswordReset',
     summary: 'Set a new password, revoke every token and sign in',
-    body: z.object({
-      email: emailSchema,
-      code: z.string().regex(/^[0-9]{6}$/, 'Expected 6 digits'),
-      password: newPasswordSchema,
-    }),
+    body: resetConfirmationSchema,
     response: { 200: authResultSchema, ...errorResponses },
   },
 };

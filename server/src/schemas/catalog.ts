@@ -31,7 +31,7 @@ const localizedListSchema = createLocalizedSchema(z.array(z.string())).meta({
 });
 export type LocalizedList = z.infer<typeof localizedListSchema>;
 
-const exerciseSchema = z
+export const exerciseSchema = z
   .object({
     id: idSchema,
     nameKey: z.string(),
@@ -62,7 +62,7 @@ const curatedWorkoutSchema = z
   .object({ id: idSchema, names: localizedTextSchema, exercises: z.array(workoutExerciseSchema) })
   .meta({ id: 'CuratedWorkout' });
 
-const curatedProgramSchema = z
+export const curatedProgramSchema = z
   .object({
     id: idSchema,
     nameKey: z.string(),
