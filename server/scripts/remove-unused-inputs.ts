@@ -19,6 +19,8 @@ export function removeUnusedInputs(document: OpenApiDocument): OpenApiDocument {
   const usedEntries = Object.entries(schemas).filter(
     ([name]) => usedNames.has(name) || !name.endsWith('Input'),
   );
+  // Sorted, because the emitted order follows the order of imports.
+  usedEntries.sort(([left], [right]) => left.localeCompare(right, 'en'));
   return {
     ...document,
     components: { ...document.components, schemas: Object.fromEntries(usedEntries) },

@@ -1,7 +1,11 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
 import { registerAccountRoutes } from './account/account-routes.ts';
 import type { App, AppContext } from './app-context.ts';
 import { registerAuthRoutes } from './auth/auth-routes.ts';

@@ -1,6 +1,10 @@
 import type { App, AppContext } from '../app-context.ts';
 import { getAuthSession } from '../plugins/authentication.ts';
-import { deleteAccountEndpoint, getAccountEndpoint, updateAccountEndpoint } from './account-endpoints.ts';
+import {
+  deleteAccountEndpoint,
+  getAccountEndpoint,
+  updateAccountEndpoint,
+} from './account-endpoints.ts';
 import { deleteAccount } from './delete-account.ts';
 import { requireAccount } from './require-account.ts';
 import { findUserById, updateSettingsIfNewer } from './user-repository.ts';

@@ -3,7 +3,10 @@ import { listIdentities } from '../auth/identity-repository.ts';
 import { deleteUser } from './user-repository.ts';
 
 /** A provider's failure does not keep the account alive. */
-export async function deleteAccount({ database, identityProviders, log }: AppContext, userId: string): Promise<void> {
+export async function deleteAccount(
+  { database, identityProviders, log }: AppContext,
+  userId: string,
+): Promise<void> {
   const identities = await listIdentities(database, userId);
   await deleteUser(database, userId);
 

@@ -15,7 +15,11 @@ const authResultSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: 'AuthResult' });
 
-const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema, ...initialSettingsShape });
+const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  ...initialSettingsShape,
+});
 export type SignUp = z.infer<typeof signUpSchema>;
 
 const resetConfirmationSchema = z.object({

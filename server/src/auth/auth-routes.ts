@@ -10,9 +10,15 @@ import { signInWithProvider } from './provider-sign-in.ts';
 export function registerAuthRoutes(app: App, context: AppContext): void {
   app.route({ ...endpoints.signUpEndpoint, handler: ({ body }) => signUp(context, body) });
 
-  app.route({ ...endpoints.signInEndpoint, handler: (request) => signIn(context, request.body, getClientAddress(request)) });
+  app.route({
+    ...endpoints.signInEndpoint,
+    handler: (request) => signIn(context, request.body, getClientAddress(request)),
+  });
 
-  app.route({ ...endpoints.signInWithProviderEndpoint, handler: ({ body }) => signInWithProvider(context, body) });
+  app.route({
+    ...endpoints.signInWithProviderEndpoint,
+    handler: ({ body }) => signInWithProvider(context, body),
+  });
 
   app.route({
     ...endpoints.refreshTokenEndpoint,
@@ -39,5 +45,8 @@ export function registerAuthRoutes(app: App, context: AppContext): void {
     },
   });
 
-  app.route({ ...endpoints.confirmPasswordResetEndpoint, handler: ({ body }) => confirmPasswordReset(context, body) });
+  app.route({
+    ...endpoints.confirmPasswordResetEndpoint,
+    handler: ({ body }) => confirmPasswordReset(context, body),
+  });
 }

@@ -17,17 +17,31 @@ export function prepareAuthSessionQuery(database: Database) {
     .prepare('auth-session');
 }
 
-export async function insertAuthSession(connection: Connection, userId: string): Promise<AuthSession> {
+export async function insertAuthSession(
+  connection: Connection,
+  userId: string,
+): Promise<AuthSession> {
   const authSession = { id: randomUUID(), userId };
-  await connection.insert(authSessions).values({ ...authSession, expiresAt: addSecondsToNow(TOKEN_LIFETIME_SEC) });
+  await connection
+    .insert(authSessions)
+    .values({ ...authSession, expiresAt: addSecondsToNow(TOKEN_LIFETIME_SEC) });
   return authSession;
 }
 
-export async function extendAuthSession(connection: Connection, authSession: AuthSession): Promise<void> {
-  await connection.update(authSessions).set({ expiresAt: addSecondsToNow(TOKEN_LIFETIME_SEC) }).where(matchAuthSession(authSession));
+export async function extendAuthSession(
+  connection: Connection,
+  authSession: AuthSession,
+): Promise<void> {
+  await connection
+    .update(authSessions)
+    .set({ expiresAt: addSecondsToNow(TOKEN_LIFETIME_SEC) })
+    .where(matchAuthSession(authSession));
 }
 
-export async function deleteAuthSession(connection: Connection, authSession: AuthSession): Promise<void> {
+export async function deleteAuthSession(
+  connection: Connection,
+  authSession: AuthSession,
+): Promise<void> {
   await connection.delete(authSessions).where(matchAuthSession(authSession));
 }
 

@@ -8,14 +8,19 @@ import { countAttempt } from './attempt-counters.ts';
 import type { ResetConfirmation } from './auth-endpoints.ts';
 import { deleteAllAuthSessions } from './auth-session-repository.ts';
 import { hashPassword } from './passwords.ts';
-import { redeemResetCode, RESET_CODE_LIFETIME_MINUTES, saveResetCode } from './reset-code-repository.ts';
+import {
+  redeemResetCode,
+  RESET_CODE_LIFETIME_MINUTES,
+  saveResetCode,
+} from './reset-code-repository.ts';
 import { startAuthSession, type AuthResult } from './start-auth-session.ts';
 
 const CODE_LENGTH = 6;
 
 export async function requestPasswordReset(context: AppContext, email: string): Promise<void> {
   const { database, tokens, mailer, log } = context;
-  if (!mailer) throw new ApiError('service_unavailable', 'Password reset needs the SMTP_URL setting');
+  if (!mailer)
+    throw new ApiError('service_unavailable', 'Password reset needs the SMTP_URL setting');
   await countAttempt(context, 'resetRequestPerEmail', email);
 
   const user = await findUserByEmail(database, email);
@@ -29,7 +34,10 @@ export async function requestPasswordReset(context: AppContext, email: string): 
     .catch((err: unknown) => log.error({ err }, 'Sending the reset email failed'));
 }
 
-export async function confirmPasswordReset(context: AppContext, { email, code, password }: ResetConfirmation): Promise<AuthResult> {
+export async function confirmPasswordReset(
+  context: AppContext,
+  { email, code, password }: ResetConfirmation,
+): Promise<AuthResult> {
   const { database, tokens } = context;
   await countAttempt(context, 'resetConfirmPerEmail', email);
   const passwordHash = await hashPassword(password);
@@ -37,7 +45,8 @@ export async function confirmPasswordReset(context: AppContext, { email, code, p
   // A wrong code returns null, because throwing would roll its attempt count back.
   const result = await runTransaction(database, async (transaction) => {
     const user = await lockUserByEmail(transaction, email);
-    if (!user || !(await redeemResetCode(transaction, user.id, tokens.createDigest(email, code)))) return null;
+    if (!user || !(await redeemResetCode(transaction, user.id, tokens.createDigest(email, code))))
+      return null;
     await markEmailVerified(transaction, user.id, passwordHash);
     await deleteAllAuthSessions(transaction, user.id);
     return startAuthSession(transaction, tokens, user);

@@ -7,7 +7,10 @@ import type { SignUp } from './auth-endpoints.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import { startAuthSession, type AuthResult } from './start-auth-session.ts';
 
-export async function signUp({ database, tokens }: AppContext, { password, ...profile }: SignUp): Promise<AuthResult> {
+export async function signUp(
+  { database, tokens }: AppContext,
+  { password, ...profile }: SignUp,
+): Promise<AuthResult> {
   const passwordHash = await hashPassword(password);
   return runTransaction(database, async (transaction) => {
     const user = await insertUser(transaction, { ...profile, passwordHash });
@@ -20,7 +23,11 @@ function createCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'The email or password is wrong');
 }
 
-export async function signIn(context: AppContext, { email, password }: { email: string; password: string }, clientAddress: string): Promise<AuthResult> {
+export async function signIn(
+  context: AppContext,
+  { email, password }: { email: string; password: string },
+  clientAddress: string,
+): Promise<AuthResult> {
   const { database, tokens } = context;
   const emailAndAddress = `${email} ${clientAddress}`;
   // In this order, one address cannot exhaust the email's limit and lock its owner out.

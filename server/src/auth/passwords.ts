@@ -13,7 +13,10 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Takes as long without a `passwordHash` as with one, so timing does not reveal an account. */
-export async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
+export async function verifyPassword(
+  passwordHash: string | null,
+  password: string,
+): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, normalizePassword(password));
   await hashPassword(password);
   return false;

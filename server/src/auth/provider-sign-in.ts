@@ -1,5 +1,10 @@
 import { requireAccount } from '../account/require-account.ts';
-import { insertUser, lockUserByEmail, markEmailVerified, type UserRow } from '../account/user-repository.ts';
+import {
+  insertUser,
+  lockUserByEmail,
+  markEmailVerified,
+  type UserRow,
+} from '../account/user-repository.ts';
 import { ApiError } from '../api-error.ts';
 import type { AppContext } from '../app-context.ts';
 import { runTransaction, type Connection } from '../db/database.ts';
@@ -20,14 +25,21 @@ async function claimAccount(transaction: Connection, email: string): Promise<Use
 }
 
 /** An email that the provider does not vouch for is not stored, so it links no account. */
-async function createOrClaimAccount(transaction: Connection, email: string | null, { displayName, locale, weightUnit }: ProviderSignIn): Promise<UserRow> {
+async function createOrClaimAccount(
+  transaction: Connection,
+  email: string | null,
+  { displayName, locale, weightUnit }: ProviderSignIn,
+): Promise<UserRow> {
   const profile = { email, emailVerified: email !== null, displayName, locale, weightUnit };
   const newUser = await insertUser(transaction, profile);
   return !newUser && email ? claimAccount(transaction, email) : requireAccount(newUser);
 }
 
 /** The refresh token only serves revocation, so a failed exchange does not block the sign-in. */
-async function getRefreshToken({ identityProviders, log }: AppContext, { provider, authorizationCode }: ProviderSignIn): Promise<string | null> {
+async function getRefreshToken(
+  { identityProviders, log }: AppContext,
+  { provider, authorizationCode }: ProviderSignIn,
+): Promise<string | null> {
   const tokenClient = identityProviders[provider]?.tokenClient;
   if (!tokenClient || !authorizationCode) return null;
   try {
@@ -38,12 +50,20 @@ async function getRefreshToken({ identityProviders, log }: AppContext, { provide
   }
 }
 
-export async function signInWithProvider(context: AppContext, request: ProviderSignIn): Promise<AuthResult> {
+export async function signInWithProvider(
+  context: AppContext,
+  request: ProviderSignIn,
+): Promise<AuthResult> {
   const { provider, idToken, nonce } = request;
   const settings = context.identityProviders[provider];
-  if (!settings) throw new ApiError('provider_unavailable', `Provider ${provider} is not configured`);
+  if (!settings)
+    throw new ApiError('provider_unavailable', `Provider ${provider} is not configured`);
 
-  const { subject, trustedEmail } = await verifyIdentityToken(settings, idToken, nonce ?? undefined);
+  const { subject, trustedEmail } = await verifyIdentityToken(
+    settings,
+    idToken,
+    nonce ?? undefined,
+  );
   const refreshToken = await getRefreshToken(context, request);
 
   return runTransaction(context.database, async (transaction) => {

@@ -7,13 +7,28 @@ export const RESET_CODE_LIFETIME_MINUTES = 15;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 /** Replaces the user's previous code. */
-export async function saveResetCode(connection: Connection, userId: string, codeDigest: string): Promise<void> {
-  const code = { codeDigest, attemptCount: 0, expiresAt: addSecondsToNow(RESET_CODE_LIFETIME_MINUTES * 60) };
-  await connection.insert(passwordResetCodes).values({ userId, ...code }).onConflictDoUpdate({ target: passwordResetCodes.userId, set: code });
+export async function saveResetCode(
+  connection: Connection,
+  userId: string,
+  codeDigest: string,
+): Promise<void> {
+  const code = {
+    codeDigest,
+    attemptCount: 0,
+    expiresAt: addSecondsToNow(RESET_CODE_LIFETIME_MINUTES * 60),
+  };
+  await connection
+    .insert(passwordResetCodes)
+    .values({ userId, ...code })
+    .onConflictDoUpdate({ target: passwordResetCodes.userId, set: code });
 }
 
 /** Counts the attempt, and deletes the code if it matches. */
-export async function redeemResetCode(transaction: Connection, userId: string, codeDigest: string): Promise<boolean> {
+export async function redeemResetCode(
+  transaction: Connection,
+  userId: string,
+  codeDigest: string,
+): Promise<boolean> {
   const { attemptCount, expiresAt } = passwordResetCodes;
   const isUsersCode = eq(passwordResetCodes.userId, userId);
   const [code] = await transaction

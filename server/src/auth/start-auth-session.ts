@@ -8,7 +8,11 @@ export interface AuthResult {
   user: UserRow;
 }
 
-export async function startAuthSession(transaction: Connection, tokens: TokenService, user: UserRow): Promise<AuthResult> {
+export async function startAuthSession(
+  transaction: Connection,
+  tokens: TokenService,
+  user: UserRow,
+): Promise<AuthResult> {
   const authSession = await insertAuthSession(transaction, user.id);
   return { token: await tokens.signToken(authSession), user };
 }

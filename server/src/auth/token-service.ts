@@ -9,7 +9,13 @@ export type AuthSession = { id: string; userId: string };
 export type TokenService = Awaited<ReturnType<typeof createTokenService>>;
 
 export async function createTokenService(secret: string) {
-  const signingKey = await subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  const signingKey = await subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
 
   function signToken({ id, userId }: AuthSession): Promise<string> {
     return new SignJWT({ sid: id })
@@ -23,7 +29,9 @@ export async function createTokenService(secret: string) {
   /** Returns null for a malformed, forged or expired token. Does not check revocation. */
   async function verifyToken(token: string): Promise<AuthSession | null> {
     try {
-      const { payload } = await jwtVerify<{ sid: string; sub: string }>(token, signingKey, { algorithms: [ALGORITHM] });
+      const { payload } = await jwtVerify<{ sid: string; sub: string }>(token, signingKey, {
+        algorithms: [ALGORITHM],
+      });
       return { id: payload.sid, userId: payload.sub };
     } catch (error) {
       if (error instanceof errors.JOSEError) return null;

@@ -1,6 +1,13 @@
 import { gt, inArray } from 'drizzle-orm';
 import { runTransaction, type Connection, type Database } from '../db/database.ts';
-import { catalogClock, curatedPrograms, curatedProgramSlots, curatedWorkoutExercises, curatedWorkouts, exercises } from '../db/tables/catalog.ts';
+import {
+  catalogClock,
+  curatedPrograms,
+  curatedProgramSlots,
+  curatedWorkoutExercises,
+  curatedWorkouts,
+  exercises,
+} from '../db/tables/catalog.ts';
 import type { Catalog, CuratedProgram, Exercise } from '../schemas/catalog.ts';
 
 export function listExercises(connection: Connection, since?: string): Promise<Exercise[]> {
@@ -12,19 +19,32 @@ export function listExercises(connection: Connection, since?: string): Promise<E
 }
 
 async function listWorkouts(connection: Connection, programIds: string[]) {
-  const workouts = await connection.select().from(curatedWorkouts).where(inArray(curatedWorkouts.programId, programIds)).orderBy(curatedWorkouts.position, curatedWorkouts.id);
-  const entries = await connection.select().from(curatedWorkoutExercises).where(inArray(curatedWorkoutExercises.programId, programIds)).orderBy(curatedWorkoutExercises.position);
+  const workouts = await connection
+    .select()
+    .from(curatedWorkouts)
+    .where(inArray(curatedWorkouts.programId, programIds))
+    .orderBy(curatedWorkouts.position, curatedWorkouts.id);
+  const entries = await connection
+    .select()
+    .from(curatedWorkoutExercises)
+    .where(inArray(curatedWorkoutExercises.programId, programIds))
+    .orderBy(curatedWorkoutExercises.position);
 
   return workouts.map((workout) => ({
     ...workout,
     exercises: entries
-      .filter(({ programId, workoutId }) => programId === workout.programId && workoutId === workout.id)
+      .filter(
+        ({ programId, workoutId }) => programId === workout.programId && workoutId === workout.id,
+      )
       .map((entry) => ({ ...entry, loadEditedAt: null })),
   }));
 }
 
 /** Children keep their foreign keys, which the response schema removes. */
-export async function listPrograms(connection: Connection, since?: string): Promise<CuratedProgram[]> {
+export async function listPrograms(
+  connection: Connection,
+  since?: string,
+): Promise<CuratedProgram[]> {
   const programs = await connection
     .select()
     .from(curatedPrograms)
@@ -34,7 +54,11 @@ export async function listPrograms(connection: Connection, since?: string): Prom
 
   const programIds = programs.map(({ id }) => id);
   const workouts = await listWorkouts(connection, programIds);
-  const slots = await connection.select().from(curatedProgramSlots).where(inArray(curatedProgramSlots.programId, programIds)).orderBy(curatedProgramSlots.week, curatedProgramSlots.weekday);
+  const slots = await connection
+    .select()
+    .from(curatedProgramSlots)
+    .where(inArray(curatedProgramSlots.programId, programIds))
+    .orderBy(curatedProgramSlots.week, curatedProgramSlots.weekday);
 
   return programs.map((program) => ({
     ...program,

@@ -31,7 +31,9 @@ function mergeLocales(versions: Versions<Fields>): Fields {
 
 function getInterdependentFields(row: Fields): Fields {
   const independentFields = [...LOCALIZED_FIELDS, ...MEDIA_FIELDS];
-  return Object.fromEntries(Object.entries(row).filter(([field]) => !independentFields.includes(field)));
+  return Object.fromEntries(
+    Object.entries(row).filter(([field]) => !independentFields.includes(field)),
+  );
 }
 
 /**

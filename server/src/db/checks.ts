@@ -15,7 +15,11 @@ function checkColumn(column: PgColumn, rule: string, condition: SQL) {
 }
 
 export function checkRange(column: PgColumn, min: number, max: number) {
-  return checkColumn(column, `is_${min}_to_${max}`, sql`${column} BETWEEN ${sql.raw(`${min} AND ${max}`)}`);
+  return checkColumn(
+    column,
+    `is_${min}_to_${max}`,
+    sql`${column} BETWEEN ${sql.raw(`${min} AND ${max}`)}`,
+  );
 }
 
 function checkPattern(column: PgColumn, rule: string, pattern: string) {
@@ -35,13 +39,25 @@ export function checkMediaPath(column: PgColumn) {
 }
 
 export function checkNonEmptyList(column: PgColumn) {
-  return checkColumn(column, 'is_non_empty_list', sql`cardinality(${column}) > 0 AND array_position(${column}, NULL) IS NULL AND array_lower(${column}, 1) = 1`);
+  return checkColumn(
+    column,
+    'is_non_empty_list',
+    sql`cardinality(${column}) > 0 AND array_position(${column}, NULL) IS NULL AND array_lower(${column}, 1) = 1`,
+  );
 }
 
 export function checkLocalizedText(column: PgColumn, maxLength: number) {
-  return checkColumn(column, `is_localized_text_up_to_${maxLength}`, sql`is_localized_text(${column}, ${localeArray}, ${sql.raw(String(maxLength))})`);
+  return checkColumn(
+    column,
+    `is_localized_text_up_to_${maxLength}`,
+    sql`is_localized_text(${column}, ${localeArray}, ${sql.raw(String(maxLength))})`,
+  );
 }
 
 export function checkLocalizedList(column: PgColumn) {
-  return checkColumn(column, 'is_localized_list', sql`is_localized_list(${column}, ${localeArray})`);
+  return checkColumn(
+    column,
+    'is_localized_list',
+    sql`is_localized_list(${column}, ${localeArray})`,
+  );
 }

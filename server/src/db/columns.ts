@@ -4,7 +4,9 @@ import pg from 'pg';
 
 export const DATETIME_SQL_TYPE = 'timestamp(3) with time zone';
 
-const parseTimestamp: (value: string) => Date = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
+const parseTimestamp: (value: string) => Date = pg.types.getTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+);
 
 /** A timestamp that is read and written as a canonical ISO string. */
 export const datetime = customType<{ data: string; driverData: string }>({

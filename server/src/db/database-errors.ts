@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 // Socket errors, and the SQLSTATE classes of connection loss, exhausted resources and shutdown.
-const UNAVAILABLE_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53|57P)/;
+const UNAVAILABLE_CODE_PATTERN =
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53|57P)/;
 // pg gives these errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|timeout exceeded|is not queryable/;
 
@@ -13,4 +14,21 @@ export function unwrapQueryError(error: Error): Error & { code?: string } {
 export function isDatabaseUnavailable(error: Error): boolean {
   const { code = '', message } = unwrapQueryError(error);
   return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message);
+}
+
+/** One line that says which part of DATABASE_URL, or which other setting, to correct. */
+export function describeStartupError(error: Error): string {
+  const { code, message } = unwrapQueryError(error);
+  if (code === 'EADDRINUSE') return `The port is in use. Set PORT to another one (${message})`;
+  if (code === '28P01' || message.startsWith('SASL')) {
+    return `PostgreSQL refused the password. Put the role's password in DATABASE_URL (${message})`;
+  }
+  if (code === '28000' || code === '42501') {
+    return `PostgreSQL refused the role. Check the role in DATABASE_URL and its privileges (${message})`;
+  }
+  if (code === '3D000') return `The database in DATABASE_URL does not exist (${message})`;
+  if (isDatabaseUnavailable(error)) {
+    return `PostgreSQL does not answer. Start it, or set DATABASE_URL to its address (${code ?? message})`;
+  }
+  return message;
 }

@@ -19,7 +19,10 @@ export function getAuthSession({ authSession, method, url }: FastifyRequest): Au
 }
 
 /** Authenticates every route whose schema declares `security`, before its body is read. */
-export function registerAuthentication(app: FastifyInstance, { database, tokens }: AppContext): void {
+export function registerAuthentication(
+  app: FastifyInstance,
+  { database, tokens }: AppContext,
+): void {
   const authSessionQuery = prepareAuthSessionQuery(database);
 
   async function authenticate(request: FastifyRequest): Promise<void> {
@@ -27,7 +30,10 @@ export function registerAuthentication(app: FastifyInstance, { database, tokens 
     const authSession = token ? await tokens.verifyToken(token) : null;
     const storedRows = authSession ? await authSessionQuery.execute(authSession) : [];
     if (storedRows.length === 0) {
-      throw new ApiError('unauthorized', 'The bearer token is missing, invalid, expired or revoked');
+      throw new ApiError(
+        'unauthorized',
+        'The bearer token is missing, invalid, expired or revoked',
+      );
     }
     request.authSession = authSession;
   }

@@ -8,7 +8,10 @@ function toApiError(error: FastifyError): ApiError {
 
   const [issue] = error.validation ?? [];
   if (issue) {
-    return new ApiError('validation_failed', `${error.validationContext}${issue.instancePath}: ${issue.message}`);
+    return new ApiError(
+      'validation_failed',
+      `${error.validationContext}${issue.instancePath}: ${issue.message}`,
+    );
   }
   if (error.statusCode === 413) {
     return new ApiError('payload_too_large', `The body exceeds ${MAX_BODY_BYTES} bytes`);

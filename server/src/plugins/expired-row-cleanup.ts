@@ -12,9 +12,14 @@ export async function deleteExpiredRows(database: Database): Promise<void> {
   }
 }
 
-export function registerExpiredRowCleanup(app: FastifyInstance, { database, log }: AppContext): void {
+export function registerExpiredRowCleanup(
+  app: FastifyInstance,
+  { database, log }: AppContext,
+): void {
   const timer = setInterval(() => {
-    deleteExpiredRows(database).catch((err: unknown) => log.error({ err }, 'Deleting expired rows failed'));
+    deleteExpiredRows(database).catch((err: unknown) =>
+      log.error({ err }, 'Deleting expired rows failed'),
+    );
   }, CLEANUP_INTERVAL_MS).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 }

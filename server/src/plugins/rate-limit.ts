@@ -18,7 +18,9 @@ export async function registerRateLimit(app: FastifyInstance, limits: Limits): P
     cache: TRACKED_KEY_COUNT,
     allowList: (request) => !request.routeOptions.url?.startsWith('/v1/'),
     keyGenerator: (request) => request.authSession?.userId ?? getClientAddress(request),
-    max: ({ authSession }) => authSession ? limits.requestsPerMinutePerUser : limits.requestsPerMinutePerAddress,
-    errorResponseBuilder: (_request, { max }) => new ApiError('rate_limited', `The limit is ${max} requests per minute`),
+    max: ({ authSession }) =>
+      authSession ? limits.requestsPerMinutePerUser : limits.requestsPerMinutePerAddress,
+    errorResponseBuilder: (_request, { max }) =>
+      new ApiError('rate_limited', `The limit is ${max} requests per minute`),
   });
 }

@@ -47,6 +47,9 @@ export const programEnrollmentSchema = syncedRowSchema.extend({
 
 export const pushedProgramEnrollmentSchema = programEnrollmentSchema
   .partial({ createdAt: true })
-  .transform((row) => ({ ...row, createdAt: row.createdAt ?? row.updatedAt }))
+  .transform((row): z.input<typeof programEnrollmentSchema> => ({
+    ...row,
+    createdAt: row.createdAt ?? row.updatedAt,
+  }))
   .pipe(programEnrollmentSchema)
   .meta({ id: 'ProgramEnrollment' });

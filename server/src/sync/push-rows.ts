@@ -21,7 +21,11 @@ function getLatestRowsById(rows: SyncedRow[]): Map<string, SyncedRow> {
 }
 
 /** Validates each input by itself, and returns one result per input in the same order. */
-export async function pushRows(repository: SyncRepository, userId: string, inputs: unknown[]): Promise<PushResult[]> {
+export async function pushRows(
+  repository: SyncRepository,
+  userId: string,
+  inputs: unknown[],
+): Promise<PushResult[]> {
   const parseResults = inputs.map((input) => repository.table.pushedRowSchema.safeParse(input));
   const validRows = parseResults.flatMap(({ data }) => data ?? []);
   const latestRowsById = getLatestRowsById(validRows);

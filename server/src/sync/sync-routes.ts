@@ -37,7 +37,9 @@ export function registerSyncRoutes(app: App, { database, limits }: AppContext): 
       // The endpoint documents the row type, but one invalid row must not refuse its batch.
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: unvalidatedRowsSchema }),
       async handler(request) {
-        return { results: await pushRows(repository, getAuthSession(request).userId, request.body.rows) };
+        return {
+          results: await pushRows(repository, getAuthSession(request).userId, request.body.rows),
+        };
       },
     });
   }

@@ -8,7 +8,8 @@ import type { ChildTable, SyncTable } from './sync-tables.ts';
  * never passes an uncommitted row. A row that is not written leaves a gap in the revisions.
  */
 function createUpsert({ table }: SyncTable): string {
-  const { tableName, columns, recordDefinition, incomingValues, assignments } = createSqlFragments(table);
+  const { tableName, columns, recordDefinition, incomingValues, assignments } =
+    createSqlFragments(table);
   return `
     WITH account AS (
       SELECT sync_revision, synced_row_count FROM users WHERE id = $1 FOR NO KEY UPDATE
@@ -54,7 +55,10 @@ function createSelect({ table, children }: SyncTable, condition: string): string
 }
 
 function createChildStatements(children: ChildTable) {
-  const { tableName, columns, recordDefinition, incomingValues } = createSqlFragments(children.table, children.parentIdField);
+  const { tableName, columns, recordDefinition, incomingValues } = createSqlFragments(
+    children.table,
+    children.parentIdField,
+  );
   const parentIdColumn = quoteColumn(children.parentIdField);
   return {
     /** $1 user id, $2 parent ids. */

@@ -8,7 +8,9 @@ const latestRevisions = Object.fromEntries(
   syncTables.map(({ name, table }) => [
     name,
     // ORDER BY with LIMIT reads one index entry, however long the history is.
-    sql`coalesce((SELECT revision FROM ${table} WHERE user_id = users.id ORDER BY revision DESC LIMIT 1), 0)`.mapWith(Number),
+    sql`coalesce((SELECT revision FROM ${table} WHERE user_id = users.id ORDER BY revision DESC LIMIT 1), 0)`.mapWith(
+      Number,
+    ),
   ]),
 );
 
@@ -16,7 +18,9 @@ export function prepareSyncStatusQuery(database: Database) {
   return database
     .select({
       revisions: latestRevisions,
-      catalogUpdatedAt: sql`(SELECT updated_at FROM ${catalogClock})`.mapWith(catalogClock.updatedAt),
+      catalogUpdatedAt: sql`(SELECT updated_at FROM ${catalogClock})`.mapWith(
+        catalogClock.updatedAt,
+      ),
       accountUpdatedAt: users.updatedAt,
     })
     .from(users)

@@ -1,7 +1,11 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
-import { hasVerifiedEmail, type ProviderSettings, type ProviderTokenClient } from './identity-provider.ts';
+import {
+  hasVerifiedEmail,
+  type ProviderSettings,
+  type ProviderTokenClient,
+} from './identity-provider.ts';
 
 export const APPLE_ORIGIN = 'https://appleid.apple.com';
 export const APPLE_KEYS_URL = `${APPLE_ORIGIN}/auth/keys`;
@@ -28,11 +32,18 @@ function createClientSecret({ clientId, teamId, keyId, privateKey }: AppleCreden
     .sign(privateKey);
 }
 
-export function createAppleTokenClient(credentials: AppleCredentials, origin: string): ProviderTokenClient {
+export function createAppleTokenClient(
+  credentials: AppleCredentials,
+  origin: string,
+): ProviderTokenClient {
   async function postForm(path: string, fields: Record<string, string>): Promise<string> {
     const response = await fetch(new URL(path, origin), {
       method: 'POST',
-      body: new URLSearchParams({ client_id: credentials.clientId, client_secret: await createClientSecret(credentials), ...fields }),
+      body: new URLSearchParams({
+        client_id: credentials.clientId,
+        client_secret: await createClientSecret(credentials),
+        ...fields,
+      }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const body = await response.text();
@@ -51,7 +62,11 @@ export function createAppleTokenClient(credentials: AppleCredentials, origin: st
   };
 }
 
-export function createAppleProvider(clientId: string, getKey: JWTVerifyGetKey, tokenClient: ProviderTokenClient): ProviderSettings {
+export function createAppleProvider(
+  clientId: string,
+  getKey: JWTVerifyGetKey,
+  tokenClient: ProviderTokenClient,
+): ProviderSettings {
   return {
     getKey,
     issuers: [APPLE_ORIGIN],

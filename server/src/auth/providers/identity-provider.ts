@@ -34,34 +34,53 @@ function reportKeySetFailures(getKey: JWTVerifyGetKey): JWTVerifyGetKey {
     try {
       return await getKey(header, token);
     } catch (cause) {
-      const isTokenFault = cause instanceof errors.JWKSNoMatchingKey || cause instanceof errors.JWKSMultipleMatchingKeys;
+      const isTokenFault =
+        cause instanceof errors.JWKSNoMatchingKey ||
+        cause instanceof errors.JWKSMultipleMatchingKeys;
       if (isTokenFault) throw cause;
-      throw new ApiError('provider_unavailable', "The provider's key set is unavailable", { cause });
+      throw new ApiError('provider_unavailable', "The provider's key set is unavailable", {
+        cause,
+      });
     }
   };
 }
 
 async function verifyClaims(settings: ProviderSettings, idToken: string) {
   try {
-    const { payload } = await jwtVerify<{ sub: string }>(idToken, reportKeySetFailures(settings.getKey), {
-      algorithms: ['RS256'],
-      issuer: settings.issuers,
-      audience: settings.clientIds,
-      requiredClaims: ['sub', 'exp'],
-      clockTolerance: CLOCK_TOLERANCE_SEC,
-    });
+    const { payload } = await jwtVerify<{ sub: string }>(
+      idToken,
+      reportKeySetFailures(settings.getKey),
+      {
+        algorithms: ['RS256'],
+        issuer: settings.issuers,
+        audience: settings.clientIds,
+        requiredClaims: ['sub', 'exp'],
+        clockTolerance: CLOCK_TOLERANCE_SEC,
+      },
+    );
     return payload;
   } catch (error) {
-    if (error instanceof errors.JOSEError) throw new ApiError('invalid_identity_token', error.message);
+    if (error instanceof errors.JOSEError)
+      throw new ApiError('invalid_identity_token', error.message);
     throw error;
   }
 }
 
-export async function verifyIdentityToken(settings: ProviderSettings, idToken: string, nonce: string | undefined): Promise<{ subject: string; trustedEmail: string | null }> {
+export async function verifyIdentityToken(
+  settings: ProviderSettings,
+  idToken: string,
+  nonce: string | undefined,
+): Promise<{ subject: string; trustedEmail: string | null }> {
   const claims = await verifyClaims(settings, idToken);
   if (claims.nonce !== nonce) {
-    throw new ApiError('invalid_identity_token', 'The "nonce" claim differs from the request nonce');
+    throw new ApiError(
+      'invalid_identity_token',
+      'The "nonce" claim differs from the request nonce',
+    );
   }
   const email = emailSchema.safeParse(claims.email).data;
-  return { subject: claims.sub, trustedEmail: email && settings.isEmailTrusted(email, claims) ? email : null };
+  return {
+    subject: claims.sub,
+    trustedEmail: email && settings.isEmailTrusted(email, claims) ? email : null,
+  };
 }

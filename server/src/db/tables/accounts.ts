@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { PlateSettings } from '../../schemas/user.ts';
 import { datetime } from '../columns.ts';
 import { feedbackCategoryEnum, identityProviderEnum, localeEnum, weightUnitEnum } from './enums.ts';
@@ -18,12 +28,18 @@ export const users = pgTable('users', {
   plateSettings: jsonb().$type<PlateSettings>(),
   syncRevision: bigint({ mode: 'number' }).notNull().default(0),
   syncedRowCount: integer().notNull().default(0),
-  createdAt: datetime().notNull().default(sql`now()`),
-  updatedAt: datetime().notNull().default(sql`now()`),
+  createdAt: datetime()
+    .notNull()
+    .default(sql`now()`),
+  updatedAt: datetime()
+    .notNull()
+    .default(sql`now()`),
 });
 
 export function createUserIdColumn() {
-  return uuid().notNull().references(() => users.id, { onDelete: 'cascade' });
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
 }
 
 export const authSessions = pgTable(
@@ -70,7 +86,9 @@ export const feedbackMessages = pgTable(
     body: text().notNull(),
     appVersion: text().notNull(),
     createdAt: datetime().notNull(),
-    receivedAt: datetime().notNull().default(sql`now()`),
+    receivedAt: datetime()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -1,8 +1,33 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, foreignKey, integer, jsonb, pgTable, primaryKey, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  foreignKey,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { LocalizedList, LocalizedText } from '../../schemas/catalog.ts';
-import { checkLocalizedList, checkLocalizedText, checkMediaPath, checkNameKey, checkNonEmptyList, checkRange, checkUuid } from '../checks.ts';
-import { createLoadColumn, createProgramSlotColumns, createWorkoutExerciseColumns, datetime } from '../columns.ts';
+import {
+  checkLocalizedList,
+  checkLocalizedText,
+  checkMediaPath,
+  checkNameKey,
+  checkNonEmptyList,
+  checkRange,
+  checkUuid,
+} from '../checks.ts';
+import {
+  createLoadColumn,
+  createProgramSlotColumns,
+  createWorkoutExerciseColumns,
+  datetime,
+} from '../columns.ts';
 import { difficultyEnum, equipmentEnum, muscleEnum, trackingTypeEnum } from './enums.ts';
 
 /** One row with the time of the last catalog change. Triggers lock and advance it. */
@@ -22,7 +47,9 @@ function createCatalogColumns() {
     description: jsonb().$type<LocalizedText>().notNull(),
     equipment: equipmentEnum().array().notNull(),
     active: boolean().notNull().default(true),
-    updatedAt: datetime().notNull().default(sql`now()`),
+    updatedAt: datetime()
+      .notNull()
+      .default(sql`now()`),
   };
 }
 
@@ -76,7 +103,9 @@ export const curatedPrograms = pgTable(
     ...createCatalogColumns(),
     level: difficultyEnum().notNull(),
     weeks: smallint().notNull(),
-    coverExerciseId: uuid().notNull().references(() => exercises.id),
+    coverExerciseId: uuid()
+      .notNull()
+      .references(() => exercises.id),
     sortOrder: integer().notNull(),
   },
   (table) => [
@@ -92,7 +121,9 @@ export const curatedPrograms = pgTable(
 export const curatedWorkouts = pgTable(
   'curated_workouts',
   {
-    programId: uuid().notNull().references(() => curatedPrograms.id),
+    programId: uuid()
+      .notNull()
+      .references(() => curatedPrograms.id),
     id: uuid().notNull().defaultRandom(),
     position: smallint().notNull(),
     names: jsonb().$type<LocalizedText>().notNull(),
@@ -114,7 +145,11 @@ export const curatedWorkoutExercises = pgTable(
       columns: [table.programId, table.workoutId],
       foreignColumns: [curatedWorkouts.programId, curatedWorkouts.id],
     }).onDelete('cascade'),
-    foreignKey({ name: 'exercise_exists', columns: [table.exerciseId], foreignColumns: [exercises.id] }),
+    foreignKey({
+      name: 'exercise_exists',
+      columns: [table.exerciseId],
+      foreignColumns: [exercises.id],
+    }),
     checkUuid(table.id),
     checkRange(table.position, 0, 49),
     checkRange(table.sets, 1, 20),

@@ -8,7 +8,16 @@ export const muscleEnum = pgEnum('muscle', schemas.muscleSchema.enum);
 export const equipmentEnum = pgEnum('equipment', schemas.equipmentSchema.enum);
 export const trackingTypeEnum = pgEnum('tracking_type', schemas.trackingTypeSchema.enum);
 export const setTypeEnum = pgEnum('set_type', schemas.setTypeSchema.enum);
-export const enrollmentStatusEnum = pgEnum('enrollment_status', schemas.enrollmentStatusSchema.enum);
+export const enrollmentStatusEnum = pgEnum(
+  'enrollment_status',
+  schemas.enrollmentStatusSchema.enum,
+);
 export const sessionStatusEnum = pgEnum('session_status', schemas.sessionStatusSchema.enum);
-export const feedbackCategoryEnum = pgEnum('feedback_category', schemas.feedbackCategorySchema.enum);
-export const identityProviderEnum = pgEnum('identity_provider', schemas.identityProviderSchema.enum);
+export const feedbackCategoryEnum = pgEnum(
+  'feedback_category',
+  schemas.feedbackCategorySchema.enum,
+);
+export const identityProviderEnum = pgEnum(
+  'identity_provider',
+  schemas.identityProviderSchema.enum,
+);

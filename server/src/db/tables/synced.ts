@@ -1,8 +1,35 @@
-import { bigint, boolean, date, doublePrecision, index, integer, jsonb, pgTable, primaryKey, smallint, text, uuid, type ExtraConfigColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+  type ExtraConfigColumn,
+} from 'drizzle-orm/pg-core';
 import type { SessionPlanEntry } from '../../schemas/session.ts';
-import { createLoadColumn, createProgramSlotColumns, createWorkoutExerciseColumns, datetime } from '../columns.ts';
+import {
+  createLoadColumn,
+  createProgramSlotColumns,
+  createWorkoutExerciseColumns,
+  datetime,
+} from '../columns.ts';
 import { createUserIdColumn } from './accounts.ts';
-import { difficultyEnum, enrollmentStatusEnum, equipmentEnum, muscleEnum, sessionStatusEnum, setTypeEnum, trackingTypeEnum } from './enums.ts';
+import {
+  difficultyEnum,
+  enrollmentStatusEnum,
+  equipmentEnum,
+  muscleEnum,
+  sessionStatusEnum,
+  setTypeEnum,
+  trackingTypeEnum,
+} from './enums.ts';
 
 // A row can arrive before the row that it refers to, so synced rows have no foreign keys
 // to each other.
@@ -17,7 +44,10 @@ function createSyncColumns() {
 }
 
 function createSyncIndexes(table: Record<'userId' | 'id' | 'revision', ExtraConfigColumn>) {
-  return [primaryKey({ columns: [table.userId, table.id] }), index().on(table.userId, table.revision)];
+  return [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.userId, table.revision),
+  ];
 }
 
 export const workouts = pgTable(
