@@ -1,0 +1,70 @@
+import type { CustomExercise, Exercise, TrackingType } from '@/lib/api/generated/types.gen';
+import type { ImportedLog, ImportedSet } from '../imported-log';
+import { forEachInSlices } from '../slices';
+import { getNameKey, normalizeName } from './name-key';
+import { createNameMatcher, type MatchableExercise } from './name-matcher';
+
+const ASSISTED_NAME = /assist|asistid|unterstutz|مساعد/;
+
+export interface MatchTarget {
+  exerciseId: string;
+  trackingType: TrackingType;
+}
+
+/** One exercise name of the file. */
+export interface ExerciseMatch {
+  name: string;
+  setCount: number;
+  /** How the file's sets track the exercise, which is the type of a new custom exercise. */
+  loggedTrackingType: TrackingType;
+  /** Null creates a custom exercise with this name. */
+  target: MatchTarget | null;
+}
+
+export interface KnownExercises {
+  catalog: readonly (MatchableExercise & Pick<Exercise, 'trackingType'>)[];
+  custom: readonly Pick<CustomExercise, 'id' | 'name' | 'trackingType'>[];
+}
+
+function inferTrackingType(name: string, sets: readonly ImportedSet[]): TrackingType {
+  const timedSetCount = sets.filter(({ actualReps }) => actualReps === null).length;
+  if (timedSetCount > sets.length / 2) return 'duration';
+  if (ASSISTED_NAME.test(normalizeName(name))) return 'assisted_reps';
+  const loadedSetCount = sets.filter(({ loadKg }) => loadKg !== null).length;
+  const isBodyweight = getNameKey(name).equipment.includes('bodyweight');
+  return loadedSetCount > sets.length / 2 && !isBodyweight ? 'weight_reps' : 'bodyweight_reps';
+}
+
+function groupSetsByName({ sessions }: ImportedLog): Map<string, ImportedSet[]> {
+  const setsByName = new Map<string, ImportedSet[]>();
+  for (const { exerciseName, sets } of sessions.flatMap(({ entries }) => entries)) {
+    const allSets = setsByName.get(exerciseName) ?? [];
+    allSets.push(...sets);
+    setsByName.set(exerciseName, allSets);
+  }
+  return setsByName;
+}
+
+/** Matches each name to the lifter's own exercise of that name, else to the catalog. */
+export async function matchExercises(
+  log: ImportedLog,
+  { catalog, custom }: KnownExercises,
+): Promise<ExerciseMatch[]> {
+  const findCatalogExercise = await createNameMatcher(catalog);
+  const customByName = new Map(custom.map((exercise) => [normalizeName(exercise.name), exercise]));
+  const matches: ExerciseMatch[] = [];
+  await forEachInSlices([...groupSetsByName(log)], ([name, sets]) => {
+    const exercise = customByName.get(normalizeName(name)) ?? findCatalogExercise(name);
+    matches.push({
+      name,
+      setCount: sets.length,
+      loggedTrackingType: inferTrackingType(name, sets),
+      target: exercise ? { exerciseId: exercise.id, trackingType: exercise.trackingType } : null,
+    });
+  });
+  return matches.sort((first, second) => second.setCount - first.setCount);
+}
+
+export function getTrackingType({ target, loggedTrackingType }: ExerciseMatch): TrackingType {
+  return target?.trackingType ?? loggedTrackingType;
+}
