@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-// Socket errors, and the SQLSTATE classes of connection loss, exhausted resources and shutdown.
+// Socket errors, and the SQLSTATE classes of connection loss, an unknown database,
+// exhausted resources and shutdown.
 const UNAVAILABLE_CODE_PATTERN =
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53|57P)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|3D|53|57P)/;
 // pg gives these errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|timeout exceeded|is not queryable/;
 

@@ -6,12 +6,12 @@ import { getAuthSession } from '../plugins/authentication.ts';
 import { pushRows } from './push-rows.ts';
 import { createPushBodySchema, getSyncStatusEndpoint, tableEndpoints } from './sync-endpoints.ts';
 import { createSyncRepository } from './sync-repository.ts';
-import { prepareSyncStatusQuery } from './sync-status.ts';
+import { createSyncStatusQuery } from './sync-status.ts';
 
 const unvalidatedRowsSchema = createPushBodySchema(z.unknown());
 
 export function registerSyncRoutes(app: App, { database, limits }: AppContext): void {
-  const syncStatusQuery = prepareSyncStatusQuery(database);
+  const syncStatusQuery = createSyncStatusQuery(database).prepare('sync-status');
 
   app.route({
     ...getSyncStatusEndpoint,

@@ -14,7 +14,7 @@ const latestRevisions = Object.fromEntries(
   ]),
 );
 
-export function prepareSyncStatusQuery(database: Database) {
+export function createSyncStatusQuery(database: Database) {
   return database
     .select({
       revisions: latestRevisions,
@@ -24,6 +24,5 @@ export function prepareSyncStatusQuery(database: Database) {
       accountUpdatedAt: users.updatedAt,
     })
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('sync-status');
+    .where(eq(users.id, sql.placeholder('userId')));
 }
