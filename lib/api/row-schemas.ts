@@ -1,0 +1,64 @@
+import type * as z from 'zod';
+
+import {
+  zAccountSettings,
+  zCustomExercise,
+  zFeedbackMessage,
+  zProgram,
+  zProgramEnrollment,
+  zReminder,
+  zSession,
+  zSetLog,
+  zWorkout,
+} from './generated/zod.gen';
+
+// The generated schemas, plus the server's rules that OpenAPI cannot express.
+
+const MIN_DATE = '1900-01-01';
+const DATE_FIELD_PATTERN = /(At|Date)$/;
+/** With the `u` flag, the surrogate range matches only unpaired surrogates. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
+
+function isStorableValue(value: unknown, fieldName = ''): boolean {
+  if (typeof value === 'string') {
+    return DATE_FIELD_PATTERN.test(fieldName)
+      ? value >= MIN_DATE
+      : !UNSTORABLE_CHARACTER_PATTERN.test(value);
+  }
+  if (typeof value !== 'object' || value === null) return true;
+  return Object.entries(value).every(([key, child]) => isStorableValue(child, key));
+}
+
+function requireStorableValues<Schema extends z.ZodType>(schema: Schema): Schema {
+  return schema.refine(
+    (row) => isStorableValue(row),
+    `Expected dates from ${MIN_DATE}, and text without NUL characters or unpaired surrogates`,
+  );
+}
+
+function hasUniqueValues(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+export const workoutSchema = requireStorableValues(zWorkout)
+  .refine(({ weekdays }) => hasUniqueValues(weekdays), 'Expected unique weekdays')
+  .refine(({ exercises }) => hasUniqueValues(exercises.map(({ id }) => id)), 'Expected unique ids')
+  .refine(({ exercises }) => {
+    const positions = exercises.map(({ position }) => position);
+    return hasUniqueValues(positions) && Math.max(...positions) < exercises.length;
+  }, 'Expected positions 0 to n-1');
+
+export const programSchema = requireStorableValues(zProgram)
+  .refine(({ slots }) => hasUniqueValues(slots.map(({ id }) => id)), 'Expected unique ids')
+  .refine(
+    ({ slots }) => hasUniqueValues(slots.map(({ week, weekday }) => `${week}:${weekday}`)),
+    'Expected one slot per week and weekday',
+  );
+
+export const enrollmentSchema = requireStorableValues(zProgramEnrollment);
+export const sessionSchema = requireStorableValues(zSession);
+export const setLogSchema = requireStorableValues(zSetLog);
+export const reminderSchema = requireStorableValues(zReminder);
+export const customExerciseSchema = requireStorableValues(zCustomExercise);
+export const accountSettingsSchema = requireStorableValues(zAccountSettings);
+export const feedbackMessageSchema = requireStorableValues(zFeedbackMessage);
