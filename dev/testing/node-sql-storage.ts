@@ -1,0 +1,53 @@
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import type { SqlConnection, SqlStorage } from '@/lib/services/sql-storage';
+
+function createConnection(database: Database.Database, onClose: () => void): SqlConnection {
+  let isOpen = true;
+  return {
+    async executeSql(sql, params) {
+      if (!isOpen) throw new Error('The connection is closed');
+      const statement = database.prepare(sql);
+      if (statement.reader) return statement.raw().all(params) as unknown[][];
+      statement.run(params);
+      return [];
+    },
+    async close() {
+      isOpen = false;
+      onClose();
+    },
+  };
+}
+
+/** A database outlives its connections, as a file does, until `deleteDatabase`. */
+export function createMemorySqlStorage(): SqlStorage {
+  const databases = new Map<string, Database.Database>();
+  return {
+    async openDatabase(fileName) {
+      const database = databases.get(fileName) ?? new Database(':memory:');
+      databases.set(fileName, database);
+      return createConnection(database, () => {
+        if (database.inTransaction) database.exec('rollback');
+      });
+    },
+    async deleteDatabase(fileName) {
+      databases.get(fileName)?.close();
+      databases.delete(fileName);
+    },
+  };
+}
+
+export function createDirectorySqlStorage(directory: string): SqlStorage {
+  return {
+    async openDatabase(fileName) {
+      const database = new Database(path.join(directory, fileName));
+      return createConnection(database, () => database.close());
+    },
+    async deleteDatabase(fileName) {
+      rmSync(path.join(directory, fileName));
+    },
+  };
+}

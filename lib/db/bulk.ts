@@ -1,0 +1,53 @@
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { WriteTransaction } from './database';
+
+/** SQLite binds at most 32,766 parameters a statement, and no table has 64 columns. */
+const ROWS_PER_STATEMENT = 500;
+
+/** Like Drizzle's `inArray`, but with one parameter, so `values` may have any length. */
+export function isOneOf(column: SQLiteColumn, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Inserts `rows`, overwriting those with the same primary key. The statement is built here because
+ * Drizzle's insert builder takes longer than SQLite does to run it.
+ */
+export async function upsertRows<Table extends SQLiteTable>(
+  tx: WriteTransaction,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): Promise<void> {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const names = columns.map(([, column]) => `"${column.name}"`);
+  const assignments = names.map((name) => `${name} = excluded.${name}`).join();
+  const rowPlaceholders = `(${names.map(() => '?').join()})`;
+
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch: Record<string, unknown>[] = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const params: unknown[] = [];
+    for (const row of batch) {
+      for (const [key, column] of columns) {
+        params.push(row[key] === null ? null : column.mapToDriverValue(row[key]));
+      }
+    }
+    await tx.executeSql(
+      `insert into "${getTableName(table)}" (${names.join()}) ` +
+        `values ${batch.map(() => rowPlaceholders).join()} on conflict do update set ${assignments}`,
+      params,
+    );
+  }
+}
+
+/** Groups `rows` by `getKey`, keeping their order. */
+export function groupRows<Row>(rows: readonly Row[], getKey: (row: Row) => string) {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(getKey(row));
+    if (group) group.push(row);
+    else groups.set(getKey(row), [row]);
+  }
+  return groups;
+}
