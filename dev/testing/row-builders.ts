@@ -31,32 +31,74 @@ function buildSyncedFields() {
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
-    id: '20000000-0000-4000-8000-000000000001', email: 'lifter@example.com', displayName: null, locale: 'en', weightUnit: 'kg', soundOn: true,
-    remindersEnabled: true, plateSettings: null, createdAt: TIMESTAMP, updatedAt: TIMESTAMP, ...overrides,
+    id: '20000000-0000-4000-8000-000000000001',
+    email: 'lifter@example.com',
+    displayName: null,
+    locale: 'en',
+    weightUnit: 'kg',
+    soundOn: true,
+    remindersEnabled: true,
+    plateSettings: null,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
   };
 }
 
 export function buildExercise(overrides: Partial<Exercise> = {}): Exercise {
   return {
-    id: createTestId(), nameKey: 'bench-press', names: { en: 'Bench Press' },
-    description: { en: 'Press a barbell up from the chest.' }, formCues: { en: ['Keep your feet flat.'] }, aliases: { en: [] },
-    primaryMuscle: 'chest', muscleGroups: ['chest', 'triceps'], difficulty: 'beginner', equipment: ['barbell', 'bench'],
-    trackingType: 'weight_reps', defaultSets: 3, defaultReps: 10, defaultSec: null, defaultRestSec: 90, defaultLoadKg: 20,
-    popularityRank: 1, animationPath: null, thumbnailPath: null, active: true, updatedAt: TIMESTAMP, ...overrides,
+    id: createTestId(),
+    nameKey: 'bench-press',
+    names: { en: 'Bench Press' },
+    description: { en: 'Press a barbell up from the chest.' },
+    formCues: { en: ['Keep your feet flat.'] },
+    aliases: { en: [] },
+    primaryMuscle: 'chest',
+    muscleGroups: ['chest', 'triceps'],
+    difficulty: 'beginner',
+    equipment: ['barbell', 'bench'],
+    trackingType: 'weight_reps',
+    defaultSets: 3,
+    defaultReps: 10,
+    defaultSec: null,
+    defaultRestSec: 90,
+    defaultLoadKg: 20,
+    popularityRank: 1,
+    animationPath: null,
+    thumbnailPath: null,
+    active: true,
+    updatedAt: TIMESTAMP,
+    ...overrides,
   };
 }
 
 export function buildCustomExercise(overrides: Partial<CustomExercise> = {}): CustomExercise {
   return {
-    ...buildSyncedFields(), name: 'Sled Push', primaryMuscle: 'quads', equipment: [], trackingType: 'weight_reps',
-    archivedAt: null, createdAt: TIMESTAMP, ...overrides,
+    ...buildSyncedFields(),
+    name: 'Sled Push',
+    primaryMuscle: 'quads',
+    equipment: [],
+    trackingType: 'weight_reps',
+    archivedAt: null,
+    createdAt: TIMESTAMP,
+    ...overrides,
   };
 }
 
 function buildTargets() {
   return {
-    exerciseId: createTestId(), position: 0, sets: 3, reps: 10, repsMax: null, targetSec: null, loadKg: 60, restSec: 90,
-    warmupSetCount: 0, supersetGroup: null, note: null, progressionEnabled: true,
+    exerciseId: createTestId(),
+    position: 0,
+    sets: 3,
+    reps: 10,
+    repsMax: null,
+    targetSec: null,
+    loadKg: 60,
+    restSec: 90,
+    warmupSetCount: 0,
+    supersetGroup: null,
+    note: null,
+    progressionEnabled: true,
   };
 }
 
@@ -66,7 +108,13 @@ export function buildWorkoutExercise(overrides: Partial<WorkoutExercise> = {}): 
 
 export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
   return {
-    ...buildSyncedFields(), name: 'Push', weekdays: [], createdAt: TIMESTAMP, programId: null, exercises: [buildWorkoutExercise()], ...overrides,
+    ...buildSyncedFields(),
+    name: 'Push',
+    weekdays: [],
+    createdAt: TIMESTAMP,
+    programId: null,
+    exercises: [buildWorkoutExercise()],
+    ...overrides,
   };
 }
 
@@ -76,7 +124,15 @@ export function buildProgramSlot(overrides: Partial<ProgramSlot> = {}): ProgramS
 
 export function buildProgram(overrides: Partial<Program> = {}): Program {
   return {
-    ...buildSyncedFields(), name: 'Winter block', description: null, weeks: 4, sourceProgramId: null, createdAt: TIMESTAMP, level: null, slots: [], ...overrides,
+    ...buildSyncedFields(),
+    name: 'Winter block',
+    description: null,
+    weeks: 4,
+    sourceProgramId: null,
+    createdAt: TIMESTAMP,
+    level: null,
+    slots: [],
+    ...overrides,
   };
 }
 
@@ -84,15 +140,32 @@ export function buildCuratedProgram(overrides: Partial<CuratedProgram> = {}): Cu
   const exercise = buildWorkoutExercise();
   const workout = { id: createTestId(), names: { en: 'Push' }, exercises: [exercise] };
   return {
-    id: createTestId(), nameKey: 'push-pull', names: { en: 'Push Pull' }, description: { en: 'Alternates pushing and pulling days.' },
-    level: 'beginner', weeks: 4, equipment: ['barbell'], coverExerciseId: exercise.exerciseId, sortOrder: 1, active: true, updatedAt: TIMESTAMP,
-    workouts: [workout], slots: [buildProgramSlot({ workoutId: workout.id })], ...overrides,
+    id: createTestId(),
+    nameKey: 'push-pull',
+    names: { en: 'Push Pull' },
+    description: { en: 'Alternates pushing and pulling days.' },
+    level: 'beginner',
+    weeks: 4,
+    equipment: ['barbell'],
+    coverExerciseId: exercise.exerciseId,
+    sortOrder: 1,
+    active: true,
+    updatedAt: TIMESTAMP,
+    workouts: [workout],
+    slots: [buildProgramSlot({ workoutId: workout.id })],
+    ...overrides,
   };
 }
 
 export function buildEnrollment(overrides: Partial<ProgramEnrollment> = {}): ProgramEnrollment {
   return {
-    ...buildSyncedFields(), programId: createTestId(), startDate: '2027-01-04', status: 'active', endedAt: null, createdAt: TIMESTAMP, ...overrides,
+    ...buildSyncedFields(),
+    programId: createTestId(),
+    startDate: '2027-01-04',
+    status: 'active',
+    endedAt: null,
+    createdAt: TIMESTAMP,
+    ...overrides,
   };
 }
 
@@ -104,16 +177,41 @@ export function buildPlanEntry(overrides: Partial<SessionPlanEntry> = {}): Sessi
 export function buildSession(overrides: Partial<Session> = {}): Session {
   const { startedAt = TIMESTAMP, totalSec = 3600 } = overrides;
   return {
-    ...buildSyncedFields(), workoutId: null, enrollmentId: null, programWeek: null, programWeekday: null, startedAt,
-    endedAt: new Date(Date.parse(startedAt) + totalSec * 1000).toISOString(), totalSec, status: 'completed', workoutName: 'Push',
-    localDate: startedAt.slice(0, 'yyyy-MM-dd'.length), note: null, plan: [], ...overrides,
+    ...buildSyncedFields(),
+    workoutId: null,
+    enrollmentId: null,
+    programWeek: null,
+    programWeekday: null,
+    startedAt,
+    endedAt: new Date(Date.parse(startedAt) + totalSec * 1000).toISOString(),
+    totalSec,
+    status: 'completed',
+    workoutName: 'Push',
+    localDate: startedAt.slice(0, 'yyyy-MM-dd'.length),
+    note: null,
+    plan: [],
+    ...overrides,
   };
 }
 
 export function buildSetLog(overrides: Partial<SetLog> = {}): SetLog {
   return {
-    ...buildSyncedFields(), sessionId: createTestId(), exerciseId: createTestId(), exercisePosition: 0, setIndex: 0, setType: 'normal',
-    targetReps: 10, actualReps: 10, loadKg: 60, targetSec: null, actualSec: null, rpe: null, distanceM: null, note: null, completedAt: TIMESTAMP, ...overrides,
+    ...buildSyncedFields(),
+    sessionId: createTestId(),
+    exerciseId: createTestId(),
+    exercisePosition: 0,
+    setIndex: 0,
+    setType: 'normal',
+    targetReps: 10,
+    actualReps: 10,
+    loadKg: 60,
+    targetSec: null,
+    actualSec: null,
+    rpe: null,
+    distanceM: null,
+    note: null,
+    completedAt: TIMESTAMP,
+    ...overrides,
   };
 }
 

@@ -11,7 +11,10 @@ export function listExercises(db: DatabaseReader): Promise<Exercise[]> {
   return db.select().from(exercises).orderBy(exercises.popularityRank, exercises.nameKey).all();
 }
 
-export function listExercisesByIds(db: DatabaseReader, ids: readonly string[]): Promise<Exercise[]> {
+export function listExercisesByIds(
+  db: DatabaseReader,
+  ids: readonly string[],
+): Promise<Exercise[]> {
   return db.select().from(exercises).where(isOneOf(exercises.id, ids)).all();
 }
 

@@ -1,7 +1,14 @@
 import type { CustomExercise } from '@/lib/api/generated/types.gen';
 
 import type { DatabaseReader, WriteTransaction } from './database';
-import { deleteRows, type Draft, getLiveRow, listLiveRows, saveRow, sortByCreation } from './synced-rows';
+import {
+  deleteRows,
+  type Draft,
+  getLiveRow,
+  listLiveRows,
+  saveRow,
+  sortByCreation,
+} from './synced-rows';
 import { customExerciseTable } from './synced-tables';
 
 /** Returns the oldest first. Archived exercises are included, because history names them. */

@@ -4,7 +4,14 @@ import type { Session, SessionPlanEntry, SetLog } from '@/lib/api/generated/type
 
 import { groupRows } from './bulk';
 import type { DatabaseReader } from './database';
-import { estimateRank, hasEstimate, hasHold, hasReps, isWorkingSet, setLogs } from './schema/training';
+import {
+  estimateRank,
+  hasEstimate,
+  hasHold,
+  hasReps,
+  isWorkingSet,
+  setLogs,
+} from './schema/training';
 import { listSessionsByIds } from './session-repository';
 import { isVisibleSetLog, listSetLogsOfSessions, selectSetLogs } from './set-log-repository';
 
@@ -80,8 +87,16 @@ export async function getBestSets(
   options: HistoryOptions = {},
 ): Promise<BestSets> {
   async function getFirstSet(condition: SQL, ...order: SQL[]): Promise<SetLog | null> {
-    const query = selectSetLogs(db, and(matchExercise(exerciseId, options), isWorkingSet, condition));
-    return (await query.orderBy(...order).limit(1).get()) ?? null;
+    const query = selectSetLogs(
+      db,
+      and(matchExercise(exerciseId, options), isWorkingSet, condition),
+    );
+    return (
+      (await query
+        .orderBy(...order)
+        .limit(1)
+        .get()) ?? null
+    );
   }
 
   return {

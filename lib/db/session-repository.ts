@@ -54,7 +54,10 @@ export function listSessionsBetweenDates(
   firstDate: string,
   lastDate: string,
 ): Promise<Session[]> {
-  return selectSessions(db, and(gte(sessions.localDate, firstDate), lte(sessions.localDate, lastDate)))
+  return selectSessions(
+    db,
+    and(gte(sessions.localDate, firstDate), lte(sessions.localDate, lastDate)),
+  )
     .orderBy(sessions.localDate, sessions.startedAt, sessions.id)
     .all();
 }

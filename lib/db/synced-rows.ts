@@ -91,5 +91,7 @@ export async function getLiveRow<Row extends SyncedRow>(
 
 /** Sorts oldest first, in the same order on every device. */
 export function sortByCreation<Row extends { id: string; createdAt: string }>(rows: Row[]): Row[] {
-  return rows.sort((left, right) => (left.createdAt + left.id < right.createdAt + right.id ? -1 : 1));
+  return rows.sort((left, right) =>
+    left.createdAt + left.id < right.createdAt + right.id ? -1 : 1,
+  );
 }

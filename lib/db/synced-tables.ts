@@ -45,11 +45,10 @@ export interface SyncedTable<Row extends SyncedRow = SyncedRow> {
   writeRows(tx: WriteTransaction, rows: readonly Row[]): Promise<void>;
 }
 
-function defineFlatTable<Table extends SyncedSqlTable, Row extends Table['$inferSelect'] & SyncedRow>(
-  name: SyncedTableName,
-  sqlTable: Table,
-  schema: z.ZodType<Row>,
-): SyncedTable<Row> {
+function defineFlatTable<
+  Table extends SyncedSqlTable,
+  Row extends Table['$inferSelect'] & SyncedRow,
+>(name: SyncedTableName, sqlTable: Table, schema: z.ZodType<Row>): SyncedTable<Row> {
   return {
     name,
     sqlTable,

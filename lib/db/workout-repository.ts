@@ -1,7 +1,14 @@
 import type { Workout } from '@/lib/api/generated/types.gen';
 
 import type { DatabaseReader, WriteTransaction } from './database';
-import { deleteRows, type Draft, getLiveRow, listLiveRows, saveRow, sortByCreation } from './synced-rows';
+import {
+  deleteRows,
+  type Draft,
+  getLiveRow,
+  listLiveRows,
+  saveRow,
+  sortByCreation,
+} from './synced-rows';
 import { workoutTable } from './synced-tables';
 
 /** Returns the oldest first. */

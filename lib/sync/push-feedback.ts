@@ -1,0 +1,22 @@
+import { isRefusalError } from '@/lib/api/api-request-error';
+import { sendFeedback } from '@/lib/api/generated/sdk.gen';
+import { listFeedback } from '@/lib/db/feedback-repository';
+import { markFailed, markSynced } from '@/lib/db/unsynced-row-repository';
+
+import type { SyncContext } from './sync-context';
+
+/** Sends the outbox, oldest first. The server ignores an id that it has, so a retry is harmless. */
+export async function pushFeedback({ client, database }: SyncContext): Promise<void> {
+  const messages = await database.read(listFeedback);
+  for (const { status, ...body } of messages.reverse()) {
+    if (status !== 'pending') continue;
+    try {
+      await sendFeedback({ client, body });
+      await database.write((tx) => markSynced(tx, 'feedback', [body.id]));
+    } catch (error) {
+      if (!isRefusalError(error)) throw error;
+      const sentRow = { id: body.id, updatedAt: body.createdAt };
+      await database.write((tx) => markFailed(tx, 'feedback', sentRow, error.code));
+    }
+  }
+}
