@@ -16,9 +16,11 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 /** The reason codes are those in the manifests of React Native and the Expo modules. */
@@ -128,6 +130,7 @@ export default function buildConfig(): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       usesAppleSignIn: isAppleSignInEnabled(),
       config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       privacyManifests: buildPrivacyManifest(),
     },

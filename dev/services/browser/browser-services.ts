@@ -9,6 +9,7 @@ import { expoSqlStorage } from '@/lib/services/adapters/sql-storage';
 import { systemClock } from '@/lib/services/clock';
 import type { LayoutDirection } from '@/lib/services/layout-direction';
 import type { Services } from '@/lib/services/services';
+import type { SoundPlayer } from '@/lib/services/sound-player';
 
 import { consoleCrashReporter } from '../console-crash-reporter';
 import { getDevApiUrl } from '../dev-api-url';
@@ -31,6 +32,16 @@ const browserLayoutDirection: LayoutDirection = {
   },
 };
 
+function createBrowserSoundPlayer(): SoundPlayer {
+  const expoPlayer = createExpoSoundPlayer();
+  return {
+    async playTone() {
+      // A browser refuses to play audio until the page has been touched.
+      if (navigator.userActivation.hasBeenActive) await expoPlayer.playTone();
+    },
+  };
+}
+
 function createControllableServices(): HeftwellDev {
   const appLifecycle = createFakeAppLifecycle();
   document.addEventListener('visibilitychange', () =>
@@ -41,7 +52,7 @@ function createControllableServices(): HeftwellDev {
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     notifier: createFakeNotifier({ clock: systemClock, appLifecycle }),
-    soundPlayer: createFakeSoundPlayer(createExpoSoundPlayer()),
+    soundPlayer: createFakeSoundPlayer(createBrowserSoundPlayer()),
     systemSettings: createFakeSystemSettings(),
   };
 }
