@@ -1,4 +1,5 @@
 import type { SetLog } from '@/lib/api/generated/types.gen';
+import { limits, type Limit } from '@/lib/api/limits';
 
 import { roundToDecimals } from './units';
 
@@ -10,11 +11,11 @@ export type SetValues = SetAmounts & Pick<SetLog, 'setType' | 'rpe'>;
 const NUMERIC_FIELDS = ['loadKg', 'actualReps', 'actualSec', 'rpe'] as const;
 type NumericField = (typeof NUMERIC_FIELDS)[number];
 
-const RANGES: Record<NumericField, { min: number; max: number; decimalCount: number }> = {
-  loadKg: { min: 0, max: 1000, decimalCount: 4 },
-  actualReps: { min: 0, max: 1000, decimalCount: 0 },
-  actualSec: { min: 0, max: 86_400, decimalCount: 0 },
-  rpe: { min: 1, max: 10, decimalCount: 1 },
+const RANGES: Record<NumericField, Limit & { decimalCount: number }> = {
+  loadKg: { ...limits.setLog.loadKg, decimalCount: 4 },
+  actualReps: { ...limits.setLog.reps, decimalCount: 0 },
+  actualSec: { ...limits.setLog.durationSec, decimalCount: 0 },
+  rpe: { ...limits.setLog.rpe, decimalCount: 1 },
 };
 
 /** Returns the nearest value that the API accepts for `field`. */

@@ -1,7 +1,7 @@
+import { limits } from '@/lib/api/limits';
+
 import type { SessionState } from './session-state';
 import { getElapsedSec, getLastActivityMs, isSessionStale, toIsoString } from './session-time';
-
-const MAX_TOTAL_SEC = 31_536_000;
 
 export function pauseSession(state: SessionState, nowMs: number): SessionState {
   return state.pausedAtMs === null ? { ...state, pausedAtMs: nowMs } : state;
@@ -31,7 +31,7 @@ function endSession(
 ): SessionState {
   // The device's clock may have been set back since the start.
   const endMs = Math.max(timeMs, Date.parse(state.session.startedAt));
-  const totalSec = Math.min(getElapsedSec(state, endMs), MAX_TOTAL_SEC);
+  const totalSec = Math.min(getElapsedSec(state, endMs), limits.session.totalSec.max);
   return {
     ...state,
     session: { ...state.session, status, endedAt: toIsoString(endMs), totalSec },

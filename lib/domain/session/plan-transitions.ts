@@ -1,12 +1,13 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
+import { limits } from '@/lib/api/limits';
 
+import { getLastNote } from './note-transitions';
 import type { ActionOf, EntryTargets } from './session-action';
 import { countWorkingLogs, findEntry, replacePlan, updateEntryState } from './session-plan';
 import type { SessionExercise, SessionState } from './session-state';
 import { removePendingSets, showIfIdle } from './set-count-transitions';
-import { getLastNote } from './note-transitions';
 
-const MAX_ENTRY_COUNT = 100;
+const MAX_ENTRY_COUNT = limits.session.planEntryCount.max;
 const MAX_POSITION = 999;
 
 function getUnusedPosition(state: SessionState): number {

@@ -1,4 +1,5 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
+import { limits } from '@/lib/api/limits';
 
 import {
   findEntry,
@@ -12,11 +13,9 @@ import {
 import type { SessionState } from './session-state';
 import { findPendingPosition } from './set-order';
 
-const MAX_SET_COUNT = 200;
-
 /** The limit covers both kinds of set together, because a set can change its kind. */
 export function canAddSet(entry: SessionPlanEntry): boolean {
-  return entry.sets + entry.warmupSetCount < MAX_SET_COUNT;
+  return entry.sets + entry.warmupSetCount < limits.session.planEntrySets.max;
 }
 
 /** Moves to the entry of a new set when the entry on screen has no set left. */

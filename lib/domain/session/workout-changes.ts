@@ -1,12 +1,13 @@
 import type { SessionPlanEntry, WorkoutExercise } from '@/lib/api/generated/types.gen';
+import { limits } from '@/lib/api/limits';
 
 import { getMainSets } from '../exercise-history';
 import { getEntryLogs } from './session-plan';
 import type { SessionState } from './session-state';
 
-const MAX_EXERCISE_COUNT = 50;
-const MAX_SET_COUNT = 20;
-const MAX_WARMUP_SET_COUNT = 5;
+const MAX_EXERCISE_COUNT = limits.workout.exerciseCount.max;
+const MAX_SET_COUNT = limits.workoutExercise.sets.max;
+const MAX_WARMUP_SET_COUNT = limits.workoutExercise.warmupSetCount.max;
 
 /** Pairs each entry with a workout exercise, by position first since an exercise can repeat. */
 function matchEntries(entries: SessionPlanEntry[], exercises: readonly WorkoutExercise[]) {
