@@ -16,7 +16,7 @@ export interface ExerciseHistory {
 
 export type Target = Pick<
   SessionPlanEntry,
-  'trackingType' | 'reps' | 'repsMax' | 'targetSec' | 'loadKg' | 'progressionEnabled'
+  'position' | 'trackingType' | 'reps' | 'repsMax' | 'targetSec' | 'loadKg' | 'progressionEnabled'
 >;
 
 /** Leaves out warm-up and drop sets, which are lighter on purpose. */
@@ -40,14 +40,23 @@ function getRelevantPerformances(target: Target, performances: readonly Performa
   );
 }
 
-/** Returns the performances with the rep target of `target`, newest first. */
+/**
+ * Returns the performances with the rep target of `target`, newest first and one for each session.
+ * Where a session holds the exercise twice, the entry at `target.position` is preferred.
+ */
 export function getComparablePerformances(
   target: Target,
   performances: readonly Performance[],
 ): Performance[] {
-  return getRelevantPerformances(target, performances).filter(({ entry }) =>
-    hasSameRepTarget(entry, target),
-  );
+  const performancesByStart = new Map<string, Performance>();
+  for (const performance of getRelevantPerformances(target, performances)) {
+    const { startedAt, entry } = performance;
+    const isPreferred = !performancesByStart.has(startedAt) || entry.position === target.position;
+    if (isPreferred && hasSameRepTarget(entry, target)) {
+      performancesByStart.set(startedAt, performance);
+    }
+  }
+  return [...performancesByStart.values()];
 }
 
 /** Returns "last time": the newest comparable performance, or else the newest of any kind. */

@@ -17,7 +17,10 @@ const HOME_GYM = { ...KG_BARBELL, plateSettings: { kg: NO_SMALL_PLATES, lb: NO_S
 
 function suggestAfter(sessions, targetOverrides = {}, context = KG_BARBELL) {
   const target = buildTarget(targetOverrides);
-  const performances = sessions.map((sets) => buildPerformance(sets, target));
+  const performances = sessions.map((sets, index) => ({
+    ...buildPerformance(sets, target),
+    startedAt: new Date(Date.UTC(2027, 0, 9 - index)).toISOString(),
+  }));
   return getSuggestion(target, performances, context);
 }
 
@@ -83,7 +86,10 @@ it.each([
   ['another rep target', { reps: 12 }],
 ])('looks past %s', (_name, overrides) => {
   const performances = [
-    buildPerformance(buildSets(50, [12, 12, 12]), buildTarget(overrides)),
+    {
+      ...buildPerformance(buildSets(50, [12, 12, 12]), buildTarget(overrides)),
+      startedAt: '2027-01-06T18:00:00.000Z',
+    },
     buildPerformance(buildSets(80, [5, 5, 5])),
   ];
 
@@ -98,6 +104,16 @@ it.each([
   const suggestion = suggestAfter(sessions, { trackingType: 'assisted_reps' }, KG_MACHINE);
 
   expect(suggestion?.value).toBe(expected);
+});
+
+it('follows its own entry when a session holds the exercise twice', () => {
+  const backOff = buildTarget({ position: 1 });
+  const performances = [
+    buildPerformance(buildSets(100, [5, 5, 5])),
+    buildPerformance(buildSets(80, [5, 5, 5]), backOff),
+  ];
+
+  expect(getSuggestion(backOff, performances, KG_BARBELL)?.value).toBe(82.5);
 });
 
 it('adds a rep to the weakest set of a bodyweight exercise', () => {

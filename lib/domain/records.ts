@@ -26,7 +26,7 @@ const RECORD_TYPES: Record<TrackingType, RecordType[]> = {
   weight_reps: ['heaviest_load', 'one_rep_max', 'most_reps'],
   bodyweight_reps: ['heaviest_load', 'most_reps'],
   assisted_reps: ['least_assistance', 'most_reps'],
-  duration: ['longest_hold', 'heaviest_load'],
+  duration: ['longest_hold'],
 };
 
 /** Returns Epley's estimate, or null outside 1 to 12 reps. One rep is the load itself. */
