@@ -93,8 +93,8 @@ function buildPlugins(): ExpoConfig['plugins'] {
   }
   // The plugin's source map upload fails the build when it has no credentials.
   if (process.env.SENTRY_AUTH_TOKEN) {
-    const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
-    plugins.push(['@sentry/react-native/expo', { organization, project }]);
+    const options = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+    plugins.push(['@sentry/react-native/expo', options]);
   }
   return plugins;
 }
