@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import type { ErrorCode } from './schemas/responses.ts';
 
 const statusCodes: Record<ErrorCode, number> = {
@@ -33,9 +32,4 @@ export class ApiError extends Error {
     this.statusCode = statusCodes[code];
     this.retryAfterSec = options.retryAfterSec;
   }
-}
-
-/** Names the first issue only, so the size of a message does not depend on the input. */
-export function formatFirstIssue({ issues: [issue] }: z.ZodError): string {
-  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }

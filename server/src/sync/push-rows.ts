@@ -1,14 +1,12 @@
-import { formatFirstIssue } from '../api-error.ts';
 import type { ErrorCode } from '../schemas/responses.ts';
-import { syncedRowSchema, type SyncedRow } from '../schemas/synced-row.ts';
+import type { SyncedRow } from '../schemas/synced-row.ts';
+import { parseRows } from './parse-rows.ts';
 import type { StoredRow, SyncRepository } from './sync-repository.ts';
 
 type PushResult =
   | { id: string; status: 'applied'; revision: number }
   | { id: string; status: 'stale'; row: StoredRow }
   | { id: string | null; status: 'rejected'; code: ErrorCode; message: string };
-
-const rowIdSchema = syncedRowSchema.pick({ id: true });
 
 /** One statement cannot write a row twice. Of equal versions, the first one wins. */
 function getLatestRowsById(rows: SyncedRow[]): Map<string, SyncedRow> {
@@ -20,14 +18,14 @@ function getLatestRowsById(rows: SyncedRow[]): Map<string, SyncedRow> {
   return latestRowsById;
 }
 
-/** Validates each input by itself, and returns one result per input in the same order. */
+/** Returns one result per input in the same order. */
 export async function pushRows(
   repository: SyncRepository,
   userId: string,
   inputs: unknown[],
 ): Promise<PushResult[]> {
-  const parseResults = inputs.map((input) => repository.table.pushedRowSchema.safeParse(input));
-  const validRows = parseResults.flatMap(({ data }) => data ?? []);
+  const parsedRows = parseRows(repository.pushedRowSchema, inputs);
+  const validRows = parsedRows.flatMap(({ row }) => row ?? []);
   const latestRowsById = getLatestRowsById(validRows);
 
   const revisionsById = await repository.upsertRows(userId, [...latestRowsById.values()]);
@@ -48,9 +46,9 @@ export async function pushRows(
     return { id: row.id, status: 'rejected', code: 'row_limit_exceeded', message };
   }
 
-  return parseResults.map(({ data, error }, index) => {
-    if (data) return getValidRowResult(data);
-    const id = rowIdSchema.safeParse(inputs[index]).data?.id ?? null;
-    return { id, status: 'rejected', code: 'validation_failed', message: formatFirstIssue(error) };
-  });
+  return parsedRows.map((parsed) =>
+    parsed.row
+      ? getValidRowResult(parsed.row)
+      : { ...parsed, status: 'rejected', code: 'validation_failed' },
+  );
 }

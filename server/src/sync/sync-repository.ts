@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { runTransaction, type Connection, type Database } from '../db/database.ts';
 import type { SyncedRow } from '../schemas/synced-row.ts';
 import { createSyncStatements } from './sync-statements.ts';
@@ -47,5 +48,11 @@ export function createSyncRepository(database: Database, table: SyncTable, maxRo
     return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
   }
 
-  return { table, maxRowCount, upsertRows, findRowsByIds, getPage };
+  return {
+    pushedRowSchema: z.compile(table.pushedRowSchema),
+    maxRowCount,
+    upsertRows,
+    findRowsByIds,
+    getPage,
+  };
 }

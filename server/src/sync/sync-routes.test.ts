@@ -96,6 +96,17 @@ describe('push', () => {
     ]);
   });
 
+  it('names the invalid field of the first ten invalid rows only', async () => {
+    const user = await signUpUser(app);
+
+    const results = await user.push(
+      'set-logs',
+      Array.from({ length: 11 }, () => createSetLog({ rpe: 11 })),
+    );
+
+    expect(results.filter(({ message }) => message.startsWith('rpe'))).toHaveLength(10);
+  });
+
   it('accepts an empty batch', async () => {
     const user = await signUpUser(app);
 
