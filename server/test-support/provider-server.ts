@@ -11,7 +11,7 @@ import { createGoogleProvider, GOOGLE_ISSUER } from '../src/auth/providers/googl
 import type { IdentityProvider } from '../src/schemas/enums.ts';
 
 export const CLIENT_ID = 'app.heftwell.test';
-export const NONCE = 'a-nonce';
+const NONCE = 'a-nonce';
 /** The server answers 500 to a form that holds this text. */
 export const FAILING_VALUE = 'failing';
 

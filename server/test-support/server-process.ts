@@ -6,8 +6,6 @@ import { fileURLToPath } from 'node:url';
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const ORIGIN_PATTERN = /listening (?:at|on) (http:\/\/[\w.]+:\d+)/;
 
-export type ServerProcess = ReturnType<typeof spawnServer>;
-
 /** Runs a TypeScript entry point in its own process, on a free port. */
 export function spawnServer(entryPath: string, variables: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { getDevDatabaseUrl, runMaintenanceStatement } from '../dev/database-setup.ts';
 import { openDatabase } from '../src/db/database.ts';
 
-export type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
-
 /** A new database on the server that DATABASE_URL names. */
 export async function createEmptyDatabase() {
   const name = `heftwell_test_${randomUUID().replaceAll('-', '')}`;
