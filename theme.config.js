@@ -62,21 +62,25 @@ const spacing = { screen: 16, gap: 12, touchTarget: 44 };
 
 const durationsMs = { fast: 120, normal: 200, slow: 320 };
 
-/** `weight` selects a font family; "numeric" is the condensed face for large numbers. */
+/**
+ * `weight` selects a font family; "numeric" is the condensed face for large numbers.
+ * `maxScale` limits how far the system's font size setting enlarges the style.
+ */
 const textStyles = /** @type {const} */ ({
-  title: { fontSize: 28, lineHeight: 34, weight: 'extraBold', letterSpacing: -0.5 },
-  heading: { fontSize: 22, lineHeight: 28, weight: 'bold', letterSpacing: -0.3 },
-  subheading: { fontSize: 18, lineHeight: 24, weight: 'bold', letterSpacing: -0.2 },
-  row: { fontSize: 16, lineHeight: 22, weight: 'semiBold', letterSpacing: 0 },
-  body: { fontSize: 15, lineHeight: 22, weight: 'regular', letterSpacing: 0 },
-  control: { fontSize: 14, lineHeight: 20, weight: 'semiBold', letterSpacing: 0 },
-  secondary: { fontSize: 13, lineHeight: 18, weight: 'regular', letterSpacing: 0 },
-  caption: { fontSize: 12, lineHeight: 16, weight: 'semiBold', letterSpacing: 0 },
-  label: { fontSize: 11, lineHeight: 16, weight: 'bold', letterSpacing: 1 },
-  numberSmall: { fontSize: 20, lineHeight: 24, weight: 'numeric', letterSpacing: 0 },
-  number: { fontSize: 28, lineHeight: 34, weight: 'numeric', letterSpacing: 0 },
-  numberLarge: { fontSize: 40, lineHeight: 48, weight: 'numeric', letterSpacing: 0 },
-  numberHero: { fontSize: 80, lineHeight: 92, weight: 'numeric', letterSpacing: 0 },
+  title: { fontSize: 28, lineHeight: 34, weight: 'extraBold', tracking: -0.5, maxScale: 1.3 },
+  heading: { fontSize: 22, lineHeight: 28, weight: 'bold', tracking: -0.3, maxScale: 1.4 },
+  subheading: { fontSize: 18, lineHeight: 24, weight: 'bold', tracking: -0.2, maxScale: 1.6 },
+  row: { fontSize: 16, lineHeight: 22, weight: 'semiBold', tracking: 0, maxScale: 2 },
+  body: { fontSize: 15, lineHeight: 22, weight: 'regular', tracking: 0, maxScale: 2 },
+  control: { fontSize: 14, lineHeight: 20, weight: 'semiBold', tracking: 0, maxScale: 1.4 },
+  secondary: { fontSize: 13, lineHeight: 18, weight: 'regular', tracking: 0, maxScale: 2 },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'semiBold', tracking: 0, maxScale: 1.3 },
+  label: { fontSize: 11, lineHeight: 16, weight: 'bold', tracking: 1, maxScale: 1.5 },
+  tab: { fontSize: 10.5, lineHeight: 14, weight: 'semiBold', tracking: 0, maxScale: 1.1 },
+  numberSmall: { fontSize: 20, lineHeight: 24, weight: 'numeric', tracking: 0, maxScale: 1.3 },
+  number: { fontSize: 28, lineHeight: 34, weight: 'numeric', tracking: 0, maxScale: 1.3 },
+  numberLarge: { fontSize: 40, lineHeight: 48, weight: 'numeric', tracking: 0, maxScale: 1 },
+  numberHero: { fontSize: 80, lineHeight: 92, weight: 'numeric', tracking: 0, maxScale: 1 },
 });
 
 module.exports = { palettes, workoutColors, plateColors, radii, spacing, durationsMs, textStyles };

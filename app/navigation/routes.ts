@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ExercisePickerOptions } from '@/hooks/use-exercise-picker';
+
+export type TabParams = {
+  Today: undefined;
+  Workouts: undefined;
+  Catalog: undefined;
+  Programs: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  PasswordReset: { email: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  WorkoutEditor: { workoutId?: string; initialExerciseId?: string } | undefined;
+  ExercisePicker: ExercisePickerOptions;
+  ExerciseDetail: { exerciseId: string; tab?: 'howTo' | 'progress' | 'history' };
+  CustomExerciseEditor: { exerciseId?: string; initialName?: string } | undefined;
+  /** `programId` is that of one of the lifter's programs or of a guided plan. */
+  ProgramDetail: { programId: string };
+  ProgramEditor: { programId?: string } | undefined;
+  /** Shows the summary once the session has ended. */
+  GuidedSession: undefined;
+  History: { tab?: 'sessions' | 'progress' | 'records' } | undefined;
+  SessionDetail: { sessionId: string };
+  Reminders: undefined;
+  PlateSettings: undefined;
+  SyncStatus: undefined;
+  Import: undefined;
+  Export: undefined;
+  Contact: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { StackParams } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+export const STACK_OPTIONS = { headerShown: false };

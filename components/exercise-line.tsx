@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useExercise } from '@/hooks/use-exercises';
+
+import { ExerciseThumbnail } from './exercise-thumbnail';
+import { Text } from './ui/text';
+
+interface ExerciseLineProps {
+  exerciseId: string;
+  detail?: string;
+  thumbnailSize?: number;
+  endAccessory?: ReactNode;
+}
+
+/** An exercise's thumbnail and name with one line of detail; the caller supplies the padding. */
+export function ExerciseLine({
+  exerciseId,
+  detail,
+  thumbnailSize,
+  endAccessory,
+}: ExerciseLineProps) {
+  const exercise = useExercise(exerciseId);
+  return (
+    <View className="flex-row items-center gap-3">
+      <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={2}>
+          {exercise.name}
+        </Text>
+        {detail ? (
+          <Text variant="secondary" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {endAccessory}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <View role="alert" className="flex-row items-center gap-1.5">
+      <Icon name="alert-circle" size={16} color="error" />
+      <Text variant="secondary" color="error" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

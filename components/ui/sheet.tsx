@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme.config';
+
+import { useOverlay } from './overlay';
+import { SheetModal } from './sheet-modal';
+import { Text } from './text';
+import { IsInsideSheetContext } from './text-input';
+
+/** The handle, and a strip of backdrop above it that can be tapped. */
+const TOP_CLEARANCE = 56;
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Drawn in place of the title, which then only labels the sheet. */
+  header?: ReactNode;
+  /** A `SheetBody`, and optionally a `SheetFooter`. They mount anew each time the sheet opens. */
+  children: ReactNode;
+}
+
+function SheetContent({ title, header, children }: Omit<SheetProps, 'isOpen' | 'onClose'>) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const paddingBottom = spacing.screen + (keyboardHeight > 0 ? 0 : insets.bottom);
+  return (
+    <View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom }}>
+      <View className="px-4 pb-2">
+        {header ?? (
+          <Text role="heading" variant="subheading">
+            {title}
+          </Text>
+        )}
+      </View>
+      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+    </View>
+  );
+}
+
+export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) {
+  useOverlay(isOpen, onClose);
+  // The last open content stays while the sheet slides out, whatever the caller renders by then.
+  const [shown, setShown] = useState({ openCount: 0, isOpen: false, title, header, children });
+  const hasNewContent =
+    title !== shown.title || header !== shown.header || children !== shown.children;
+  if (isOpen && (!shown.isOpen || hasNewContent)) {
+    const openCount = shown.isOpen ? shown.openCount : shown.openCount + 1;
+    setShown({ openCount, isOpen, title, header, children });
+  } else if (!isOpen && shown.isOpen) {
+    setShown({ ...shown, isOpen });
+  }
+
+  if (shown.openCount === 0) return null;
+  return (
+    <SheetModal key={shown.openCount} isOpen={isOpen} onClose={onClose}>
+      <SheetContent title={shown.title} header={shown.header}>
+        {shown.children}
+      </SheetContent>
+    </SheetModal>
+  );
+}
+
+export function SheetBody({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0 px-4">
+      {children}
+    </ScrollView>
+  );
+}
+
+export function SheetFooter({ children }: { children: ReactNode }) {
+  return <View className="flex-row gap-3 px-4 pt-3">{children}</View>;
+}

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { useRangeError } from '@/hooks/use-range-error';
+
+import { FieldError } from './field-error';
+import { Stepper, type StepperProps } from './stepper';
+import { Text } from './text';
+
+interface StepperRowProps extends Omit<StepperProps, 'className' | 'size'> {
+  hint?: string;
+}
+
+/** A labelled stepper on one line, which shows its range while its value is outside it. */
+export function StepperRow({ hint, ...stepperProps }: StepperRowProps) {
+  const error = useRangeError(stepperProps.value, stepperProps.range);
+  return (
+    <View className="gap-1 border-b border-border py-2">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="row">{stepperProps.label}</Text>
+          {hint && (
+            <Text variant="secondary" color="muted">
+              {hint}
+            </Text>
+          )}
+        </View>
+        <Stepper {...stepperProps} className="w-[168px]" />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { textStyles } from '@/theme.config';
+
+import { mergeClassNames } from './class-names';
+import type { FontWeight } from './fonts';
+import { usePalette, type ColorName } from './theme';
+import { useTextStyle, type TextVariant } from './use-text-style';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  weight,
+  className,
+  style,
+  ...props
+}: TextProps) {
+  const textStyle = useTextStyle(variant, weight);
+  const palette = usePalette();
+  return (
+    <NativeText
+      // React Native mirrors "left" in a right-to-left layout; without it, iOS never does.
+      className={mergeClassNames('text-left', className)}
+      style={[textStyle, { color: palette[color] }, style]}
+      maxFontSizeMultiplier={textStyles[variant].maxScale}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { Services } from '@/lib/services/services';
+
+import { createRequiredContext } from './create-required-context';
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,0 +1,18 @@
+import { createInstance, type i18n } from 'i18next';
+
+import type { Locale } from '@/lib/api/generated/types.gen';
+
+import { en } from './locales/en';
+
+export function createI18n(locale: Locale): i18n {
+  const instance = createInstance({
+    lng: locale,
+    fallbackLng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React renders strings as text, so HTML escaping would show as entities.
+    interpolation: { escapeValue: false },
+  });
+  void instance.init();
+  return instance;
+}
