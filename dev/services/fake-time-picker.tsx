@@ -1,56 +1,68 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { formatTimeOfDay, parseTimeOfDay } from '@/lib/services/time-of-day';
 import type { TimePickerProps } from '@/lib/services/time-picker';
-import { palettes, radii, spacing } from '@/theme.config';
 
 const MINUTE_STEP = 5;
+const PERIOD_OPTIONS = [
+  { value: 'am', label: 'AM' },
+  { value: 'pm', label: 'PM' },
+] as const;
 
-interface ColumnProps {
-  unit: string;
-  text: string;
-  isDark: boolean;
-  onStep: (direction: 1 | -1) => void;
+interface TimeColumnProps {
+  unit: 'hour' | 'minute';
+  value: number;
+  onStep: (step: 1 | -1) => void;
 }
 
-function Column({ unit, text, isDark, onStep }: ColumnProps) {
-  const colors = palettes[isDark ? 'dark' : 'light'];
-  const renderButton = (direction: 1 | -1) => (
-    <Pressable
-      role="button"
-      aria-label={`${direction === 1 ? 'Next' : 'Previous'} ${unit}`}
-      onPress={() => onStep(direction)}
-      style={[styles.button, { backgroundColor: colors.raised }]}
-    >
-      <Text style={{ color: colors.foreground }}>{direction === 1 ? '+' : '−'}</Text>
-    </Pressable>
-  );
+function TimeColumn({ unit, value, onStep }: TimeColumnProps) {
   return (
-    <View style={styles.column}>
-      {renderButton(1)}
-      <Text style={{ color: colors.foreground }}>{text}</Text>
-      {renderButton(-1)}
+    <View className="items-center gap-2">
+      <IconButton icon="chevron-up" label={`Increase ${unit}`} onPress={() => onStep(1)} />
+      <View className="w-24 items-center rounded-field border border-border bg-raised py-3">
+        <Text variant="numberLarge">{String(value).padStart(2, '0')}</Text>
+      </View>
+      <IconButton icon="chevron-down" label={`Decrease ${unit}`} onPress={() => onStep(-1)} />
     </View>
   );
 }
 
 /** An inline picker for the browser, where DateTimePicker renders nothing. */
-export function FakeTimePicker({ time, isDark, onChange }: TimePickerProps) {
+export function FakeTimePicker({ time, is24Hour, onChange }: TimePickerProps) {
   const { hour, minute } = parseTimeOfDay(time);
-  const stepHour = (step: number) =>
-    onChange(formatTimeOfDay({ hour: (hour + step + 24) % 24, minute }));
-  const stepMinute = (step: number) =>
-    onChange(formatTimeOfDay({ hour, minute: (minute + step * MINUTE_STEP + 60) % 60 }));
+  const setHour = (value: number) => onChange(formatTimeOfDay({ hour: (value + 24) % 24, minute }));
+  const setMinute = (value: number) =>
+    onChange(formatTimeOfDay({ hour, minute: (value + 60) % 60 }));
+
   return (
-    <View style={styles.row}>
-      <Column unit="hour" text={time.slice(0, 2)} isDark={isDark} onStep={stepHour} />
-      <Column unit="minute" text={time.slice(3)} isDark={isDark} onStep={stepMinute} />
+    <View className="gap-4 self-center py-2">
+      {/* Hours precede minutes in right-to-left languages too. */}
+      <View className="flex-row items-center gap-3" style={{ direction: 'ltr' }}>
+        <TimeColumn
+          unit="hour"
+          value={is24Hour ? hour : hour % 12 || 12}
+          onStep={(step) => setHour(hour + step)}
+        />
+        <Text variant="numberLarge" color="muted">
+          :
+        </Text>
+        <TimeColumn
+          unit="minute"
+          value={minute}
+          onStep={(step) => setMinute(minute + step * MINUTE_STEP)}
+        />
+      </View>
+      {!is24Hour && (
+        <SegmentedControl
+          role="radio"
+          options={PERIOD_OPTIONS}
+          value={hour < 12 ? 'am' : 'pm'}
+          onChange={(period) => setHour((hour % 12) + (period === 'pm' ? 12 : 0))}
+        />
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.gap },
-  column: { alignItems: 'center', gap: spacing.gap },
-  button: { padding: spacing.screen, borderRadius: radii.button },
-});
