@@ -20,7 +20,11 @@ async function inspectImport(): Promise<void> {
   // npm runs a script in the project's root and passes the caller's directory as INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   assertFileSize(statSync(path).size);
-  console.log(JSON.stringify(await createImportReport(readFileSync(path), unit.data), null, 2));
+  const { report, rowIssues } = await createImportReport(readFileSync(path), unit.data);
+  for (const { line, reason, value } of rowIssues) {
+    console.error(`Line ${line}: ${reason} ${JSON.stringify(value)}`);
+  }
+  console.log(JSON.stringify(report, null, 2));
 }
 
 inspectImport().catch((error: Error) => {

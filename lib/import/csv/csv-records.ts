@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { ImportError } from '../import-error';
-import { yieldToEventLoop } from '../slices';
+import { yieldToEventLoop } from '@/lib/slices';
 
 const CHUNK_LENGTH = 128 * 1024;
 

@@ -1,13 +1,14 @@
+import { limits } from '@/lib/api/limits';
 import type { ImportedEntry, ImportedLog } from '../imported-log';
 import { shortenText } from './cell-text';
 import type { LogRow } from './log-row';
 import type { RowKind } from './set-labels';
 
-const MAX_ENTRY_COUNT = 100;
-const MAX_SET_COUNT = 200;
-const MAX_REST_SEC = 600;
-const MAX_NOTE_LENGTH = 500;
-const MAX_EXERCISE_NAME_LENGTH = 80;
+const MAX_ENTRY_COUNT = limits.session.planEntryCount.max;
+const MAX_SET_COUNT = limits.session.planEntrySets.max;
+const MAX_REST_SEC = limits.workoutExercise.restSec.max;
+const MAX_NOTE_LENGTH = limits.setLog.noteLength.max;
+const MAX_EXERCISE_NAME_LENGTH = limits.customExercise.nameLength.max;
 
 export interface SessionContext extends Pick<ImportedLog, 'skippedRows' | 'adjustedRows'> {
   getRowKind: (row: LogRow) => RowKind;

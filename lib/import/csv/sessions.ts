@@ -1,13 +1,14 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { limits } from '@/lib/api/limits';
 import type { ImportedSession } from '../imported-log';
-import { forEachInSlices } from '../slices';
+import { forEachInSlices } from '@/lib/slices';
 import { parseSessionDuration } from './cell-numbers';
 import { foldText } from './cell-text';
 import type { LogRow, RowContext } from './log-row';
 import { buildEntries, fitText, type SessionContext } from './session-entries';
 
-const MAX_NAME_LENGTH = 60;
-const MAX_NOTE_LENGTH = 2000;
+const MAX_NAME_LENGTH = limits.workout.nameLength.max;
+const MAX_NOTE_LENGTH = limits.session.noteLength.max;
 /** A longer session was left running. */
 const MAX_PLAUSIBLE_DURATION_SEC = 4 * 3600;
 const DEFAULT_DURATION_SEC = 3600;

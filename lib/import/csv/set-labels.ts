@@ -1,5 +1,5 @@
 import type { SetType } from '@/lib/api/generated/types.gen';
-import { forEachInSlices } from '../slices';
+import { forEachInSlices } from '@/lib/slices';
 import type { LogRow } from './log-row';
 
 /** `none` is a row that is not a set, such as a rest timer or a note. */

@@ -1,6 +1,6 @@
 import type { CustomExercise, Exercise, TrackingType } from '@/lib/api/generated/types.gen';
 import type { ImportedLog, ImportedSet } from '../imported-log';
-import { forEachInSlices } from '../slices';
+import { forEachInSlices } from '@/lib/slices';
 import { getNameKey, normalizeName } from './name-key';
 import { createNameMatcher, type MatchableExercise } from './name-matcher';
 

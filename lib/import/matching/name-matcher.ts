@@ -1,5 +1,5 @@
 import type { Equipment, Exercise } from '@/lib/api/generated/types.gen';
-import { forEachInSlices } from '../slices';
+import { forEachInSlices } from '@/lib/slices';
 import { getNameKey, type NameKey } from './name-key';
 
 export type MatchableExercise = Pick<Exercise, 'id' | 'names' | 'aliases' | 'equipment'>;

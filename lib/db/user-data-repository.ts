@@ -1,0 +1,65 @@
+import type {
+  CustomExercise,
+  FeedbackMessage,
+  Program,
+  ProgramEnrollment,
+  Reminder,
+  Session,
+  SetLog,
+  User,
+  Workout,
+} from '@/lib/api/generated/types.gen';
+import { splitIntoBatches } from '@/lib/slices';
+
+import { groupRows } from './bulk';
+import { listCustomExercises } from './custom-exercise-repository';
+import type { DatabaseReader } from './database';
+import { listEnrollments } from './enrollment-repository';
+import { listFeedback } from './feedback-repository';
+import { listPrograms } from './program-repository';
+import { listReminders } from './reminder-repository';
+import { listSessions } from './session-repository';
+import { listSetLogsOfSessions } from './set-log-repository';
+import { getIds } from './synced-tables';
+import { getUser } from './user-repository';
+import { listWorkouts } from './workout-repository';
+
+/** Keeps each query short, so that the screen can draw between two of them. */
+const SESSIONS_PER_QUERY = 100;
+
+export interface UserData {
+  account: User;
+  customExercises: CustomExercise[];
+  workouts: Workout[];
+  programs: Program[];
+  programEnrollments: ProgramEnrollment[];
+  sessions: Session[];
+  setLogs: SetLog[];
+  reminders: Reminder[];
+  feedbackMessages: FeedbackMessage[];
+}
+
+async function listSetLogsInOrder(db: DatabaseReader, sessionIds: string[]): Promise<SetLog[]> {
+  const setLogsBySession: SetLog[][] = [];
+  for (const ids of splitIntoBatches(sessionIds, SESSIONS_PER_QUERY)) {
+    const groups = groupRows(await listSetLogsOfSessions(db, ids), ({ sessionId }) => sessionId);
+    setLogsBySession.push(...ids.map((id) => groups.get(id) ?? []));
+  }
+  return setLogsBySession.flat();
+}
+
+/** Returns everything that the user owns as the screens see it, with history oldest first. */
+export async function getUserData(db: DatabaseReader): Promise<UserData> {
+  const sessions = (await listSessions(db)).reverse();
+  return {
+    account: await getUser(db),
+    customExercises: await listCustomExercises(db),
+    workouts: await listWorkouts(db),
+    programs: await listPrograms(db),
+    programEnrollments: await listEnrollments(db),
+    sessions,
+    setLogs: await listSetLogsInOrder(db, getIds(sessions)),
+    reminders: (await listReminders(db)).map(({ localNotificationId, ...reminder }) => reminder),
+    feedbackMessages: (await listFeedback(db)).map(({ status, ...message }) => message),
+  };
+}

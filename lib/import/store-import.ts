@@ -1,0 +1,59 @@
+import type { UserDatabase, WriteTransaction } from '@/lib/db/database';
+import { saveWholeSessions } from '@/lib/db/import-repository';
+import { saveRows } from '@/lib/db/synced-rows';
+import {
+  customExerciseTable,
+  enrollmentTable,
+  programTable,
+  reminderTable,
+  workoutTable,
+} from '@/lib/db/synced-tables';
+import { updateUser } from '@/lib/db/user-repository';
+import { splitIntoBatches, yieldToEventLoop, type ProgressListener } from '@/lib/slices';
+import type { ImportPreview } from './import-preview';
+import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows } from './import-rows';
+import { recordImport } from './last-import';
+import { buildLogRows } from './log-rows';
+import { selectNewRows } from './new-rows';
+
+/** About 500 sets, which is one SQL statement. */
+const SESSIONS_PER_BATCH = 25;
+
+async function saveSessions(tx: WriteTransaction, rows: ImportRows, onProgress?: ProgressListener) {
+  const batches = splitIntoBatches(rows.sessions, SESSIONS_PER_BATCH);
+  for (const [index, batch] of batches.entries()) {
+    const sessions = batch.map(({ session }) => session);
+    const setLogs = batch.flatMap((item) => item.setLogs);
+    await saveWholeSessions(tx, sessions, setLogs);
+    onProgress?.((index + 1) / batches.length);
+    await yieldToEventLoop();
+  }
+}
+
+/** Writes the previewed import in one transaction, and returns what it added. */
+export function storeImport(
+  database: UserDatabase,
+  { content }: ImportPreview,
+  onProgress?: ProgressListener,
+): Promise<ImportCounts> {
+  return database.write(async (tx) => {
+    const fileRows =
+      content.kind === 'backup'
+        ? content.rows
+        : await buildLogRows(content.log, content.matches, new Date(tx.now));
+    // A sync may have added rows since the preview.
+    const rows = await selectNewRows(tx, fileRows);
+    const counts = countImportRows(rows);
+    if (isEmptyImport(counts)) return counts;
+
+    await saveRows(tx, customExerciseTable, rows.customExercises);
+    await saveRows(tx, workoutTable, rows.workouts);
+    await saveRows(tx, programTable, rows.programs);
+    await saveRows(tx, enrollmentTable, rows.programEnrollments);
+    await saveRows(tx, reminderTable, rows.reminders);
+    await saveSessions(tx, rows, onProgress);
+    if (rows.settings) await updateUser(tx, rows.settings);
+    await recordImport(tx, rows);
+    return counts;
+  });
+}
