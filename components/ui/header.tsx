@@ -42,7 +42,7 @@ export function Header({ title, dismissal = 'back', action }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">
-      <View className="min-w-11 grow items-start">
+      <View className="grow items-start">
         <IconButton
           icon={dismissal === 'back' ? 'chevron-left' : 'close'}
           label={t(`common.${dismissal}`)}
@@ -54,7 +54,9 @@ export function Header({ title, dismissal = 'back', action }: HeaderProps) {
           {title}
         </Text>
       )}
-      <View className="min-w-11 grow items-end">{action}</View>
+      <View className="grow items-end">
+        <View className="min-w-11 items-end">{action}</View>
+      </View>
     </View>
   );
 }
