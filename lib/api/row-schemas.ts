@@ -1,5 +1,7 @@
 import type * as z from 'zod';
 
+import { roundToDecimals } from '@/lib/domain/units';
+
 import {
   zAccountSettings,
   zCustomExercise,
@@ -14,6 +16,7 @@ import {
 
 // The generated schemas, plus the server's rules that OpenAPI cannot express.
 
+const LOAD_DECIMAL_COUNT = 4;
 const MIN_DATE = '1900-01-01';
 const DATE_FIELD_PATTERN = /(At|Date)$/;
 /** With the `u` flag, the surrogate range matches only unpaired surrogates. */
@@ -40,7 +43,14 @@ function hasUniqueValues(values: unknown[]): boolean {
   return new Set(values).size === values.length;
 }
 
+/** The server stores loads with four decimals, and every device must hold the same value. */
+function roundLoad<Row extends { loadKg: number | null }>(row: Row): Row {
+  if (row.loadKg === null) return row;
+  return { ...row, loadKg: roundToDecimals(row.loadKg, LOAD_DECIMAL_COUNT) };
+}
+
 export const workoutSchema = requireStorableValues(zWorkout)
+  .overwrite((workout) => ({ ...workout, exercises: workout.exercises.map(roundLoad) }))
   .refine(({ weekdays }) => hasUniqueValues(weekdays), 'Expected unique weekdays')
   .refine(({ exercises }) => hasUniqueValues(exercises.map(({ id }) => id)), 'Expected unique ids')
   .refine(({ exercises }) => {
@@ -57,7 +67,7 @@ export const programSchema = requireStorableValues(zProgram)
 
 export const enrollmentSchema = requireStorableValues(zProgramEnrollment);
 export const sessionSchema = requireStorableValues(zSession);
-export const setLogSchema = requireStorableValues(zSetLog);
+export const setLogSchema = requireStorableValues(zSetLog).overwrite(roundLoad);
 export const reminderSchema = requireStorableValues(zReminder);
 export const customExerciseSchema = requireStorableValues(zCustomExercise);
 export const accountSettingsSchema = requireStorableValues(zAccountSettings);

@@ -62,7 +62,6 @@ export async function openUserDatabase(
 ): Promise<UserDatabase> {
   const connection = await services.sqlStorage.openDatabase(getDatabaseFileName(userId));
   try {
-    await connection.executeSql('pragma journal_mode = wal', []);
     await migrateDatabase(connection);
   } catch (error) {
     await connection.close().catch(() => undefined);

@@ -9,6 +9,7 @@ import {
   hasEstimate,
   hasHold,
   hasReps,
+  isPerformed,
   isWorkingSet,
   setLogs,
 } from './schema/training';
@@ -100,10 +101,10 @@ export async function getBestSets(
   }
 
   return {
-    heaviestLoad: await getFirstSet(hasReps, desc(setLogs.loadKg), desc(setLogs.actualReps)),
+    heaviestLoad: await getFirstSet(isPerformed, desc(setLogs.loadKg), desc(setLogs.actualReps)),
     bestEstimate: await getFirstSet(hasEstimate, desc(estimateRank)),
     mostReps: await getFirstSet(hasReps, desc(setLogs.actualReps), desc(setLogs.loadKg)),
     longestHold: await getFirstSet(hasHold, desc(setLogs.actualSec)),
-    leastAssistance: await getFirstSet(hasReps, asc(setLogs.loadKg)),
+    leastAssistance: await getFirstSet(isPerformed, asc(setLogs.loadKg)),
   };
 }

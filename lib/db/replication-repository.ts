@@ -85,5 +85,5 @@ export async function restartReplication(tx: WriteTransaction): Promise<void> {
     const rows = [...versions].map(([id, updatedAt]) => ({ id, updatedAt }));
     await markPending(tx, table.name, rows);
   }
-  await updateSyncProgress(tx, { revisions: {}, catalogCursor: null, catalogUpdatedAt: null });
+  await updateSyncProgress(tx, { revisions: {}, catalogCursor: null });
 }

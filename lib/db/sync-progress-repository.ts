@@ -9,8 +9,6 @@ const INITIAL_PROGRESS: SyncProgress = {
   revisions: {},
   serverOffsetMs: 0,
   catalogCursor: null,
-  catalogUpdatedAt: null,
-  catalogFetchedAt: null,
   hasLoadedAccount: false,
   lastSyncedAt: null,
 };

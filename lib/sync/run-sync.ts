@@ -19,7 +19,7 @@ export async function runSync(context: SyncContext): Promise<void> {
   await database.write((tx) => updateSyncProgress(tx, { serverOffsetMs }));
 
   await syncAccount(context, status.accountUpdatedAt);
-  await pullCatalog(context, status);
+  await pullCatalog(context, status.catalogUpdatedAt);
   for (const table of planningTables) await pullTable(context, table, status.revisions[table.name]);
   await database.write((tx) => updateSyncProgress(tx, { hasLoadedAccount: true }));
 

@@ -63,6 +63,7 @@ export async function createSyncEngine(
   const abortController = new AbortController();
   const { signal } = abortController;
   const scheduler = createSyncScheduler(attemptSync, clock);
+  let hasWrittenSinceRunStart = false;
 
   function reportError(error: unknown): void {
     if (!signal.aborted) crashReporter.captureError(error);
@@ -74,11 +75,12 @@ export async function createSyncEngine(
 
   function schedulePendingRows(): void {
     const { pendingCount, isSyncing } = store.getState();
-    if (pendingCount > 0 && !isSyncing) scheduler.runSoon();
+    if (hasWrittenSinceRunStart && pendingCount > 0 && !isSyncing) scheduler.runSoon();
   }
 
   async function attemptSync(): Promise<SyncOutcome> {
     const token = getToken();
+    hasWrittenSinceRunStart = false;
     try {
       if (!(await connectivity.isOnline())) {
         store.setState({ isOffline: true });
@@ -103,6 +105,7 @@ export async function createSyncEngine(
 
   const subscriptions = [
     database.subscribe((changedTables) => {
+      hasWrittenSinceRunStart ||= changedTables.has('unsynced_rows');
       if (changedTables.has('unsynced_rows') || changedTables.has('sync_progress')) {
         void refreshStatus().then(schedulePendingRows);
       }

@@ -33,8 +33,6 @@ export const syncProgress = sqliteTable('sync_progress', {
   /** Server time minus device time. */
   serverOffsetMs: integer('server_offset_ms').notNull(),
   catalogCursor: text('catalog_cursor'),
-  catalogUpdatedAt: text('catalog_updated_at'),
-  catalogFetchedAt: text('catalog_fetched_at'),
   hasLoadedAccount: integer('has_loaded_account', { mode: 'boolean' }).notNull(),
   lastSyncedAt: text('last_synced_at'),
 });

@@ -24,6 +24,7 @@ const syncedColumns = {
 export const isWorkingSet = sql`set_type <> 'warmup'`;
 export const hasReps = sql`actual_reps > 0`;
 export const hasHold = sql`actual_sec > 0`;
+export const isPerformed = sql`(actual_reps > 0 or actual_sec > 0)`;
 export const hasEstimate = sql`load_kg > 0 and actual_reps between 1 and 12`;
 /** Epley's one-rep maximum times 30. One rep is the load itself. */
 export const estimateRank = sql`load_kg * (case actual_reps when 1 then 30 else 30 + actual_reps end)`;
@@ -145,7 +146,7 @@ export const setLogs = sqliteTable(
     index('set_logs_by_exercise').on(table.exerciseId, table.completedAt).where(isLive),
     index('set_logs_by_load')
       .on(table.exerciseId, table.loadKg, table.actualReps)
-      .where(sql`${isLive} and ${isWorkingSet} and ${hasReps}`),
+      .where(sql`${isLive} and ${isWorkingSet} and ${isPerformed}`),
     index('set_logs_by_estimate')
       .on(table.exerciseId, estimateRank)
       .where(sql`${isLive} and ${isWorkingSet} and ${hasEstimate}`),

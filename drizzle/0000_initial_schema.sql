@@ -84,8 +84,6 @@ CREATE TABLE `sync_progress` (
 	`revisions` text NOT NULL,
 	`server_offset_ms` integer NOT NULL,
 	`catalog_cursor` text,
-	`catalog_updated_at` text,
-	`catalog_fetched_at` text,
 	`has_loaded_account` integer NOT NULL,
 	`last_synced_at` text
 );
@@ -198,7 +196,7 @@ CREATE TABLE `set_logs` (
 --> statement-breakpoint
 CREATE INDEX `set_logs_by_session` ON `set_logs` (`session_id`,`exercise_position`,`set_index`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `set_logs_by_exercise` ON `set_logs` (`exercise_id`,`completed_at`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `set_logs_by_load` ON `set_logs` (`exercise_id`,`load_kg`,`actual_reps`) WHERE deleted_at is null and set_type <> 'warmup' and actual_reps > 0;--> statement-breakpoint
+CREATE INDEX `set_logs_by_load` ON `set_logs` (`exercise_id`,`load_kg`,`actual_reps`) WHERE deleted_at is null and set_type <> 'warmup' and (actual_reps > 0 or actual_sec > 0);--> statement-breakpoint
 CREATE INDEX `set_logs_by_estimate` ON `set_logs` (`exercise_id`,load_kg * (case actual_reps when 1 then 30 else 30 + actual_reps end)) WHERE deleted_at is null and set_type <> 'warmup' and load_kg > 0 and actual_reps between 1 and 12;--> statement-breakpoint
 CREATE INDEX `set_logs_by_reps` ON `set_logs` (`exercise_id`,`actual_reps`,`load_kg`) WHERE deleted_at is null and set_type <> 'warmup' and actual_reps > 0;--> statement-breakpoint
 CREATE INDEX `set_logs_by_hold` ON `set_logs` (`exercise_id`,`actual_sec`) WHERE deleted_at is null and set_type <> 'warmup' and actual_sec > 0;--> statement-breakpoint
