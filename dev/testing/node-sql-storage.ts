@@ -44,6 +44,9 @@ export function createDirectorySqlStorage(directory: string): SqlStorage {
   return {
     async openDatabase(fileName) {
       const database = new Database(path.join(directory, fileName));
+      // As lib/services sets them on the phone.
+      database.pragma('journal_mode = wal');
+      database.pragma('synchronous = full');
       return createConnection(database, () => database.close());
     },
     async deleteDatabase(fileName) {

@@ -1,3 +1,4 @@
+import { FIXED_USER } from '@/dev/api/fixed-user';
 import type {
   CuratedProgram,
   CustomExercise,
@@ -30,19 +31,7 @@ function buildSyncedFields() {
 }
 
 export function buildUser(overrides: Partial<User> = {}): User {
-  return {
-    id: '20000000-0000-4000-8000-000000000001',
-    email: 'lifter@example.com',
-    displayName: null,
-    locale: 'en',
-    weightUnit: 'kg',
-    soundOn: true,
-    remindersEnabled: true,
-    plateSettings: null,
-    createdAt: TIMESTAMP,
-    updatedAt: TIMESTAMP,
-    ...overrides,
-  };
+  return { ...FIXED_USER, ...overrides };
 }
 
 export function buildExercise(overrides: Partial<Exercise> = {}): Exercise {
