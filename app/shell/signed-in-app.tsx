@@ -1,5 +1,7 @@
 import { NavigationRoot } from '@/app/navigation/navigation-root';
 import { SignedInStack } from '@/app/navigation/signed-in-stack';
+import { SessionLauncher } from '@/app/session/session-launcher';
+import { SessionProvider } from '@/app/session/session-provider';
 import { AccountContext } from '@/hooks/use-account';
 import type { OpenAccount } from '@/lib/auth/auth-state';
 
@@ -13,9 +15,12 @@ export function SignedInApp({ account }: { account: OpenAccount }) {
       <DatabaseQueryProvider>
         <UserProvider>
           <ExercisesProvider>
-            <NavigationRoot>
-              <SignedInStack />
-            </NavigationRoot>
+            <SessionProvider>
+              <NavigationRoot>
+                <SignedInStack />
+                <SessionLauncher />
+              </NavigationRoot>
+            </SessionProvider>
           </ExercisesProvider>
         </UserProvider>
       </DatabaseQueryProvider>

@@ -1,3 +1,4 @@
+import { isCurrentSet } from './current-set';
 import {
   discardSession,
   finishSession,
@@ -9,7 +10,7 @@ import {
 import { getNextPosition, getPreviousPosition, goToExercise } from './navigation-transitions';
 import { editExerciseNote, editSessionNote } from './note-transitions';
 import { addExercise, moveExercise, removeExercise, swapExercise } from './plan-transitions';
-import type { SessionAction } from './session-action';
+import type { ActionOf, SessionAction } from './session-action';
 import { getEffects, type SessionResult } from './session-effects';
 import type { SessionState } from './session-state';
 import { getLastSetMs, isInProgress, toIsoString } from './session-time';
@@ -33,15 +34,22 @@ const ACTIONS_AFTER_END: SessionAction['type'][] = [
   'enter_foreground',
 ];
 
+function applyValues(
+  state: SessionState,
+  { set, values }: ActionOf<'complete_set' | 'start_timed_set'>,
+): SessionState {
+  return values && isCurrentSet(state, set) ? editDraft(state, values) : state;
+}
+
 function applyAction(state: SessionState, action: SessionAction): SessionState {
   const { nowMs } = action;
   switch (action.type) {
     case 'edit_draft':
       return editDraft(state, action.values);
     case 'complete_set':
-      return completeSet(state, action);
+      return completeSet(applyValues(state, action), action);
     case 'start_timed_set':
-      return startTimedSet(state, action);
+      return startTimedSet(applyValues(state, action), action);
     case 'cancel_timed_set':
       return cancelTimer(state, 'timed_set');
     case 'edit_set':

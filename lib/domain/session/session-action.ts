@@ -12,10 +12,11 @@ export type EntryTargets = Pick<
 
 /** A command that does not apply to the current state changes nothing. */
 export type SessionCommand =
-  // Sets. `setLogId` of `complete_set` and `start_timed_set` is a new UUID.
+  // Sets. `setLogId` of `complete_set` and `start_timed_set` is a new UUID, and
+  // their `values` edit the draft first, provided that `set` is the current set.
   | { type: 'edit_draft'; values: Partial<SetValues> }
-  | { type: 'complete_set'; set: SetKey; setLogId: string }
-  | { type: 'start_timed_set'; set: SetKey; setLogId: string }
+  | { type: 'complete_set'; set: SetKey; setLogId: string; values?: Partial<SetValues> }
+  | { type: 'start_timed_set'; set: SetKey; setLogId: string; values?: Partial<SetValues> }
   | { type: 'cancel_timed_set' }
   | { type: 'edit_set'; setLogId: string; values: Partial<SetValues> }
   | { type: 'undo_set'; setLogId: string }

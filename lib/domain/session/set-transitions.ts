@@ -69,7 +69,10 @@ export function completeSet(state: SessionState, action: ActionOf<'complete_set'
   return advanceFrom(recountWarmups(cleared, log, set.isWarmup), log, action.nowMs);
 }
 
-export function editSet(state: SessionState, action: ActionOf<'edit_set'>): SessionState {
+export function editSet(
+  state: SessionState,
+  action: Pick<ActionOf<'edit_set'>, 'setLogId' | 'values'>,
+): SessionState {
   const log = state.setLogs.find(({ id }) => id === action.setLogId);
   if (!log) return state;
   const editedLog = { ...log, ...clampSetValues(action.values) };

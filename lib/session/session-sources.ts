@@ -1,0 +1,64 @@
+import type { DatabaseReader } from '@/lib/db/database';
+import { getSession } from '@/lib/db/session-repository';
+import { getUser } from '@/lib/db/user-repository';
+import { getWorkout } from '@/lib/db/workout-repository';
+import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { SessionExercise } from '@/lib/domain/session/session-state';
+import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
+
+import { loadExerciseHistory } from './exercise-history';
+
+export type StartRequest =
+  | { workoutId: string; programSlot?: { enrollmentId: string; week: number; weekday: number } }
+  | { repeatedSessionId: string }
+  | { isEmpty: true };
+
+export type ExerciseTraits = Pick<ExerciseInfo, 'id' | 'trackingType' | 'equipment'>;
+
+export async function loadSessionExercise(
+  db: DatabaseReader,
+  { id, trackingType, equipment }: ExerciseTraits,
+  runningSessionId?: string,
+): Promise<SessionExercise> {
+  const history = await loadExerciseHistory(db, id, { excludeSessionId: runningSessionId });
+  return { id, trackingType, equipment, history };
+}
+
+async function loadSource(
+  db: DatabaseReader,
+  request: StartRequest,
+): Promise<SessionSource | null> {
+  if ('isEmpty' in request) return { type: 'empty' };
+  if ('repeatedSessionId' in request) {
+    const session = await getSession(db, request.repeatedSessionId);
+    return session && { type: 'past_session', session };
+  }
+  const workout = await getWorkout(db, request.workoutId);
+  const programSlot = request.programSlot && {
+    enrollmentId: request.programSlot.enrollmentId,
+    programWeek: request.programSlot.week,
+    programWeekday: request.programSlot.weekday,
+  };
+  return workout && { type: 'workout', workout, programSlot };
+}
+
+function listExerciseIds(source: SessionSource): string[] {
+  if (source.type === 'empty') return [];
+  const entries = source.type === 'workout' ? source.workout.exercises : source.session.plan;
+  return [...new Set(entries.map(({ exerciseId }) => exerciseId))];
+}
+
+/** Returns null when the workout or session that `request` names has been deleted. */
+export async function loadStartInput(
+  db: DatabaseReader,
+  request: StartRequest,
+  getExercise: (exerciseId: string) => ExerciseTraits,
+): Promise<Omit<StartSessionInput, 'sessionId' | 'nowMs'> | null> {
+  const source = await loadSource(db, request);
+  if (!source) return null;
+  const { weightUnit, plateSettings } = await getUser(db);
+  const exercises = await Promise.all(
+    listExerciseIds(source).map((id) => loadSessionExercise(db, getExercise(id))),
+  );
+  return { source, exercises, settings: { weightUnit, plateSettings } };
+}
