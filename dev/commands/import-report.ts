@@ -27,8 +27,9 @@ function getSessionVolumeKg({ session, setLogs }: SessionWithSets): number {
 async function readRows(text: string, unit?: WeightUnit) {
   if (isJsonText(text)) return { rows: await parseBackup(text), skippedRows: [], adjustedRows: [] };
   const log = await parseLog(text, { unit });
-  const matches = await matchExercises(log, { catalog, custom: [] });
-  return { ...log, rows: await buildLogRows(log, matches, new Date()) };
+  const knownExercises = { catalog, custom: [] };
+  const matches = await matchExercises(log, knownExercises);
+  return { ...log, rows: await buildLogRows({ log, matches }, knownExercises, new Date()) };
 }
 
 /** Runs the app's parser and matcher on a file. `rowIssues` are the rows that a preview lists. */

@@ -1,3 +1,5 @@
+import { isNull } from 'drizzle-orm';
+
 import type {
   CustomExercise,
   FeedbackMessage,
@@ -18,8 +20,9 @@ import { listEnrollments } from './enrollment-repository';
 import { listFeedback } from './feedback-repository';
 import { listPrograms } from './program-repository';
 import { listReminders } from './reminder-repository';
+import { programs, sessions, setLogs, workouts } from './schema/training';
 import { listSessions } from './session-repository';
-import { listSetLogsOfSessions } from './set-log-repository';
+import { isVisibleSetLog, listSetLogsOfSessions } from './set-log-repository';
 import { getIds } from './synced-tables';
 import { getUser } from './user-repository';
 import { listWorkouts } from './workout-repository';
@@ -50,16 +53,25 @@ async function listSetLogsInOrder(db: DatabaseReader, sessionIds: string[]): Pro
 
 /** Returns everything that the user owns as the screens see it, with history oldest first. */
 export async function getUserData(db: DatabaseReader): Promise<UserData> {
-  const sessions = (await listSessions(db)).reverse();
+  const history = (await listSessions(db)).reverse();
   return {
     account: await getUser(db),
     customExercises: await listCustomExercises(db),
     workouts: await listWorkouts(db),
     programs: await listPrograms(db),
     programEnrollments: await listEnrollments(db),
-    sessions,
-    setLogs: await listSetLogsInOrder(db, getIds(sessions)),
+    sessions: history,
+    setLogs: await listSetLogsInOrder(db, getIds(history)),
     reminders: (await listReminders(db)).map(({ localNotificationId, ...reminder }) => reminder),
     feedbackMessages: (await listFeedback(db)).map(({ status, ...message }) => message),
+  };
+}
+
+export async function countUserData(db: DatabaseReader) {
+  return {
+    sessions: await db.$count(sessions, isNull(sessions.deletedAt)),
+    sets: await db.$count(setLogs, isVisibleSetLog),
+    workouts: await db.$count(workouts, isNull(workouts.deletedAt)),
+    programs: await db.$count(programs, isNull(programs.deletedAt)),
   };
 }

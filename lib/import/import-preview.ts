@@ -1,21 +1,20 @@
 import { listExercises } from '@/lib/db/catalog-repository';
 import { listCustomExercises } from '@/lib/db/custom-exercise-repository';
-import type { UserDatabase } from '@/lib/db/database';
+import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
 import { getLiveIds } from '@/lib/db/import-repository';
 import { sessionTable } from '@/lib/db/synced-tables';
 import { toLocalDate } from '@/lib/domain/local-date';
 import { forEachInSlices } from '@/lib/slices';
 import { parseLog, type ParseOptions } from './csv/parse-log';
 import { getSessionId } from './import-ids';
-import { countImportRows, type ImportRows, type ImportSource } from './import-rows';
+import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows, type ImportSource } from './import-rows';
 import type { ImportedLog, ImportedSession } from './imported-log';
-import { matchExercises, type ExerciseMatch, type MatchTarget } from './matching/exercise-matches';
+import type { MatchedLog } from './log-rows';
+import { matchExercises, type KnownExercises } from './matching/exercise-matches';
 import { selectNewRows } from './new-rows';
 import { isJsonText, parseBackup } from './parse-backup';
 
-export type ImportContent =
-  | { kind: 'log'; log: ImportedLog; matches: ExerciseMatch[] }
-  | { kind: 'backup'; rows: ImportRows };
+type ImportContent = ({ kind: 'log' } & MatchedLog) | { kind: 'backup'; rows: ImportRows };
 
 /** What a file would add to the account. */
 export interface ImportPreview {
@@ -23,9 +22,14 @@ export interface ImportPreview {
   content: ImportContent;
   /** The local date of each new session, oldest first. */
   sessionDates: string[];
-  setCount: number;
+  counts: Pick<ImportCounts, 'sessions' | 'sets'> & Partial<ImportCounts>;
   /** The file's sessions that the account already has. */
   existingSessionCount: number;
+}
+
+export async function getKnownExercises(db: DatabaseReader): Promise<KnownExercises> {
+  const catalog = (await listExercises(db)).filter(({ active }) => active);
+  return { catalog, custom: await listCustomExercises(db) };
 }
 
 async function previewBackup(database: UserDatabase, fileRows: ImportRows): Promise<ImportPreview> {
@@ -34,28 +38,24 @@ async function previewBackup(database: UserDatabase, fileRows: ImportRows): Prom
     source: rows.source,
     content: { kind: 'backup', rows },
     sessionDates: rows.sessions.map(({ session }) => session.localDate).sort(),
-    setCount: countImportRows(rows).sets,
+    counts: countImportRows(rows),
     existingSessionCount: fileRows.sessions.length - rows.sessions.length,
   };
 }
 
 async function previewLog(database: UserDatabase, fileLog: ImportedLog): Promise<ImportPreview> {
-  const { liveIds, ...knownExercises } = await database.read(async (db) => ({
-    liveIds: await getLiveIds(db, sessionTable),
-    catalog: (await listExercises(db)).filter(({ active }) => active),
-    custom: await listCustomExercises(db),
-  }));
+  const liveIds = await database.read((db) => getLiveIds(db, sessionTable));
   const sessions: ImportedSession[] = [];
   await forEachInSlices(fileLog.sessions, (session) => {
     if (!liveIds.has(getSessionId(session))) sessions.push(session);
   });
   const log = { ...fileLog, sessions };
-  const matches = await matchExercises(log, knownExercises);
+  const matches = await matchExercises(log, await database.read(getKnownExercises));
   return {
     source: log.source,
     content: { kind: 'log', log, matches },
     sessionDates: sessions.map(({ startedAt }) => toLocalDate(startedAt)),
-    setCount: matches.reduce((count, { setCount }) => count + setCount, 0),
+    counts: { sessions: sessions.length, sets: matches.reduce((count, { setCount }) => count + setCount, 0) },
     existingSessionCount: fileLog.sessions.length - sessions.length,
   };
 }
@@ -71,16 +71,20 @@ export async function previewImport(
     : previewLog(database, await parseLog(text, options));
 }
 
-/** Returns `preview` with the exercise `name` matched to `target`, or to a new custom exercise. */
+export function hasNewRows({ counts }: ImportPreview): boolean {
+  return !isEmptyImport(counts);
+}
+
+/** Returns `preview` with the exercise `name` matched to `exerciseId`; null is a new one. */
 export function changeMatch(
   preview: ImportPreview,
   name: string,
-  target: MatchTarget | null,
+  exerciseId: string | null,
 ): ImportPreview {
   const { content } = preview;
   if (content.kind !== 'log') return preview;
   const matches = content.matches.map((match) =>
-    match.name === name ? { ...match, target } : match,
+    match.name === name ? { ...match, exerciseId } : match,
   );
   return { ...preview, content: { ...content, matches } };
 }

@@ -52,6 +52,6 @@ export function countImportRows(rows: ImportRows): ImportCounts {
   };
 }
 
-export function isEmptyImport(counts: ImportCounts): boolean {
+export function isEmptyImport(counts: Partial<ImportCounts>): boolean {
   return Object.values(counts).every((count) => count === 0);
 }

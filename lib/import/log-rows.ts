@@ -1,20 +1,25 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
+import type { SessionPlanEntry, TrackingType } from '@/lib/api/generated/types.gen';
 import { toLocalDate } from '@/lib/domain/local-date';
 import { isWorkingSet } from '@/lib/domain/volume';
 import { forEachInSlices } from '@/lib/slices';
 import { getCustomExerciseId, getSessionId, getSetLogId } from './import-ids';
 import type { ImportRows, SessionWithSets } from './import-rows';
 import type { ImportedEntry, ImportedLog, ImportedSession } from './imported-log';
-import { getTrackingType, type ExerciseMatch, type MatchTarget } from './matching/exercise-matches';
+import type { ExerciseMatch, KnownExercises } from './matching/exercise-matches';
 import { getNameKey } from './matching/name-key';
 
 const DEFAULT_REST_SEC = 90;
 
+interface MatchTarget {
+  exerciseId: string;
+  trackingType: TrackingType;
+}
+
 type MatchedEntry = ImportedEntry & MatchTarget;
 
 /** Sets that are all timed, or all counted, show as logged whatever the exercise's usual type. */
-function getEntryTrackingType({ sets, trackingType }: MatchedEntry): MatchTarget['trackingType'] {
+function getEntryTrackingType({ sets, trackingType }: MatchedEntry): TrackingType {
   if (sets.every(({ actualReps }) => actualReps === null)) return 'duration';
   const hasOnlyReps = sets.every(({ actualReps, actualSec }) => actualReps && actualSec === null);
   return trackingType === 'duration' && hasOnlyReps ? 'bodyweight_reps' : trackingType;
@@ -77,7 +82,7 @@ function buildSessionRows(imported: ImportedSession, entries: MatchedEntry[]): S
 
 function buildCustomExercises(matches: readonly ExerciseMatch[], createdAt: Date) {
   const exercises = matches
-    .filter(({ target }) => target === null)
+    .filter(({ exerciseId }) => exerciseId === null)
     .map(({ name, loggedTrackingType }): ImportRows['customExercises'][number] => ({
       id: getCustomExerciseId(name),
       name,
@@ -91,21 +96,30 @@ function buildCustomExercises(matches: readonly ExerciseMatch[], createdAt: Date
   return [...new Map(exercises.reverse().map((exercise) => [exercise.id, exercise])).values()];
 }
 
-/** Converts another app's log to rows. `matches` must hold every exercise name of `log`. */
+function getTargetsByName(matches: readonly ExerciseMatch[], { catalog, custom }: KnownExercises) {
+  const trackingTypes = new Map([...catalog, ...custom].map((item) => [item.id, item.trackingType]));
+  return new Map(
+    matches.map((match): [string, MatchTarget] => {
+      const exerciseId = match.exerciseId ?? getCustomExerciseId(match.name);
+      const trackingType = trackingTypes.get(exerciseId) ?? match.loggedTrackingType;
+      return [match.name, { exerciseId, trackingType }];
+    }),
+  );
+}
+
+export interface MatchedLog {
+  log: ImportedLog;
+  /** Holds every exercise name of `log`. */
+  matches: ExerciseMatch[];
+}
+
+/** Converts another app's log to the app's rows. */
 export async function buildLogRows(
-  log: ImportedLog,
-  matches: readonly ExerciseMatch[],
+  { log, matches }: MatchedLog,
+  knownExercises: KnownExercises,
   now: Date,
 ): Promise<ImportRows> {
-  const targetsByName = new Map(
-    matches.map((match): [string, MatchTarget] => [
-      match.name,
-      {
-        exerciseId: match.target?.exerciseId ?? getCustomExerciseId(match.name),
-        trackingType: getTrackingType(match),
-      },
-    ]),
-  );
+  const targetsByName = getTargetsByName(matches, knownExercises);
   function matchEntry(entry: ImportedEntry): MatchedEntry {
     const target = targetsByName.get(entry.exerciseName);
     if (!target) throw new Error(`matches has no entry for "${entry.exerciseName}"`);

@@ -10,7 +10,7 @@ import {
 } from '@/lib/db/synced-tables';
 import { updateUser } from '@/lib/db/user-repository';
 import { splitIntoBatches, yieldToEventLoop, type ProgressListener } from '@/lib/slices';
-import type { ImportPreview } from './import-preview';
+import { getKnownExercises, type ImportPreview } from './import-preview';
 import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows } from './import-rows';
 import { recordImport } from './last-import';
 import { buildLogRows } from './log-rows';
@@ -40,7 +40,7 @@ export function storeImport(
     const fileRows =
       content.kind === 'backup'
         ? content.rows
-        : await buildLogRows(content.log, content.matches, new Date(tx.now));
+        : await buildLogRows(content, await getKnownExercises(tx), new Date(tx.now));
     // A sync may have added rows since the preview.
     const rows = await selectNewRows(tx, fileRows);
     const counts = countImportRows(rows);

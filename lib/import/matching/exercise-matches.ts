@@ -6,11 +6,6 @@ import { createNameMatcher, type MatchableExercise } from './name-matcher';
 
 const ASSISTED_NAME = /assist|asistid|unterstutz|مساعد/;
 
-export interface MatchTarget {
-  exerciseId: string;
-  trackingType: TrackingType;
-}
-
 /** One exercise name of the file. */
 export interface ExerciseMatch {
   name: string;
@@ -18,7 +13,7 @@ export interface ExerciseMatch {
   /** How the file's sets track the exercise, which is the type of a new custom exercise. */
   loggedTrackingType: TrackingType;
   /** Null creates a custom exercise with this name. */
-  target: MatchTarget | null;
+  exerciseId: string | null;
 }
 
 export interface KnownExercises {
@@ -45,7 +40,10 @@ function groupSetsByName({ sessions }: ImportedLog): Map<string, ImportedSet[]> 
   return setsByName;
 }
 
-/** Matches each name to the lifter's own exercise of that name, else to the catalog. */
+/**
+ * Matches each name to the lifter's own exercise of that name, else to the catalog. Unmatched names
+ * come first, and within each group the most used.
+ */
 export async function matchExercises(
   log: ImportedLog,
   { catalog, custom }: KnownExercises,
@@ -59,12 +57,12 @@ export async function matchExercises(
       name,
       setCount: sets.length,
       loggedTrackingType: inferTrackingType(name, sets),
-      target: exercise ? { exerciseId: exercise.id, trackingType: exercise.trackingType } : null,
+      exerciseId: exercise?.id ?? null,
     });
   });
-  return matches.sort((first, second) => second.setCount - first.setCount);
-}
-
-export function getTrackingType({ target, loggedTrackingType }: ExerciseMatch): TrackingType {
-  return target?.trackingType ?? loggedTrackingType;
+  return matches.sort(
+    (first, second) =>
+      Number(first.exerciseId !== null) - Number(second.exerciseId !== null) ||
+      second.setCount - first.setCount,
+  );
 }

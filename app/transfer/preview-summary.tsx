@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
+import { hasNewRows } from '@/lib/import/import-preview';
+
+import { CountTiles } from './count-tiles';
+import type { PreviewState } from './import-state';
+import { StepHeading } from './step-heading';
+import { useCountOptions } from './use-count-options';
+
+interface PreviewSummaryProps {
+  state: PreviewState;
+  onChangeUnit: () => void;
+}
+
+export function PreviewSummary({ state: { file, unit, preview }, onChangeUnit }: PreviewSummaryProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const getCountOptions = useCountOptions();
+  const { content, sessionDates, existingSessionCount } = preview;
+  const [first, last] = [sessionDates.at(0), sessionDates.at(-1)].map(
+    (date) => date && formatDate(date, 'dayMonthYear'),
+  );
+
+  if (!hasNewRows(preview)) {
+    return (
+      <StepHeading
+        icon="check-all"
+        title={t('transfer.preview.nothingNewTitle')}
+        message={t('transfer.preview.nothingNewMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <View>
+        <Text variant="secondary" color="muted" numberOfLines={1}>
+          {file.name}
+        </Text>
+        <Text role="heading" variant="title">
+          {t('transfer.preview.from', { source: t(`transfer.sources.${preview.source}`) })}
+        </Text>
+        {first && last && (
+          <Text color="secondary">
+            {first === last ? first : t('transfer.preview.dateRange', { first, last })}
+          </Text>
+        )}
+      </View>
+      <CountTiles counts={preview.counts} />
+      {unit && (
+        <Banner
+          icon="scale-balance"
+          message={t(`transfer.preview.unit.${unit}`)}
+          action={{ label: t('transfer.preview.changeUnit'), onPress: onChangeUnit }}
+        />
+      )}
+      {existingSessionCount > 0 && (
+        <Banner icon="check-all" message={t('transfer.preview.existing', getCountOptions(existingSessionCount))} />
+      )}
+      {content.kind === 'backup' && content.rows.settings && (
+        <Banner icon="cog-outline" message={t('transfer.preview.settings')} />
+      )}
+    </>
+  );
+}
