@@ -69,11 +69,6 @@ CREATE TABLE `device_values` (
 	`value` text
 );
 --> statement-breakpoint
-CREATE TABLE `imported_sessions` (
-	`session_id` text PRIMARY KEY NOT NULL,
-	`imported_at` text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE `reminder_notifications` (
 	`weekday` integer PRIMARY KEY NOT NULL,
 	`local_notification_id` text NOT NULL

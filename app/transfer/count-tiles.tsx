@@ -25,7 +25,11 @@ export function CountTiles({ counts }: { counts: Counts }) {
   return splitIntoBatches(names, TILES_PER_ROW).map((rowNames) => (
     <View key={rowNames[0]} className="flex-row gap-3">
       {rowNames.map((name) => (
-        <StatTile key={name} label={t(`transfer.counts.${name}`)} value={formatNumber(counts[name] ?? 0)} />
+        <StatTile
+          key={name}
+          label={t(`transfer.counts.${name}`)}
+          value={formatNumber(counts[name] ?? 0)}
+        />
       ))}
     </View>
   ));

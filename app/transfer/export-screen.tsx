@@ -46,7 +46,13 @@ export function ExportScreen() {
           title={t('transfer.export.heading')}
           message={t('transfer.export.introduction')}
         />
-        {!hasSynced && <Banner icon="cloud-sync-outline" tone="warning" message={t('transfer.export.incomplete')} />}
+        {!hasSynced && (
+          <Banner
+            icon="cloud-sync-outline"
+            tone="warning"
+            message={t('transfer.export.incomplete')}
+          />
+        )}
         <ListGroup title={t('transfer.export.format')}>
           {FILE_TYPES.map(({ type, icon }) => (
             <OptionRow
@@ -63,9 +69,13 @@ export function ExportScreen() {
         <QueryView query={countsQuery}>{(counts) => <CountTiles counts={counts} />}</QueryView>
       </ScreenBody>
       <ScreenFooter>
-        {isError && <Banner icon="alert-circle-outline" tone="error" message={t('transfer.export.failed')} />}
+        {isError && (
+          <Banner icon="alert-circle-outline" tone="error" message={t('transfer.export.failed')} />
+        )}
         <Button
-          label={t(selectedType === 'json' ? 'transfer.export.shareJson' : 'transfer.export.shareCsv')}
+          label={t(
+            selectedType === 'json' ? 'transfer.export.shareJson' : 'transfer.export.shareCsv',
+          )}
           icon="export-variant"
           isLoading={isPending}
           onPress={() => exportData(selectedType)}

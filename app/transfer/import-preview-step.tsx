@@ -49,7 +49,9 @@ export function ImportPreviewStep(props: ImportPreviewStepProps) {
         />
       )}
       <ScreenFooter>
-        {state.hasFailed && <Banner icon="alert-circle-outline" tone="error" message={t('transfer.preview.failed')} />}
+        {state.hasFailed && (
+          <Banner icon="alert-circle-outline" tone="error" message={t('transfer.preview.failed')} />
+        )}
         {hasNewRows(preview) ? (
           <Button label={confirmLabel} onPress={onConfirm} />
         ) : (

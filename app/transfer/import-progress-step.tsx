@@ -22,7 +22,11 @@ export function ImportProgressStep({ state: { task, fraction } }: { state: Progr
   return (
     <ScreenBody>
       <View className="grow justify-center gap-3 pb-20">
-        <StepHeading icon={TASK_ICONS[task]} title={title} message={t(`transfer.progress.${task}Hint`)} />
+        <StepHeading
+          icon={TASK_ICONS[task]}
+          title={title}
+          message={t(`transfer.progress.${task}Hint`)}
+        />
         <ProgressBar label={title} fractions={[fraction]} className="mx-6 h-2" />
         <Text variant="number" className="text-center">
           {formatPercent(fraction)}

@@ -38,7 +38,12 @@ export function ImportResultStep({ counts, onUndone }: ImportResultStepProps) {
           label={t('transfer.result.viewHistory')}
           onPress={() => navigation.dispatch(StackActions.replace('History'))}
         />
-        <Button label={t('transfer.import.undo')} variant="text" isLoading={isUndoing} onPress={confirmUndo} />
+        <Button
+          label={t('transfer.import.undo')}
+          variant="text"
+          isLoading={isUndoing}
+          onPress={confirmUndo}
+        />
       </ScreenFooter>
     </>
   );

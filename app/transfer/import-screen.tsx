@@ -24,7 +24,10 @@ export function ImportScreen() {
       {state.step === 'progress' && <ImportProgressStep state={state} />}
       {state.step === 'refusal' && <ImportRefusalStep state={state} onPickFile={pickFile} />}
       {state.step === 'unit' && (
-        <ImportUnitStep initialUnit={state.unit} onConfirm={(unit) => previewFile(state.file, unit)} />
+        <ImportUnitStep
+          initialUnit={state.unit}
+          onConfirm={(unit) => previewFile(state.file, unit)}
+        />
       )}
       {state.step === 'preview' && (
         <ImportPreviewStep

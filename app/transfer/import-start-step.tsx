@@ -40,7 +40,11 @@ export function ImportStartStep({ onPickFile }: { onPickFile: () => void }) {
         </ListGroup>
       </ScreenBody>
       <ScreenFooter>
-        <Button label={t('transfer.import.chooseFile')} icon="folder-open-outline" onPress={onPickFile} />
+        <Button
+          label={t('transfer.import.chooseFile')}
+          icon="folder-open-outline"
+          onPress={onPickFile}
+        />
       </ScreenFooter>
     </>
   );

@@ -9,9 +9,7 @@ export interface ImportFile {
 }
 
 export type RefusalCode =
-  | Exclude<ImportErrorCode, 'unitRequired'>
-  | 'catalogMissing'
-  | 'unreadableFile';
+  Exclude<ImportErrorCode, 'unitRequired'> | 'catalogMissing' | 'unreadableFile';
 
 export interface ProgressState {
   step: 'progress';

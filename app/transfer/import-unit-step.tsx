@@ -24,7 +24,11 @@ export function ImportUnitStep({ initialUnit, onConfirm }: ImportUnitStepProps) 
   return (
     <>
       <ScreenBody>
-        <StepHeading icon="scale-balance" title={t('transfer.unit.title')} message={t('transfer.unit.message')} />
+        <StepHeading
+          icon="scale-balance"
+          title={t('transfer.unit.title')}
+          message={t('transfer.unit.message')}
+        />
         <ListGroup>
           {zWeightUnit.options.map((option) => (
             <OptionRow

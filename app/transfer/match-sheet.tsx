@@ -18,7 +18,10 @@ export function MatchSheet({ match, onChange, ...sheetProps }: MatchSheetProps) 
   const name = match?.name ?? '';
 
   async function chooseExercise() {
-    const [exerciseId] = await pickExercises({ maxCount: 1, similarToId: match?.exerciseId ?? undefined });
+    const [exerciseId] = await pickExercises({
+      maxCount: 1,
+      similarToId: match?.exerciseId ?? undefined,
+    });
     if (exerciseId) onChange(name, exerciseId);
   }
 

@@ -9,7 +9,12 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import type { AdjustmentReason, ImportedLog, RowIssue, SkipReason } from '@/lib/import/imported-log';
+import type {
+  AdjustmentReason,
+  ImportedLog,
+  RowIssue,
+  SkipReason,
+} from '@/lib/import/imported-log';
 import type { ExerciseMatch } from '@/lib/import/matching/exercise-matches';
 import { spacing } from '@/theme.config';
 
@@ -74,7 +79,11 @@ export function PreviewList({ summary, log, matches, onPressMatch }: PreviewList
         <View className="gap-3 pb-1">
           {summary}
           {skippedCount > 0 && (
-            <Banner icon="alert-outline" tone="warning" message={t('transfer.preview.skipped', getCountOptions(skippedCount))} />
+            <Banner
+              icon="alert-outline"
+              tone="warning"
+              message={t('transfer.preview.skipped', getCountOptions(skippedCount))}
+            />
           )}
           {rows.length > 0 && matches.length > 0 && (
             <SegmentedControl

@@ -16,7 +16,10 @@ interface PreviewSummaryProps {
   onChangeUnit: () => void;
 }
 
-export function PreviewSummary({ state: { file, unit, preview }, onChangeUnit }: PreviewSummaryProps) {
+export function PreviewSummary({
+  state: { file, unit, preview },
+  onChangeUnit,
+}: PreviewSummaryProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const getCountOptions = useCountOptions();
@@ -58,7 +61,10 @@ export function PreviewSummary({ state: { file, unit, preview }, onChangeUnit }:
         />
       )}
       {existingSessionCount > 0 && (
-        <Banner icon="check-all" message={t('transfer.preview.existing', getCountOptions(existingSessionCount))} />
+        <Banner
+          icon="check-all"
+          message={t('transfer.preview.existing', getCountOptions(existingSessionCount))}
+        />
       )}
       {content.kind === 'backup' && content.rows.settings && (
         <Banner icon="cog-outline" message={t('transfer.preview.settings')} />

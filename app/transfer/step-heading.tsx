@@ -16,7 +16,12 @@ export function StepHeading({ icon, tone = 'accent', title, message }: StepHeadi
   const { fill, color } = TONES[tone];
   return (
     <View className="items-center gap-1.5 px-3 pb-2">
-      <View className={mergeClassNames('mb-2 h-[72px] w-[72px] items-center justify-center rounded-full', fill)}>
+      <View
+        className={mergeClassNames(
+          'mb-2 h-[72px] w-[72px] items-center justify-center rounded-full',
+          fill,
+        )}
+      >
         <Icon name={icon} size={34} color={color} />
       </View>
       <Text role="heading" aria-live="polite" variant="heading" className="text-center">

@@ -53,7 +53,8 @@ export function useImportFlow() {
       const text = decodeFileText(await pickedFile.readBytes());
       // Another device may have imported this log already. Offline, this returns at once.
       await sync.syncNow();
-      if (sync.store.getState().hasLoadedAccount) await previewFile({ name: pickedFile.name, text });
+      if (sync.store.getState().hasLoadedAccount)
+        await previewFile({ name: pickedFile.name, text });
       else setState({ step: 'refusal', code: 'catalogMissing' });
     } catch (error) {
       showRefusal(error);

@@ -7,7 +7,13 @@ import { toLocalDate } from '@/lib/domain/local-date';
 import { forEachInSlices } from '@/lib/slices';
 import { parseLog, type ParseOptions } from './csv/parse-log';
 import { getSessionId } from './import-ids';
-import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows, type ImportSource } from './import-rows';
+import {
+  countImportRows,
+  isEmptyImport,
+  type ImportCounts,
+  type ImportRows,
+  type ImportSource,
+} from './import-rows';
 import type { ImportedLog, ImportedSession } from './imported-log';
 import type { MatchedLog } from './log-rows';
 import { matchExercises, type KnownExercises } from './matching/exercise-matches';
@@ -55,7 +61,10 @@ async function previewLog(database: UserDatabase, fileLog: ImportedLog): Promise
     source: log.source,
     content: { kind: 'log', log, matches },
     sessionDates: sessions.map(({ startedAt }) => toLocalDate(startedAt)),
-    counts: { sessions: sessions.length, sets: matches.reduce((count, { setCount }) => count + setCount, 0) },
+    counts: {
+      sessions: sessions.length,
+      sets: matches.reduce((count, { setCount }) => count + setCount, 0),
+    },
     existingSessionCount: fileLog.sessions.length - sessions.length,
   };
 }

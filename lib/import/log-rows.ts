@@ -97,7 +97,9 @@ function buildCustomExercises(matches: readonly ExerciseMatch[], createdAt: Date
 }
 
 function getTargetsByName(matches: readonly ExerciseMatch[], { catalog, custom }: KnownExercises) {
-  const trackingTypes = new Map([...catalog, ...custom].map((item) => [item.id, item.trackingType]));
+  const trackingTypes = new Map(
+    [...catalog, ...custom].map((item) => [item.id, item.trackingType]),
+  );
   return new Map(
     matches.map((match): [string, MatchTarget] => {
       const exerciseId = match.exerciseId ?? getCustomExerciseId(match.name);

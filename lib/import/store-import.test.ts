@@ -24,7 +24,10 @@ it('previews the sessions and sets without writing', async () => {
 
   const preview = await previewImport(database, strongText, { unit: 'kg' });
 
-  expect(preview).toMatchObject({ sessionDates: ['2025-09-15', '2025-09-17'], counts: { sets: 9 } });
+  expect(preview).toMatchObject({
+    sessionDates: ['2025-09-15', '2025-09-17'],
+    counts: { sets: 9 },
+  });
   expect(await database.read(listSessions)).toEqual([]);
 });
 

@@ -13,12 +13,6 @@ export const reminderNotifications = sqliteTable('reminder_notifications', {
   localNotificationId: text('local_notification_id').notNull(),
 });
 
-/** The sessions that the last import added, kept for its undo. */
-export const importedSessions = sqliteTable('imported_sessions', {
-  sessionId: text('session_id').primaryKey(),
-  importedAt: text('imported_at').notNull(),
-});
-
 export const deviceValues = sqliteTable('device_values', {
   key: text('key').primaryKey(),
   value: text('value', { mode: 'json' }),
