@@ -1,10 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResumeCard } from '@/app/session/resume-card';
+import { OfflineBanner } from '@/components/offline-banner';
+import { QueryView } from '@/components/query-view';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { ScreenBody } from '@/components/ui/screen-body';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useDatabaseQuery } from '@/hooks/use-database';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
+import { useToday } from '@/hooks/use-today';
+import { PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import { getSchedule } from '@/lib/db/schedule-repository';
+import { getWeekPlan } from '@/lib/domain/day-plan';
+
+import { DayView } from './day-view';
+import { WeekStrip } from './week-strip';
+
+/** Returns the day on screen, which goes back to `today` when the date changes. */
+function useSelectedDate(today: string) {
+  const [selection, setSelection] = useState({ today, date: today });
+  const selectedDate = selection.today === today ? selection.date : today;
+  return [selectedDate, (date: string) => setSelection({ today, date })] as const;
+}
 
 export function TodayScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const refreshControl = useSyncRefreshControl();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate(today);
+  const query = useDatabaseQuery({
+    key: ['schedule', today],
+    tables: PROGRESS_TABLES,
+    read: (db) => getSchedule(db, today),
+  });
+
   return (
     <Screen isTab>
-      <TabHeader title="Today" />
+      <TabHeader
+        overline={formatDate(date, date === today ? 'weekdayDayMonth' : 'dayMonthYear')}
+        title={date === today ? t('common.tabs.Today') : formatDate(date, 'longWeekday')}
+      />
+      <ScreenBody refreshControl={refreshControl}>
+        <ResumeCard />
+        <OfflineBanner />
+        <QueryView query={query} skeleton={<Skeleton heroHeight={92} />}>
+          {(schedule) => (
+            <>
+              <WeekStrip
+                days={getWeekPlan(schedule, today)}
+                today={today}
+                selectedDate={date}
+                onSelect={selectDate}
+              />
+              <DayView schedule={schedule} date={date} today={today} />
+            </>
+          )}
+        </QueryView>
+      </ScreenBody>
     </Screen>
   );
 }

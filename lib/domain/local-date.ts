@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
@@ -15,4 +16,16 @@ export function parseLocalDate(text: string): Date {
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: Date): number {
   return getISODay(date);
+}
+
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the calendar date `dayCount` days after the date `yyyy-MM-dd`. */
+export function addLocalDays(date: string, dayCount: number): string {
+  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+}
+
+/** Returns the Monday of the week that holds the date `yyyy-MM-dd`. */
+export function getMonday(date: string): string {
+  return addLocalDays(date, 1 - getWeekday(parseLocalDate(date)));
 }

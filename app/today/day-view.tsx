@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionLabel } from '@/components/ui/section-label';
+import {
+  getDayPlan,
+  getNextWorkout,
+  listMissedWorkouts,
+  type Schedule,
+} from '@/lib/domain/day-plan';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import { DoneCard } from './done-card';
+import { MissedWorkoutCard } from './missed-workout-card';
+import { OtherWorkoutButton } from './other-workout-button';
+import { ProgramCard } from './program-card';
+import { RestDayCard } from './rest-day-card';
+import { UnscheduledDay } from './unscheduled-day';
+import { WorkoutCard } from './workout-card';
+
+interface DayViewProps {
+  schedule: Schedule;
+  date: string;
+  today: string;
+}
+
+export function DayView({ schedule, date, today }: DayViewProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { progress } = schedule;
+  const isToday = date === today;
+  const { pendingWorkouts, doneSessions } = getDayPlan(schedule, date);
+  const missedWorkouts = isToday ? listMissedWorkouts(schedule, today) : [];
+  const nextWorkout =
+    pendingWorkouts.length === 0 ? getNextWorkout(schedule, date > today ? date : today) : null;
+  const isFree = pendingWorkouts.length === 0 && doneSessions.length === 0;
+  const isUnscheduled = isFree && !nextWorkout && !progress?.currentWeek;
+
+  return (
+    <>
+      {isFree && !isUnscheduled && <RestDayCard isToday={isToday} />}
+      {pendingWorkouts.map((planned) => (
+        <WorkoutCard
+          key={planned.workout.id}
+          planned={planned}
+          progress={progress}
+          isDue={isToday}
+        />
+      ))}
+      {doneSessions.map((session) => (
+        <DoneCard key={session.id} session={session} date={date} />
+      ))}
+      {missedWorkouts.map((planned) => (
+        <MissedWorkoutCard key={planned.date} planned={planned} progress={progress} />
+      ))}
+      {progress && <ProgramCard progress={progress} today={today} />}
+      {nextWorkout && date >= today && (
+        <>
+          <SectionLabel
+            title={t('today.nextWorkout')}
+            detail={formatDate(nextWorkout.date, 'weekdayDayMonth')}
+          />
+          <WorkoutCard planned={nextWorkout} progress={progress} isDue={false} />
+        </>
+      )}
+      {isUnscheduled && <UnscheduledDay isToday={isToday} />}
+      <OtherWorkoutButton schedule={schedule} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useDatabaseQuery } from '@/hooks/use-database';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { Session } from '@/lib/api/generated/types.gen';
+import { listSetLogs } from '@/lib/db/set-log-repository';
+import { isWorkingSet } from '@/lib/domain/volume';
+import { joinDetails } from '@/lib/i18n/set-formatters';
+
+/** `date` is the day on screen, which for a program slot may differ from the session's. */
+export function DoneCard({ session, date }: { session: Session; date: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDuration, formatDate } = useFormatters();
+  const { data: setLogs } = useDatabaseQuery({
+    key: ['done-card', session.id],
+    tables: ['set_logs'],
+    read: (db) => listSetLogs(db, session.id),
+  });
+  const name = session.workoutName ?? t('common.freeWorkout');
+  const status =
+    session.localDate === date
+      ? t('today.completed')
+      : t('today.completedOn', { date: formatDate(session.localDate, 'shortWeekdayDayMonth') });
+  const totals = joinDetails(
+    formatDuration(session.totalSec),
+    setLogs && t('common.setCount', { count: setLogs.filter(isWorkingSet).length }),
+  );
+
+  return (
+    <PressableCard
+      label={joinDetails(status, name, totals)}
+      className="flex-row items-center gap-3 border-success/edge"
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+    >
+      <View className="h-12 w-12 items-center justify-center rounded-full bg-success/tint">
+        <Icon name="check-bold" size={26} color="success" />
+      </View>
+      <View className="flex-1">
+        <Text variant="label" color="success">
+          {status}
+        </Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {totals}
+        </Text>
+      </View>
+      <Icon name="chevron-right" color="muted" />
+    </PressableCard>
+  );
+}

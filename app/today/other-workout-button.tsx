@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStartWorkout } from '@/app/programs/use-start-workout';
+import { useStartSession } from '@/app/session/use-start-session';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet, SheetBody } from '@/components/ui/sheet';
+import { WorkoutDot } from '@/components/workout-dot';
+import type { Schedule } from '@/lib/domain/day-plan';
+
+/** Starts an empty session, or any workout whether or not it is scheduled. */
+export function OtherWorkoutButton({ schedule }: { schedule: Schedule }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startSession = useStartSession();
+  const startWorkout = useStartWorkout(schedule.progress);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const closeAnd = (action: () => void) => () => {
+    setIsOpen(false);
+    action();
+  };
+
+  if (schedule.workouts.length === 0) {
+    return (
+      <Button
+        label={t('today.startEmpty')}
+        icon="lightning-bolt"
+        variant="dashed"
+        onPress={() => startSession({ isEmpty: true })}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('today.otherWorkout')}
+        icon="lightning-bolt"
+        variant="dashed"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('today.otherWorkout')}>
+        <SheetBody>
+          <ListRow
+            title={t('today.startEmpty')}
+            subtitle={t('today.startEmptyHint')}
+            icon="lightning-bolt"
+            onPress={closeAnd(() => startSession({ isEmpty: true }))}
+          />
+          <ListRow
+            title={t('today.createWorkout')}
+            icon="plus"
+            onPress={closeAnd(() => navigation.navigate('WorkoutEditor'))}
+          />
+          <Divider />
+          {schedule.workouts.map((workout) => (
+            <ListRow
+              key={workout.id}
+              title={workout.name}
+              subtitle={t('common.exerciseCount', { count: workout.exercises.length })}
+              startAccessory={<WorkoutDot workoutId={workout.id} />}
+              endAccessory={<Icon name="play" color="accent" />}
+              onPress={closeAnd(() => startWorkout(workout.id))}
+            />
+          ))}
+        </SheetBody>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useStartWorkout } from '@/app/programs/use-start-workout';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { getWorkoutColor } from '@/components/workout-color';
+import { useWorkoutSummary, WorkoutExerciseList } from '@/components/workout-exercise-list';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+import type { PlannedWorkout } from '@/lib/domain/day-plan';
+import type { ProgramProgress } from '@/lib/domain/program/program-progress';
+import { joinDetails } from '@/lib/i18n/set-formatters';
+
+const COLLAPSED_EXERCISE_COUNT = 4;
+
+interface WorkoutCardProps {
+  planned: PlannedWorkout;
+  progress: ProgramProgress | null;
+  /** Today's workout has the primary button. */
+  isDue: boolean;
+}
+
+function StartButton({ planned: { workout, slot }, progress, isDue }: WorkoutCardProps) {
+  const { t } = useTranslation();
+  const startWorkout = useStartWorkout(progress);
+  if (slot && slot.week !== progress?.currentWeek?.week) return null;
+  return (
+    <Button
+      label={t('today.startWorkout')}
+      icon="play"
+      variant={isDue ? 'primary' : 'secondary'}
+      onPress={() => startWorkout(workout.id, slot)}
+    />
+  );
+}
+
+export function WorkoutCard(props: WorkoutCardProps) {
+  const { t } = useTranslation();
+  const { workout, slot } = props.planned;
+  const summary = useWorkoutSummary(workout.exercises);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  // Where the exercises would push the button out of view, it comes before them.
+  const isButtonFirst = useIsShortScreen() || fontScale > 1;
+  const hiddenCount = workout.exercises.length - COLLAPSED_EXERCISE_COUNT;
+
+  return (
+    <Card className="gap-3 overflow-hidden">
+      <View
+        className="absolute end-0 start-0 top-0 h-1"
+        style={{ backgroundColor: getWorkoutColor(workout.id) }}
+      />
+      <View className="gap-0.5">
+        {slot && (
+          <Text variant="label" color="muted" numberOfLines={2}>
+            {joinDetails(
+              props.progress?.program.name,
+              t('today.programDay', { week: slot.week, day: slot.dayNumber }),
+            )}
+          </Text>
+        )}
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {workout.name}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {summary}
+        </Text>
+      </View>
+      {isButtonFirst && <StartButton {...props} />}
+      <WorkoutExerciseList
+        workout={workout}
+        maxCount={isExpanded ? Infinity : COLLAPSED_EXERCISE_COUNT}
+      />
+      {hiddenCount > 0 && (
+        <Button
+          label={isExpanded ? t('today.showFewer') : t('today.showMore', { count: hiddenCount })}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          variant="text"
+          size="small"
+          className="-my-2.5"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {!isButtonFirst && <StartButton {...props} />}
+    </Card>
+  );
+}

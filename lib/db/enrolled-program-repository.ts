@@ -1,0 +1,38 @@
+import type { ProgramEnrollment } from '@/lib/api/generated/types.gen';
+import { getProgramProgress, type ProgramProgress } from '@/lib/domain/program/program-progress';
+
+import type { DatabaseReader, TableName } from './database';
+import { listEnrollments } from './enrollment-repository';
+import { getProgram } from './program-repository';
+import { listSessions } from './session-repository';
+
+/** The tables that a `ProgramProgress` is read from. */
+export const PROGRESS_TABLES: readonly TableName[] = [
+  'programs',
+  'program_enrollments',
+  'workouts',
+  'sessions',
+];
+
+/** Returns null when the enrollment's program is deleted or has not synced yet. */
+export async function getEnrollmentProgress(
+  db: DatabaseReader,
+  enrollment: ProgramEnrollment,
+  today: string,
+): Promise<ProgramProgress | null> {
+  const program = await getProgram(db, enrollment.programId);
+  if (!program) return null;
+  const sessions = await listSessions(db, { enrollmentId: enrollment.id });
+  return getProgramProgress({ program, enrollment, sessions }, today);
+}
+
+/** Returns the progress of the newest enrollment, or of the newest in the program `programId`. */
+export async function getLatestProgress(
+  db: DatabaseReader,
+  today: string,
+  programId?: string,
+): Promise<ProgramProgress | null> {
+  const enrollments = await listEnrollments(db);
+  const latest = enrollments.find((it) => programId === undefined || it.programId === programId);
+  return latest ? getEnrollmentProgress(db, latest, today) : null;
+}
