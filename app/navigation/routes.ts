@@ -17,8 +17,14 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   WorkoutEditor: { workoutId?: string; initialExerciseId?: string } | undefined;
   ExercisePicker: ExercisePickerOptions;
-  ExerciseDetail: { exerciseId: string; tab?: 'howTo' | 'progress' | 'history' };
-  CustomExerciseEditor: { exerciseId?: string; initialName?: string } | undefined;
+  /** `isReadOnly` hides the actions, for a caller that is itself choosing an exercise. */
+  ExerciseDetail: {
+    exerciseId: string;
+    tab?: 'howTo' | 'progress' | 'history';
+    isReadOnly?: boolean;
+  };
+  /** A new exercise opens its detail when saved, unless the caller supplied `newExerciseId`. */
+  CustomExerciseEditor: { exerciseId?: string; newExerciseId?: string; initialName?: string };
   /** `programId` is that of one of the lifter's programs or of a guided plan. */
   ProgramDetail: { programId: string };
   ProgramEditor: { programId?: string } | undefined;

@@ -1,0 +1,87 @@
+import type { ExerciseInfo } from './exercise-info';
+import { getSearchWords } from './search-words';
+
+interface IndexEntry {
+  exercise: ExerciseInfo;
+  /** The name and each other name, without spaces. */
+  joinedNames: Set<string>;
+  nameTokens: string;
+  otherNameTokens: string;
+  keywordTokens: string;
+  /** The words of every name, for matches inside a word. */
+  allWords: string;
+}
+
+export type SearchIndex = readonly IndexEntry[];
+
+/** A shorter term occurs inside too many unrelated words. */
+const MIN_INFIX_LENGTH = 3;
+
+/**
+ * Returns the strings that a term may be a prefix of, each after a space: every word, and the
+ * text from every word on without spaces ("pullup"). The final "s" lets plurals match.
+ */
+function createTokens(words: readonly string[]): string {
+  return words.map((word, index) => ` ${word}s ${words.slice(index).join('')}s`).join('');
+}
+
+/**
+ * Normalizes every name once, so that a search only compares strings. `getKeywords` returns
+ * further terms that find an exercise, such as its muscle in the lifter's language.
+ */
+export function createSearchIndex(
+  exercises: readonly ExerciseInfo[],
+  getKeywords: (exercise: ExerciseInfo) => string[] = () => [],
+): SearchIndex {
+  return [...exercises]
+    .sort((first, second) => first.popularityRank - second.popularityRank)
+    .map((exercise) => {
+      const name = getSearchWords(exercise.name);
+      const otherNames = exercise.otherNames.map(getSearchWords);
+      const allNames = [name, ...otherNames];
+      return {
+        exercise,
+        joinedNames: new Set(allNames.map((words) => words.join(''))),
+        nameTokens: createTokens(name),
+        otherNameTokens: otherNames.map(createTokens).join(''),
+        keywordTokens: getKeywords(exercise).map(getSearchWords).map(createTokens).join(''),
+        allWords: allNames.flat().join(' '),
+      };
+    });
+}
+
+/** Returns the tests for a match of `terms`, the closest kind of match first. */
+function createMatchers(terms: readonly string[]): ((entry: IndexEntry) => boolean)[] {
+  const joinedTerms = terms.join('');
+  const prefixes = terms.map((term) => ` ${term}`);
+  const joinedPrefix = ` ${joinedTerms}`;
+  const isInAnyName = (entry: IndexEntry, prefix: string) =>
+    entry.nameTokens.includes(prefix) || entry.otherNameTokens.includes(prefix);
+  // German compounds ("Bankdrücken") and the Arabic article put a term inside a word.
+  const isAnywhere = (entry: IndexEntry, prefix: string) =>
+    isInAnyName(entry, prefix) ||
+    entry.keywordTokens.includes(prefix) ||
+    (prefix.length > MIN_INFIX_LENGTH && entry.allWords.includes(prefix.trimStart()));
+
+  return [
+    (entry) => entry.joinedNames.has(joinedTerms),
+    (entry) => prefixes.every((prefix) => entry.nameTokens.includes(prefix)),
+    (entry) =>
+      isInAnyName(entry, joinedPrefix) || prefixes.every((prefix) => isInAnyName(entry, prefix)),
+    (entry) => prefixes.every((prefix) => isAnywhere(entry, prefix)),
+  ];
+}
+
+/** Returns the exercises that match every word of `text`: the closest, then the most common, first. */
+export function searchExercises(index: SearchIndex, text: string): ExerciseInfo[] {
+  const terms = getSearchWords(text);
+  if (terms.length === 0) return index.map((entry) => entry.exercise);
+
+  const matchers = createMatchers(terms);
+  const resultsByMatcher = matchers.map((): ExerciseInfo[] => []);
+  for (const entry of index) {
+    const matcherIndex = matchers.findIndex((isMatch) => isMatch(entry));
+    if (matcherIndex !== -1) resultsByMatcher[matcherIndex]?.push(entry.exercise);
+  }
+  return resultsByMatcher.flat();
+}
