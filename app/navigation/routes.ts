@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ExercisePickerOptions } from '@/hooks/use-exercise-picker';
+import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
 
 export type TabParams = {
   Today: undefined;
@@ -15,7 +16,7 @@ export type StackParams = {
   SignIn: undefined;
   PasswordReset: { email: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  WorkoutEditor: { workoutId?: string; initialExerciseId?: string } | undefined;
+  WorkoutEditor: { workoutId?: string; initialExercise?: WorkoutExercise } | undefined;
   ExercisePicker: ExercisePickerOptions;
   /** `isReadOnly` hides the actions, for a caller that is itself choosing an exercise. */
   ExerciseDetail: {

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { useServices } from '@/hooks/use-services';
+
+import { Icon } from './icon';
+
+interface DragHandleProps {
+  itemName: string;
+  isDragging: boolean;
+  onDragStart: () => void;
+  /** Moves the item by one position, for screen readers, which cannot drag. */
+  onMove: (offset: -1 | 1) => void;
+}
+
+export function DragHandle({ itemName, isDragging, onDragStart, onMove }: DragHandleProps) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.reorder', { name: itemName })}
+      accessibilityActions={[
+        { name: 'moveUp', label: t('common.moveUp') },
+        { name: 'moveDown', label: t('common.moveDown') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+      }
+      onPressIn={() => {
+        haptics.play('impact');
+        onDragStart();
+      }}
+      className="min-h-11 w-12 touch-none items-center justify-center"
+    >
+      <Icon name="drag-horizontal-variant" size={24} color={isDragging ? 'accent' : 'muted'} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Limit } from '@/lib/api/limits';
+
+/** Returns form validators that give the message for a name or optional text outside `length`. */
+export function useTextValidators(length: Limit) {
+  const { t } = useTranslation();
+
+  const validateOptionalText = ({ value }: { value: string }) =>
+    value.trim().length > length.max ? t('common.textTooLong', { max: length.max }) : undefined;
+
+  const validateName = ({ value }: { value: string }) =>
+    value.trim() === '' ? t('common.nameRequired') : validateOptionalText({ value });
+
+  return { validateName, validateOptionalText };
+}

@@ -1,0 +1,38 @@
+import { buildExercise, buildSession, buildSetLog, buildUser } from '@/dev/testing/row-builders';
+import { createTestDatabase } from '@/dev/testing/test-database';
+import { toDisplayLoad } from '@/lib/domain/units';
+
+import { getStartingLoadKg } from './last-sets-repository';
+import { saveSession } from './session-repository';
+import { saveSetLogs } from './set-log-repository';
+
+const exercise = buildExercise({ equipment: ['barbell'], defaultLoadKg: 20 });
+
+it('starts from the default load without history', async () => {
+  const database = await createTestDatabase();
+
+  expect(await database.read((db) => getStartingLoadKg(db, exercise))).toBe(20);
+});
+
+it('rounds the default load to the 45 lb bar for a lifter in pounds', async () => {
+  const database = await createTestDatabase({ user: buildUser({ weightUnit: 'lb' }) });
+
+  const loadKg = await database.read((db) => getStartingLoadKg(db, exercise));
+
+  expect(toDisplayLoad(loadKg, 'lb')).toBe(45);
+});
+
+it('starts from the first working set of the last session', async () => {
+  const database = await createTestDatabase();
+  const session = buildSession();
+  const ids = { sessionId: session.id, exerciseId: exercise.id };
+  await database.write(async (tx) => {
+    await saveSession(tx, session);
+    await saveSetLogs(tx, [
+      buildSetLog({ ...ids, setIndex: 0, setType: 'warmup', loadKg: 40 }),
+      buildSetLog({ ...ids, setIndex: 1, loadKg: 80 }),
+    ]);
+  });
+
+  expect(await database.read((db) => getStartingLoadKg(db, exercise))).toBe(80);
+});

@@ -1,0 +1,7 @@
+/** Cuts `text` to at most `maxLength` UTF-16 units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+}
