@@ -11,7 +11,8 @@ function createConnection(database: Database.Database, onClose: () => void): Sql
     async executeSql(sql, params) {
       if (!isOpen) throw new Error('The connection is closed');
       const statement = database.prepare(sql);
-      if (statement.reader) return statement.raw().all(params) as unknown[][];
+      // Copied, because a native module's array is not an instance of Array in Jest's sandbox.
+      if (statement.reader) return Array.from(statement.raw().all(params) as unknown[][]);
       statement.run(params);
       return [];
     },
