@@ -33,7 +33,11 @@ export function createEditLog() {
       for (const row of rowsAfter) {
         const previousRow = rowsBefore.find(({ id }) => id === row.id);
         if (isDeepStrictEqual(previousRow, row)) continue;
-        const history = historiesById.get(row.id) ?? { tableName, versions: [], replacedVersions: [] };
+        const history = historiesById.get(row.id) ?? {
+          tableName,
+          versions: [],
+          replacedVersions: [],
+        };
         history.versions.push(row);
         if (previousRow) history.replacedVersions.push(previousRow);
         historiesById.set(row.id, history);
@@ -50,7 +54,10 @@ export function createEditLog() {
         assert.ok(row && includesRow(versions, row), `${description} is no written version`);
         const isLatest = versions.every(({ updatedAt }) => updatedAt <= row.updatedAt);
         assert.ok(isLatest, `${description} lost a later edit`);
-        assert.ok(!includesRow(replacedVersions, row), `${description} reverted to a replaced version`);
+        assert.ok(
+          !includesRow(replacedVersions, row),
+          `${description} reverted to a replaced version`,
+        );
       }
     },
 

@@ -37,9 +37,11 @@ async function editWorkout(tx: WriteTransaction, random: Random) {
 async function editProgram(tx: WriteTransaction, random: Random) {
   const existing = pickContestedRow(await listPrograms(tx), random);
   if (existing && random.hasChance(0.2)) return deleteProgram(tx, existing.id);
-  const slots = (await listWorkouts(tx)).slice(0, 3).map(({ id: workoutId }, index) =>
-    builders.buildProgramSlot({ id: tx.createId(), weekday: index + 1, workoutId }),
-  );
+  const slots = (await listWorkouts(tx))
+    .slice(0, 3)
+    .map(({ id: workoutId }, index) =>
+      builders.buildProgramSlot({ id: tx.createId(), weekday: index + 1, workoutId }),
+    );
   return saveProgram(tx, builders.buildProgram({ id: existing?.id ?? tx.createId(), slots }));
 }
 
@@ -59,7 +61,9 @@ async function editSession(tx: WriteTransaction, random: Random) {
 
 async function logSet(tx: WriteTransaction, random: Random) {
   const session = random.pickItem(await listSessions(tx));
-  return session && saveSetLog(tx, builders.buildSetLog({ id: tx.createId(), sessionId: session.id }));
+  return (
+    session && saveSetLog(tx, builders.buildSetLog({ id: tx.createId(), sessionId: session.id }))
+  );
 }
 
 async function editSet(tx: WriteTransaction, random: Random) {

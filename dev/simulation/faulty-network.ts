@@ -1,6 +1,10 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import { createNetworkError, createResponseError, type ErrorResponse } from '@/dev/api/adapter-errors';
+import {
+  createNetworkError,
+  createResponseError,
+  type ErrorResponse,
+} from '@/dev/api/adapter-errors';
 
 import type { Random } from './random';
 

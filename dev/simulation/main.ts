@@ -16,7 +16,9 @@ function parseOptions() {
       server: { type: 'boolean', default: false },
     },
   });
-  const { data } = z.array(z.coerce.number().int().positive()).safeParse([values.seeds, values['first-seed']]);
+  const { data } = z
+    .array(z.coerce.number().int().positive())
+    .safeParse([values.seeds, values['first-seed']]);
   const [seedCount, firstSeed] = data ?? [];
   if (!seedCount || !firstSeed) throw new Error(USAGE);
   return { seedCount, firstSeed, usesServer: values.server };
@@ -36,7 +38,9 @@ async function runSeeds(): Promise<void> {
     }
   }
   await server?.stop();
-  console.log(`${seedCount - failureCount} of ${seedCount} seeds passed; ${setCount} sets checked.`);
+  console.log(
+    `${seedCount - failureCount} of ${seedCount} seeds passed; ${setCount} sets checked.`,
+  );
   if (failureCount > 0) process.exitCode = 1;
 }
 

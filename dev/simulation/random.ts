@@ -10,12 +10,14 @@ export function createRandom(seed: number) {
   const getBytes = () => createHash('sha256').update(`${seed}:${callCount++}`).digest();
   const getFraction = () => getBytes().readUInt32BE() / 2 ** 32;
   /** Both bounds are inclusive. */
-  const getInteger = (min: number, max: number) => min + Math.floor(getFraction() * (max - min + 1));
+  const getInteger = (min: number, max: number) =>
+    min + Math.floor(getFraction() * (max - min + 1));
 
   return {
     getInteger,
     hasChance: (probability: number) => getFraction() < probability,
-    pickItem: <Item>(items: readonly Item[]): Item | undefined => items[getInteger(0, items.length - 1)],
+    pickItem: <Item>(items: readonly Item[]): Item | undefined =>
+      items[getInteger(0, items.length - 1)],
     createId: () => createUuid({ random: getBytes().subarray(0, 16) }),
   };
 }

@@ -58,7 +58,9 @@ export async function runSimulation(seed: number, serverUrl?: string): Promise<n
       editLog.recordEdit(edit.table.name, rowsBefore, rowsAfter);
     });
   const editSettings: Action = (device) =>
-    device.runApp((database) => database.write((tx) => updateUser(tx, { displayName: tx.createId() })));
+    device.runApp((database) =>
+      database.write((tx) => updateUser(tx, { displayName: tx.createId() })),
+    );
   const skewClock: Action = (device) =>
     device.setClockSkew(random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS));
 
