@@ -11,3 +11,10 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+// The first render of a screen loads its modules, which takes seconds with a cold cache.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
