@@ -1,57 +1,77 @@
-import { createSeatWithBack } from '../equipment/benches.ts';
-import { createWeightStack } from '../equipment/cables.ts';
 import {
-  createLever,
-  createPair,
-  createPost,
-  createRoller,
-  createTube,
-} from '../equipment/parts.ts';
-import { toWorldPoint } from '../math/frame.ts';
-import { getDistance, type Vector } from '../math/vector.ts';
+  createLegExtensionMachine,
+  createLyingLegCurlMachine,
+  createSeatedLegCurlMachine,
+  createStandingLegCurlMachine,
+} from '../equipment/knee-machines.ts';
+import { createHipMachine } from '../equipment/seated-leg-machines.ts';
 import type { AnimationSet } from '../rig/animation.ts';
-import type { Skeleton } from '../rig/skeleton.ts';
+import type { LegPose, Pose } from '../rig/pose.ts';
 import { sit } from '../rig/stances.ts';
 
-const LEVER_X = -0.27;
-const withX = ([, y, z]: Vector, x: number): Vector => [x, y, z];
+const STEP_HEIGHT = 0.08;
 
-/** The lever pivots on the knees' axis, and its roller rides on the shins. */
-function createLegExtensionMachine({ left }: Skeleton, start: Skeleton) {
-  const pivot = withX(start.left.knee, LEVER_X);
-  const roller = toWorldPoint(left.bones.shin, [0, -0.34, 0.085]);
-  return [
-    createSeatWithBack(start.pelvis, { backLength: 0.66, seatLength: 0.34 }),
-    createPost(pivot, { footLength: 0.3, footAxis: [0, 0, 1] }),
-    createLever(withX(pivot, LEVER_X + 0.04), [withX(roller, LEVER_X + 0.04), withX(roller, 0)]),
-    createRoller(withX(roller, 0), { length: 0.38 }),
-    createPair((mirror) =>
-      createTube(
-        [mirror([0.1, 0.49, -0.05]), mirror([0.27, 0.56, -0.05]), mirror([0.27, 0.56, 0.14])],
-        0.015,
-        'steel',
-      ),
-    ),
-    createWeightStack([-0.62, 0, 0.1], {
-      lift: getDistance(left.ankle, start.left.ankle) * 0.6,
-      height: 1.3,
-      yaw: 90,
-    }),
-  ];
+function sitInMachine(legs: LegPose): Pose {
+  return {
+    ...sit(0.55),
+    pitch: -12,
+    arms: { hand: [0.27, 0.56, 0.05], thumb: [0, 0, 1] },
+    legs: { space: 'world', flexion: 88, abduction: 2, ...legs },
+  };
 }
 
 export const animations: AnimationSet = {
   'leg-extension': {
     camera: { yaw: 58, pitch: 14 },
+    motion: [sitInMachine({ knee: 98, pointToes: 5 }), { legs: { knee: 4 } }],
+    equipment: createLegExtensionMachine,
+  },
+  'seated-leg-curl': {
+    camera: { yaw: 76, pitch: 3 },
+    motion: [sitInMachine({ flexion: 94, knee: 10 }), { legs: { knee: 112 } }],
+    thumbnailProgress: 0.5,
+    equipment: createSeatedLegCurlMachine,
+  },
+  'lying-leg-curl': {
+    camera: { yaw: 104, pitch: 22 },
     motion: [
       {
-        ...sit(0.55),
-        pitch: -12,
-        arms: { hand: [0.27, 0.56, 0.05], thumb: [0, 0, 1] },
-        legs: { space: 'world', flexion: 88, abduction: 2, knee: 98, pointToes: 5 },
+        position: [0, 0.82, 0],
+        pitch: 101,
+        neckFlexion: -14,
+        arms: { hand: [0.22, 0.42, 0.72], thumb: [0, 0.3, 1], elbowFlare: 25 },
+        legs: { space: 'world', flexion: -79, knee: 6 },
       },
-      { legs: { knee: 4 } },
+      { legs: { knee: 120 } },
     ],
-    equipment: createLegExtensionMachine,
+    thumbnailProgress: 0.7,
+    equipment: createLyingLegCurlMachine,
+  },
+  'standing-leg-curl': {
+    camera: { yaw: 122, pitch: 10 },
+    motion: [
+      {
+        position: [0, 0.933 + STEP_HEIGHT, -0.03],
+        pitch: 17,
+        arms: { hand: [0.22, 1.2, 0.42], thumb: [0, 0.3, 1] },
+        leftLeg: { space: 'world', flexion: 8, abduction: 2, knee: 10 },
+        rightLeg: { foot: [0.11, STEP_HEIGHT, 0], toeOut: 4 },
+      },
+      { leftLeg: { knee: 118 } },
+    ],
+    highlight: { side: 'left' },
+    equipment: (skeleton, start) => createStandingLegCurlMachine(skeleton, start, STEP_HEIGHT),
+  },
+  'hip-abduction-machine': {
+    camera: { yaw: 27, pitch: 24 },
+    motion: [sitInMachine({ knee: 88 }), { legs: { abduction: 42 } }],
+    highlight: { primary: ['glutes', 'gluteus_medius'] },
+    equipment: (skeleton, start) => createHipMachine(skeleton, start, 1),
+  },
+  'hip-adduction-machine': {
+    camera: { yaw: 16, pitch: 16 },
+    motion: [sitInMachine({ abduction: 42, knee: 88 }), { legs: { abduction: 3 } }],
+    thumbnailProgress: 0.15,
+    equipment: (skeleton, start) => createHipMachine(skeleton, start, -1),
   },
 };

@@ -1,0 +1,54 @@
+import type { Parts } from '../body/primitive.ts';
+import { toWorldPoint } from '../math/frame.ts';
+import { add, getDistance, projectToFloor, scale } from '../math/vector.ts';
+import type { BodySide, Skeleton } from '../rig/skeleton.ts';
+import { createSeatWithBack } from './benches.ts';
+import { createWeightStack } from './cables.ts';
+import { createDisc, createPad, createPair, createTube } from './parts.ts';
+
+/** A handle through each fist, mounted under the seat. */
+export function createSideHandles({ left, pelvis }: Skeleton): Parts {
+  const getHandlePoint = (offset: number) =>
+    toWorldPoint({ ...left.bones.hand, origin: left.grip }, [0, 0, offset]);
+  const path = [add(pelvis.origin, [0.08, -0.17, 0]), getHandlePoint(-0.08), getHandlePoint(0.08)];
+  return createPair((mirror) => createTube(path.map(mirror), 0.015, 'steel'));
+}
+
+/** A swing arm under one thigh, with a knee pad and a foot peg. `padSign` is 1 outside the knee, -1 inside. */
+function createThighArm({ bones, hip, knee }: BodySide, padSign: number): Parts {
+  const getThighPoint = (x: number, y: number, z = 0) =>
+    toWorldPoint(bones.thigh, [x * padSign, y, z]);
+  const getShinPoint = (x: number, y: number, z: number) =>
+    toWorldPoint(bones.shin, [x * padSign, y, z]);
+  const pivot = projectToFloor(hip, knee[1] - 0.22);
+  const corner = getThighPoint(0.1, -0.36, -0.22);
+  const normal = scale(bones.thigh.x, -padSign);
+  return [
+    createDisc(pivot, { radius: 0.055, thickness: 0.05, axis: [0, 1, 0], material: 'accent' }),
+    createPad(getThighPoint(0.054, -0.33), getThighPoint(0.05, -0.49), {
+      normal,
+      width: 0.15,
+      thickness: 0.04,
+      material: 'accent',
+    }),
+    createTube([pivot, corner, getThighPoint(0.1, -0.38)], 0.015, 'steel'),
+    createTube(
+      [corner, getShinPoint(0.1, -0.515, 0.05), getShinPoint(-0.07, -0.515, 0.05)],
+      0.015,
+      'steel',
+    ),
+  ];
+}
+
+/** The abduction machine (`padSign` 1) or the adduction machine (`padSign` -1). */
+export function createHipMachine(skeleton: Skeleton, start: Skeleton, padSign: number): Parts {
+  return [
+    createSeatWithBack(start.pelvis, { backLength: 0.66, seatLength: 0.18 }),
+    createSideHandles(start),
+    skeleton.sides.map((side) => createThighArm(side, padSign)),
+    createWeightStack([-0.55, 0, -0.4], {
+      lift: 0.03 + getDistance(skeleton.left.knee, start.left.knee),
+      height: 1.35,
+    }),
+  ];
+}

@@ -1,0 +1,36 @@
+import type { Vector } from '../../math/vector.ts';
+import type { ArmPose, Pose } from '../../rig/pose.ts';
+import { ARMS_HANGING, OVERHAND, stand } from '../../rig/stances.ts';
+
+export const SQUAT_STANCE = { footX: 0.2, toeOut: 22 };
+
+/** The centre of the bar that `BACK_RACK` holds, in the chest frame. */
+export const BACK_RACK_BAR: Vector = [0, 0.285, -0.095];
+
+/** Holds a bar on the front of the shoulders, with high elbows. */
+export const FRONT_RACK: ArmPose = {
+  space: 'chest',
+  hand: [0.29, 0.288, 0.09],
+  elbowDirection: [0.1, 0.35, 1],
+  protraction: 0.04,
+  thumb: OVERHAND,
+  wristFlexion: -65,
+};
+
+/** Hanging arms, abducted so that dumbbells clear the thighs. */
+export const DUMBBELLS_AT_SIDES: ArmPose = { ...ARMS_HANGING, abduction: 9, elbow: 4 };
+
+/** Straight arms with both hands on the midline, as on one kettlebell handle. */
+export const HANDS_TOGETHER: ArmPose = {
+  ...ARMS_HANGING,
+  abduction: -14,
+  protraction: 0.04,
+  thumb: OVERHAND,
+};
+
+/** Standing with a bar against the thighs. */
+export const LOCKOUT: Pose = {
+  ...stand(),
+  neckFlexion: 0,
+  arms: { ...ARMS_HANGING, flexion: 11, thumb: OVERHAND },
+};
