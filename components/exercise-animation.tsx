@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useMediaUri } from '@/hooks/use-media-uri';
+import { useMediaSource } from '@/hooks/use-media-source';
 import { useServices } from '@/hooks/use-services';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 
 import { mergeClassNames } from './ui/class-names';
 import { Icon } from './ui/icon';
+import { Text } from './ui/text';
 
 /** Keeps a viewed animation for offline use, since the system purges the image cache. */
 function useOfflineCopy(path: string | null) {
@@ -20,45 +21,50 @@ function useOfflineCopy(path: string | null) {
   }, [path, mediaStore, api]);
 }
 
+/** A custom exercise has no animation to miss, so its placeholder has no caption. */
+function StillPicture({ exercise }: { exercise: ExerciseInfo }) {
+  const { t } = useTranslation();
+  const thumbnail = useMediaSource(exercise.thumbnailPath);
+  return (
+    <View className="flex-1 gap-1 p-3">
+      <View aria-hidden className="flex-1 items-center justify-center">
+        {thumbnail ? (
+          <Image
+            source={{ uri: thumbnail.uri }}
+            contentFit="contain"
+            onError={thumbnail.onError}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="dumbbell" size={64} color="onStage" />
+        )}
+      </View>
+      {exercise.animationPath !== null && (
+        <Text variant="caption" color="onStage" className="text-center">
+          {t('catalog.animationOffline')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 function Demonstration({ exercise }: { exercise: ExerciseInfo }) {
   const { t } = useTranslation();
+  const { AnimatedImage } = useServices();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
-  const [failedUris, setFailedUris] = useState<string[]>([]);
-  const animationUri = useMediaUri(exercise.animationPath);
-  const thumbnailUri = useMediaUri(exercise.thumbnailPath);
-  useOfflineCopy(exercise.animationPath);
+  const animation = useMediaSource(exercise.animationPath);
+  useOfflineCopy(animation && exercise.animationPath);
 
-  const uri = [animationUri, thumbnailUri].find((it) => it !== null && !failedUris.includes(it));
-  if (!uri) {
-    return (
-      <View className="flex-1 items-center justify-center">
-        <Icon name="dumbbell" size={64} color="onStage" />
-      </View>
-    );
-  }
-
-  const isAnimation = uri === animationUri;
+  if (!animation) return <StillPicture exercise={exercise} />;
   return (
     <Pressable
       role="button"
       aria-label={t(isPlaying ? 'common.pauseAnimation' : 'common.playAnimation')}
-      disabled={!isAnimation}
       onPress={() => setIsPlaying(!isPlaying)}
       className="flex-1"
     >
-      <Image
-        // `autoplay` is read when the image loads, so a change must mount it again.
-        key={`${uri} ${isPlaying}`}
-        source={{ uri }}
-        alt={exercise.name}
-        autoplay={isPlaying}
-        useAppleWebpCodec={false}
-        cachePolicy="memory-disk"
-        contentFit="contain"
-        onError={() => setFailedUris([...failedUris, uri])}
-        style={StyleSheet.absoluteFill}
-      />
-      {isAnimation && !isPlaying && (
+      <AnimatedImage {...animation} isPlaying={isPlaying} />
+      {!isPlaying && (
         <View className="absolute start-3 top-3 h-9 w-9 items-center justify-center rounded-full bg-stage-control">
           <Icon name="play" color="onStage" />
         </View>

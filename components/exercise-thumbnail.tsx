@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMediaUri } from '@/hooks/use-media-uri';
+import { useMediaSource } from '@/hooks/use-media-source';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 
 import { Icon } from './ui/icon';
@@ -13,26 +12,24 @@ interface ExerciseThumbnailProps {
 }
 
 export function ExerciseThumbnail({ exercise, size = 48 }: ExerciseThumbnailProps) {
-  const uri = useMediaUri(exercise.thumbnailPath);
-  // Holds the uri rather than a flag, because list rows are recycled for other exercises.
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const thumbnail = useMediaSource(exercise.thumbnailPath);
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-field border border-border bg-stage"
       style={{ width: size, height: size }}
     >
-      {uri === null || uri === failedUri ? (
-        <Icon name="dumbbell" size={size / 2} color="onStage" />
-      ) : (
+      {thumbnail ? (
         <Image
-          source={{ uri }}
-          recyclingKey={uri}
+          source={{ uri: thumbnail.uri }}
+          recyclingKey={thumbnail.uri}
           cachePolicy="memory-disk"
           contentFit="contain"
-          onError={() => setFailedUri(uri)}
+          onError={thumbnail.onError}
           style={StyleSheet.absoluteFill}
         />
+      ) : (
+        <Icon name="dumbbell" size={size / 2} color="onStage" />
       )}
     </View>
   );

@@ -1,10 +1,64 @@
-import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function ExerciseDetailScreen() {
+import type { ScreenProps } from '@/app/navigation/routes';
+import { ExerciseAnimation } from '@/components/exercise-animation';
+import { Banner } from '@/components/ui/banner';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { ScreenBody } from '@/components/ui/screen-body';
+import { Text } from '@/components/ui/text';
+import { useExercise } from '@/hooks/use-exercises';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+
+import { ExerciseDetailFooter } from './exercise-detail-footer';
+import { ExerciseHowTo } from './exercise-how-to';
+import { ExerciseTags } from './exercise-tags';
+import { SimilarExercises } from './similar-exercises';
+
+export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'ExerciseDetail'>) {
+  const { t } = useTranslation();
+  const { exerciseId, isReadOnly = false } = route.params;
+  const exercise = useExercise(exerciseId);
+  const animationHeight = useIsShortScreen() ? 'h-52' : 'h-72';
+
+  const editButton = exercise.isCustom && !isReadOnly && (
+    <IconButton
+      icon="pencil-outline"
+      label={t('catalog.editor.editTitle')}
+      onPress={() => navigation.navigate('CustomExerciseEditor', { exerciseId })}
+    />
+  );
+
   return (
     <Screen>
-      <Header title="ExerciseDetail" />
+      <Header action={editButton} />
+      <ScreenBody>
+        {!exercise.isCustom && (
+          <ExerciseAnimation exercise={exercise} className={animationHeight} />
+        )}
+        <View className="gap-2">
+          <Text role="heading" variant="heading">
+            {exercise.name}
+          </Text>
+          <ExerciseTags exercise={exercise} />
+        </View>
+        {!exercise.isListed && (
+          <Banner
+            icon="archive-outline"
+            message={t(`catalog.detail.${exercise.isCustom ? 'archived' : 'deactivated'}`)}
+          />
+        )}
+        <ExerciseHowTo exercise={exercise} />
+        {!isReadOnly && (
+          <SimilarExercises
+            exercise={exercise}
+            onOpen={(similarId) => navigation.push('ExerciseDetail', { exerciseId: similarId })}
+          />
+        )}
+      </ScreenBody>
+      {!isReadOnly && <ExerciseDetailFooter exercise={exercise} />}
     </Screen>
   );
 }

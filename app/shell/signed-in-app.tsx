@@ -1,3 +1,4 @@
+import { MediaDownloader } from '@/app/catalog/media-downloader';
 import { NavigationRoot } from '@/app/navigation/navigation-root';
 import { SignedInStack } from '@/app/navigation/signed-in-stack';
 import { SessionLauncher } from '@/app/session/session-launcher';
@@ -15,6 +16,7 @@ export function SignedInApp({ account }: { account: OpenAccount }) {
       <DatabaseQueryProvider>
         <UserProvider>
           <ExercisesProvider>
+            <MediaDownloader />
             <SessionProvider>
               <NavigationRoot>
                 <SignedInStack />

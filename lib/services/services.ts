@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { AnimatedImageProps } from './animated-image';
 import type { AppLifecycle } from './app-lifecycle';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -50,6 +51,7 @@ export interface Services {
   socialSignIn: SocialSignIn;
   crashReporter: CrashReporter;
   appVersion: string;
+  AnimatedImage: ComponentType<AnimatedImageProps>;
   /** The text input for bottom sheets, which follow the keyboard only for their own input. */
   SheetTextInput: ComponentType<SheetTextInputProps>;
   TimePicker: ComponentType<TimePickerProps>;

@@ -22,6 +22,7 @@ import { createFakeMediaStore } from '../fake-media-store';
 import { createFakeNotifier } from '../fake-notifier';
 import { createFakeSoundPlayer } from '../fake-sound-player';
 import { createFakeSystemSettings } from '../fake-system-settings';
+import { BrowserAnimatedImage } from './browser-animated-image';
 import { browserFilePicker, browserFileSharer, downloadToMemory } from './browser-files';
 import { browserTokenStore } from './browser-token-store';
 import type { HeftwellDev } from './dev-globals';
@@ -63,6 +64,7 @@ export function createBrowserServices(): Services {
   return {
     ...globalThis.heftwellDev,
     ...fakeInputs,
+    AnimatedImage: BrowserAnimatedImage,
     clock: systemClock,
     createId: randomUUID,
     api: { baseUrl },

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { systemClock } from '../clock';
 import type { Services } from '../services';
+import { ExpoAnimatedImage } from './animated-image';
 import { nativeAppLifecycle } from './app-lifecycle';
 import { appVersion } from './app-version';
 import { expoConnectivity } from './connectivity';
@@ -47,6 +48,7 @@ export function createDeviceServices({ restSound }: { restSound: SoundFileName }
     filePicker: expoFilePicker,
     mediaStore: createExpoMediaStore(),
     appVersion,
+    AnimatedImage: ExpoAnimatedImage,
     // Its ref is a React Native TextInput at run time, but is typed as gesture-handler's wrapper.
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
     TimePicker: isAndroid ? DialogTimePicker : InlineTimePicker,
