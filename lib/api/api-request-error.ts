@@ -30,6 +30,12 @@ export function isUnauthorizedError(error: unknown): boolean {
   return error instanceof ApiRequestError && error.status === UNAUTHORIZED_STATUS;
 }
 
+/** Returns whether the API is unreachable or failing, whatever the request. */
+export function isOutageError(error: unknown): boolean {
+  if (!(error instanceof ApiRequestError)) return false;
+  return error.code === 'network' || (error.status ?? 0) >= 500;
+}
+
 /** Returns whether the server refused the request's content, so that a retry would fail too. */
 export function isRefusalError(error: unknown): error is ApiRequestError {
   if (!(error instanceof ApiRequestError) || error.status === null) return false;

@@ -187,6 +187,14 @@ describe('a rejected row', () => {
   });
 });
 
+it('shows a failing server as offline', async () => {
+  api.failRequests({ status: 503, code: 'service_unavailable' });
+
+  await device.sync.syncNow();
+
+  expect(getStatus().isOffline).toBe(true);
+});
+
 it('marks the rows of a refused batch failed', async () => {
   api.failRequests({ status: 400, code: 'validation_failed' }, 'PUT /v1/sync/set-logs');
   await logSet();

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '@/lib/api/api-client';
-import { ApiRequestError, isUnauthorizedError } from '@/lib/api/api-request-error';
+import { ApiRequestError, isOutageError, isUnauthorizedError } from '@/lib/api/api-request-error';
 import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
 import { getSyncProgress } from '@/lib/db/sync-progress-repository';
 import { countUnsyncedRows, markFailedRowsPending } from '@/lib/db/unsynced-row-repository';
@@ -12,7 +12,7 @@ import { createSyncScheduler, type SyncOutcome } from './sync-scheduler';
 
 export interface SyncStatus {
   isSyncing: boolean;
-  /** The device has no connection, or the last run could not reach the API. */
+  /** The device has no connection, or the last run found the API unreachable or failing. */
   isOffline: boolean;
   lastSyncedAt: string | null;
   pendingCount: number;
@@ -92,7 +92,7 @@ export async function createSyncEngine(
       return { isSuccess: true };
     } catch (error) {
       const apiError = error instanceof ApiRequestError ? error : null;
-      store.setState({ isOffline: apiError?.code === 'network' });
+      store.setState({ isOffline: isOutageError(error) });
       if (isUnauthorizedError(error)) onUnauthorized(token);
       if (!apiError) reportError(error);
       return { isSuccess: false, retryAfterMs: apiError?.retryAfterMs ?? null };
