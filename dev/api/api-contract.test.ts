@@ -1,55 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
-
 import * as rows from '@/dev/testing/row-builders';
-import { createApiClient } from '@/lib/api/api-client';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import { zCatalog, zSyncStatus, zUser } from '@/lib/api/generated/zod.gen';
 import type { SyncedTableName } from '@/lib/db/schema/sync';
 import type { SyncedRow } from '@/lib/db/synced-tables';
-import type { Services } from '@/lib/services/services';
-import { tableEndpoints } from '@/lib/sync/table-endpoints';
 
-import { RESET_CODE } from './auth-routes';
-import { createInMemoryApi } from './in-memory-api';
-import { startServerProcess } from './server-process';
+import {
+  type Backend,
+  createTestRequests,
+  startInMemoryBackend,
+  startServerBackend,
+} from './contract-backends';
 
-interface Backend {
-  api: Services['api'];
-  getResetCode(email: string): Promise<string>;
-  createIdToken(): Promise<string>;
-  stop(): Promise<void>;
-}
-
-const PASSWORD = 'contract-password';
 const LATER = '2099-01-01T00:00:00.000Z';
 
-async function startInMemoryBackend(): Promise<Backend> {
-  const catalog = { exercises: [rows.buildExercise()], programs: [rows.buildCuratedProgram()] };
-  return {
-    api: createInMemoryApi({ catalog }),
-    getResetCode: async () => RESET_CODE,
-    createIdToken: async () => 'id-token',
-    stop: async () => undefined,
-  };
-}
-
-async function startServerBackend(): Promise<Backend> {
-  const { baseUrl, stop } = await startServerProcess();
-  return {
-    api: { baseUrl },
-    async getResetCode(to) {
-      const { data } = await axios.get(`${baseUrl}/dev/mail`, { params: { to } });
-      return data.text.match(/\d{6}/)[0];
-    },
-    async createIdToken() {
-      const identity = { provider: 'google', email: 'social@example.com' };
-      return (await axios.post(`${baseUrl}/dev/identity-token`, identity)).data.idToken;
-    },
-    stop,
-  };
-}
+const buildError = (status: number, code: string) => ({ status, code });
 
 const rowBuilders: [SyncedTableName, () => SyncedRow][] = [
   ['workouts', rows.buildWorkout],
@@ -71,20 +37,7 @@ describe.each([
   });
   afterAll(() => backend?.stop());
 
-  const connect = (token?: string) => ({ client: createApiClient(backend.api, { token }) });
-  const signIn = (email: string, password = PASSWORD) =>
-    sdk.signIn({ ...connect(), body: { email, password } });
-
-  async function signUp(email = `${randomUUID()}@example.com`, password = PASSWORD) {
-    const body = { email, password, locale: 'de' } as const;
-    const { token, user } = (await sdk.signUp({ ...connect(), body })).data;
-    const { client } = connect(token);
-    const push = async (table: SyncedTableName, pushedRows: SyncedRow[]) =>
-      (await tableEndpoints[table].push({ client, body: { rows: pushedRows } })).data.results;
-    const pull = async (table: SyncedTableName, query = { afterRevision: 0, limit: 500 }) =>
-      (await tableEndpoints[table].pull({ client, query })).data;
-    return { client, email, user, push, pull };
-  }
+  const { connect, signIn, signUp } = createTestRequests(() => backend);
 
   describe('authentication', () => {
     it('creates a user with the requested locale and default settings', async () => {
@@ -104,14 +57,13 @@ describe.each([
     it('refuses an email that is taken', async () => {
       const { email } = await signUp();
 
-      await expect(signUp(email)).rejects.toMatchObject({ status: 409, code: 'email_taken' });
+      await expect(signUp(email)).rejects.toMatchObject(buildError(409, 'email_taken'));
     });
 
     it('refuses a short password', async () => {
-      await expect(signUp(undefined, 'short')).rejects.toMatchObject({
-        status: 400,
-        code: 'validation_failed',
-      });
+      await expect(signUp(undefined, 'short')).rejects.toMatchObject(
+        buildError(400, 'validation_failed'),
+      );
     });
 
     it('signs in whatever the case and padding of the email', async () => {
@@ -123,10 +75,9 @@ describe.each([
     it('refuses a wrong password', async () => {
       const { email } = await signUp();
 
-      await expect(signIn(email, 'wrong')).rejects.toMatchObject({
-        status: 401,
-        code: 'invalid_credentials',
-      });
+      await expect(signIn(email, 'wrong')).rejects.toMatchObject(
+        buildError(401, 'invalid_credentials'),
+      );
     });
 
     it('signs in with an ID token', async () => {
@@ -137,10 +88,9 @@ describe.each([
     });
 
     it('refuses a request without a token', async () => {
-      await expect(sdk.getSyncStatus(connect())).rejects.toMatchObject({
-        status: 401,
-        code: 'unauthorized',
-      });
+      await expect(sdk.getSyncStatus(connect())).rejects.toMatchObject(
+        buildError(401, 'unauthorized'),
+      );
     });
 
     it('keeps the previous token valid after a refresh', async () => {
@@ -175,10 +125,9 @@ describe.each([
       const { client, email } = await signUp();
       const body = { email, code: '000000', password: 'new-password' };
 
-      await expect(sdk.confirmPasswordReset({ client, body })).rejects.toMatchObject({
-        status: 400,
-        code: 'invalid_reset_code',
-      });
+      await expect(sdk.confirmPasswordReset({ client, body })).rejects.toMatchObject(
+        buildError(400, 'invalid_reset_code'),
+      );
     });
   });
 
