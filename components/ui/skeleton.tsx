@@ -37,10 +37,10 @@ export function Skeleton({ rowCount = 4, heroHeight }: SkeletonProps) {
         {heroHeight && <View className="rounded-card bg-raised" style={{ height: heroHeight }} />}
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 rounded-card bg-card p-3">
-            <View className="h-14 w-14 rounded-field bg-raised" />
+            <View className="h-14 w-14 rounded-field bg-border" />
             <View className="flex-1 gap-2">
-              <View className="h-4 w-3/5 rounded-full bg-raised" />
-              <View className="h-3 w-2/5 rounded-full bg-raised" />
+              <View className="h-4 w-3/5 rounded-full bg-border" />
+              <View className="h-3 w-2/5 rounded-full bg-border" />
             </View>
           </View>
         ))}

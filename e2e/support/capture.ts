@@ -40,6 +40,17 @@ function enlargeText(page: Page, fontScale: number) {
   );
 }
 
+/** Playwright can scroll a clipped container to reach a control that is still sliding in. */
+function resetClippedScroll(page: Page) {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+        element.scrollTop = 0;
+      }
+    }
+  });
+}
+
 async function expectNoAccessibilityViolations(page: Page, sceneName: string) {
   const { violations } = await new AxeBuilder({ page })
     .withRules(ACCESSIBILITY_RULES)
@@ -62,6 +73,7 @@ export async function captureScene(page: Page, { variant, sceneName, fontScale }
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   if (fontScale > 1) await enlargeText(page, fontScale);
   await page.waitForTimeout(durationsMs.slow);
+  await resetClippedScroll(page);
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${variant}/${sceneName}.png` });
   if (variant === 'dark' || variant === 'light') {
     await expectNoAccessibilityViolations(page, sceneName);

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-const STEP_COUNT = 12;
+/** A finger starts slowly. The distance before a gesture activates does not count toward it. */
+const PROGRESS_STEPS = [0.005, 0.01, 0.02, 0.04, 0.08, 0.15, 0.3, 0.45, 0.6, 0.75, 0.9, 0.97, 1];
 const STEP_INTERVAL_MS = 25;
 /** Gives the list time to see the press before the move, and the move before the release. */
 const HOLD_MS = 250;
@@ -24,8 +25,8 @@ export async function dragByTouch(target: Locator, offset: { x?: number; y?: num
     touchPoints: getTouchPoints(0),
   });
   await page.waitForTimeout(HOLD_MS);
-  for (let step = 1; step <= STEP_COUNT; step += 1) {
-    const touchPoints = getTouchPoints(step / STEP_COUNT);
+  for (const progress of PROGRESS_STEPS) {
+    const touchPoints = getTouchPoints(progress);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     await page.waitForTimeout(STEP_INTERVAL_MS);
   }
