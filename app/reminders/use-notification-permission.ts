@@ -1,0 +1,26 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '@/hooks/use-services';
+
+const QUERY_KEY = ['notification-permission'];
+
+/** `permission` is undefined until it is read, and is read again on return from system settings. */
+export function useNotificationPermission() {
+  const { notifier, appLifecycle, crashReporter } = useServices();
+  const queryClient = useQueryClient();
+  const { data: permission, refetch } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => notifier.getPermission(),
+    staleTime: 0,
+  });
+  const { mutate: requestPermission } = useMutation({
+    mutationFn: () => notifier.requestPermission(),
+    onSuccess: (answer) => queryClient.setQueryData(QUERY_KEY, answer),
+    onError: (error) => crashReporter.captureError(error),
+  });
+
+  useEffect(() => appLifecycle.subscribe(() => void refetch()), [appLifecycle, refetch]);
+
+  return { permission, requestPermission, refreshPermission: refetch };
+}
