@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import * as rows from '@/dev/testing/row-builders';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import { zCatalog, zSyncStatus, zUser } from '@/lib/api/generated/zod.gen';
-import type { SyncedTableName } from '@/lib/db/schema/sync';
-import type { SyncedRow } from '@/lib/db/synced-tables';
 
 import {
   type Backend,
@@ -12,20 +10,11 @@ import {
   startInMemoryBackend,
   startServerBackend,
 } from './contract-backends';
+import { invalidRows, rowBuilders } from './contract-rows';
 
 const LATER = '2099-01-01T00:00:00.000Z';
 
 const buildError = (status: number, code: string) => ({ status, code });
-
-const rowBuilders: [SyncedTableName, () => SyncedRow][] = [
-  ['workouts', rows.buildWorkout],
-  ['programs', () => rows.buildProgram({ slots: [rows.buildProgramSlot()] })],
-  ['program-enrollments', rows.buildEnrollment],
-  ['sessions', () => rows.buildSession({ plan: [rows.buildPlanEntry()] })],
-  ['set-logs', rows.buildSetLog],
-  ['reminders', rows.buildReminder],
-  ['custom-exercises', rows.buildCustomExercise],
-];
 
 describe.each([
   ['the in-memory API', startInMemoryBackend],
@@ -222,23 +211,7 @@ describe.each([
       expect(results).toMatchObject([{ status: 'stale', row }]);
     });
 
-    it.each<[SyncedTableName, string, SyncedRow]>([
-      ['set-logs', 'a load over the limit', rows.buildSetLog({ loadKg: 1001 })],
-      ['set-logs', 'a NUL character', rows.buildSetLog({ note: 'a\0' })],
-      ['set-logs', 'an unpaired surrogate', rows.buildSetLog({ note: 'a\ud83d' })],
-      ['sessions', 'a date before 1900', rows.buildSession({ localDate: '1899-12-31' })],
-      ['workouts', 'a repeated weekday', rows.buildWorkout({ weekdays: [1, 1] })],
-      [
-        'workouts',
-        'a gap in its positions',
-        rows.buildWorkout({ exercises: [rows.buildWorkoutExercise({ position: 1 })] }),
-      ],
-      [
-        'programs',
-        'two slots on one day',
-        rows.buildProgram({ slots: [rows.buildProgramSlot(), rows.buildProgramSlot()] }),
-      ],
-    ])('rejects a row of %s with %s', async (table, _description, row) => {
+    it.each(invalidRows)('rejects a row of %s with %s', async (table, _description, row) => {
       const { push } = await signUp();
 
       expect(await push(table, [row])).toMatchObject([
