@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { Workout, WorkoutExercise } from '@/lib/api/generated/types.gen';
+import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
+import type { UpcomingTarget } from '@/lib/domain/session/upcoming-targets';
 import { estimateWorkout } from '@/lib/domain/workout-estimate';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { ExerciseLine } from './exercise-line';
+import { SuggestionTag } from './suggestion-tag';
 
 /** Returns "4 exercises · 13 sets · about 45 min". */
 export function useWorkoutSummary(exercises: readonly WorkoutExercise[]): string {
@@ -20,22 +21,30 @@ export function useWorkoutSummary(exercises: readonly WorkoutExercise[]): string
 }
 
 interface WorkoutExerciseListProps {
-  workout: Workout;
-  maxCount?: number;
+  exercises: readonly WorkoutExercise[];
+  /** In the order of `exercises`. An exercise without one shows no load. */
+  upcomingTargets: readonly UpcomingTarget[];
 }
 
-export function WorkoutExerciseList({ workout, maxCount }: WorkoutExerciseListProps) {
-  const { getExercise } = useExercises();
-  const { formatTarget } = useFormatters();
+export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerciseListProps) {
+  const { formatTarget, formatTargetEffort } = useFormatters();
   return (
     <View className="gap-2">
-      {workout.exercises.slice(0, maxCount).map((exercise) => (
-        <ExerciseLine
-          key={exercise.id}
-          exerciseId={exercise.exerciseId}
-          detail={formatTarget(exercise, getExercise(exercise.exerciseId).trackingType)}
-        />
-      ))}
+      {exercises.map((exercise, index) => {
+        const { entry, suggestion } = upcomingTargets[index] ?? {};
+        return (
+          <ExerciseLine
+            key={exercise.id}
+            exerciseId={exercise.exerciseId}
+            detail={
+              entry
+                ? formatTarget(entry, entry.trackingType)
+                : `${exercise.sets} × ${formatTargetEffort(exercise)}`
+            }
+            endAccessory={suggestion && <SuggestionTag suggestion={suggestion} />}
+          />
+        );
+      })}
     </View>
   );
 }

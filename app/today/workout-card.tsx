@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useWorkoutSummary, WorkoutExerciseList } from '@/components/workout-exercise-list';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+import { useUpcomingTargets } from '@/hooks/use-upcoming-targets';
 import type { PlannedWorkout } from '@/lib/domain/day-plan';
 import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 import { joinDetails } from '@/lib/i18n/set-formatters';
@@ -40,6 +41,7 @@ export function WorkoutCard(props: WorkoutCardProps) {
   const { t } = useTranslation();
   const { workout, slot } = props.planned;
   const summary = useWorkoutSummary(workout.exercises);
+  const upcomingTargets = useUpcomingTargets(workout.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const { fontScale } = useWindowDimensions();
   // Where the exercises would push the button out of view, it comes before them.
@@ -69,10 +71,7 @@ export function WorkoutCard(props: WorkoutCardProps) {
         </Text>
       </View>
       {isButtonFirst && <StartButton {...props} />}
-      <WorkoutExerciseList
-        workout={workout}
-        maxCount={isExpanded ? Infinity : COLLAPSED_EXERCISE_COUNT}
-      />
+      <WorkoutExerciseList exercises={isExpanded ? workout.exercises : workout.exercises.slice(0, COLLAPSED_EXERCISE_COUNT)} upcomingTargets={upcomingTargets} />
       {hiddenCount > 0 && (
         <Button
           label={isExpanded ? t('today.showFewer') : t('today.showMore', { count: hiddenCount })}

@@ -33,7 +33,7 @@ function getWeakestResult({ sets }: Performance): number {
   return Math.min(...getMainSets(sets).map(getResult));
 }
 
-function getHardestLoadKg({ entry, sets }: Performance): number {
+export function getHardestLoadKg({ entry, sets }: Performance): number {
   const loads = getMainSets(sets).map(({ loadKg }) => loadKg ?? 0);
   return entry.trackingType === 'assisted_reps' ? Math.min(...loads) : Math.max(...loads);
 }

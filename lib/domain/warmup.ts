@@ -1,8 +1,8 @@
 import type { TrackingType } from '@/lib/api/generated/types.gen';
 
-import { getBarLoad, roundLoad, type LoadContext } from './load-rounding';
-import { clampSetValue, type SetAmounts } from './set-values';
-import { getLoadStep, toDisplayLoad, toLoadKg } from './units';
+import type { LoadContext } from './load-rounding';
+import { scaleLoadKg } from './load-scaling';
+import type { SetAmounts } from './set-values';
 
 /** Fractions of the working load, indexed by the number of warm-up sets minus one. */
 const LOAD_FRACTIONS = [
@@ -27,23 +27,10 @@ function getLoadedReps(fraction: number): number {
   return fraction <= 0.8 ? 3 : 2;
 }
 
-/** The result is never above the working load, and otherwise never below the bar or one step. */
-function getLighterLoadKg(loadKg: number, fraction: number, context: LoadContext): number {
-  const unit = context.weightUnit;
-  const minLoad = getBarLoad(context) || getLoadStep(unit, context.equipment);
-  const load = roundLoad(Math.max(minLoad, toDisplayLoad(loadKg, unit) * fraction), context);
-  return Math.min(loadKg, toLoadKg(load, unit));
-}
-
 function getWarmupLoadKg(input: WarmupInput, fraction: number): number | null {
   const { workingSet, trackingType, context } = input;
   if (!workingSet.loadKg || trackingType === 'bodyweight_reps') return null;
-  if (trackingType !== 'assisted_reps') {
-    return getLighterLoadKg(workingSet.loadKg, fraction, context);
-  }
-  const assistance = toDisplayLoad(workingSet.loadKg, context.weightUnit) * (2 - fraction);
-  const assistanceKg = toLoadKg(roundLoad(assistance, context), context.weightUnit);
-  return clampSetValue('loadKg', Math.max(workingSet.loadKg, assistanceKg));
+  return scaleLoadKg(workingSet.loadKg, fraction, { ...context, trackingType });
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Session, SessionPlanEntry, Workout } from '@/lib/api/generated/typ
 
 import type { LoadSettings } from '../load-rounding';
 import { toLocalDate } from '../local-date';
+import { applyDeload } from '../program/deload';
 import { getLastNote } from './note-transitions';
 import type { SessionResult } from './session-effects';
 import { getExercise, INITIAL_ENTRY_STATE } from './session-plan';
@@ -27,10 +28,11 @@ export interface StartSessionInput {
 
 type SourceEntry = Omit<SessionPlanEntry, 'trackingType'> & { loadEditedAt?: string | null };
 
-function getSourceEntries(source: SessionSource): SourceEntry[] {
+function getSourceEntries(input: StartSessionInput): SourceEntry[] {
+  const { source } = input;
   switch (source.type) {
     case 'workout':
-      return [...source.workout.exercises].sort((a, b) => a.position - b.position);
+      return applyDeload(source.workout, input).sort((a, b) => a.position - b.position);
     case 'past_session':
       // The exercise's latest note replaces the one of that session.
       return source.session.plan
@@ -98,7 +100,7 @@ function createSession(input: StartSessionInput, plan: SessionPlanEntry[]): Sess
 
 export function startSession(input: StartSessionInput): SessionResult {
   const exercises = Object.fromEntries(input.exercises.map((exercise) => [exercise.id, exercise]));
-  const sourceEntries = getSourceEntries(input.source);
+  const sourceEntries = getSourceEntries(input);
   const plan = sourceEntries.map((entry, position) =>
     toPlanEntry(entry, position, getExercise(exercises, entry.exerciseId)),
   );

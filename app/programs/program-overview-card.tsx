@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { ExerciseThumbnail } from '@/components/exercise-thumbnail';
+import { PressableCard } from '@/components/ui/card';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useExercise } from '@/hooks/use-exercises';
+import type { ProgramOverview } from '@/lib/domain/program/program-overview';
+import type { ProgramProgress } from '@/lib/domain/program/program-progress';
+import { joinDetails } from '@/lib/i18n/set-formatters';
+
+import { LevelTag } from './level-tag';
+import { ProgramProgressBar, useProgressText } from './program-progress-summary';
+import { useProgramFacts } from './use-program-facts';
+
+const COVER_SIZE = 88;
+
+function ProgressFooter({ progress }: { progress: ProgramProgress }) {
+  return (
+    <View className="gap-2 px-1 pb-1">
+      <Text variant="control" color="accent">
+        {useProgressText(progress)}
+      </Text>
+      <ProgramProgressBar progress={progress} />
+    </View>
+  );
+}
+
+interface ProgramOverviewCardProps {
+  overview: ProgramOverview;
+  /** Given for the active program. */
+  progress?: ProgramProgress;
+}
+
+export function ProgramOverviewCard({ overview, progress }: ProgramOverviewCardProps) {
+  const navigation = useNavigation();
+  const coverExercise = useExercise(overview.coverExerciseId ?? '');
+  const { length, frequency, level, setup } = useProgramFacts(overview);
+  return (
+    <PressableCard
+      label={joinDetails(overview.name, length, frequency, level, setup)}
+      className={progress ? 'gap-3 border-accent p-3' : 'p-3'}
+      onPress={() => navigation.navigate('ProgramDetail', { programId: overview.id })}
+    >
+      <View className="flex-row items-center gap-3">
+        <ExerciseThumbnail exercise={coverExercise} size={COVER_SIZE} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="subheading" numberOfLines={2}>
+            {overview.name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {joinDetails(length, frequency)}
+          </Text>
+          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+            <LevelTag level={overview.level} />
+            <Tag label={setup} />
+          </View>
+        </View>
+      </View>
+      {progress && <ProgressFooter progress={progress} />}
+    </PressableCard>
+  );
+}

@@ -1,0 +1,26 @@
+import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
+
+import { getPrefill } from '../prefill';
+import type { Suggestion } from '../progression';
+import { getEntryState, getExercise } from './session-plan';
+import { startSession, type StartSessionInput } from './start-session';
+
+export interface UpcomingTarget {
+  /** Holds the load of the first working set. */
+  entry: SessionPlanEntry;
+  suggestion: Suggestion | null;
+}
+
+/** Returns what a session started from `input` would prefill, in the order of training. */
+export function getUpcomingTargets(input: Omit<StartSessionInput, 'sessionId'>): UpcomingTarget[] {
+  const { state } = startSession({ ...input, sessionId: 'preview' });
+  return state.session.plan.map((entry) => {
+    const { equipment, history } = getExercise(state.exercises, entry.exerciseId);
+    const { amounts, suggestion } = getPrefill({
+      target: { ...entry, loadEditedAt: getEntryState(state, entry.position).loadEditedAt },
+      performances: history.performances,
+      context: { ...state.settings, equipment },
+    });
+    return { entry: { ...entry, loadKg: amounts.loadKg }, suggestion };
+  });
+}
