@@ -36,7 +36,10 @@ export function GuidedPlanDetail({ plan, library }: { plan: CuratedProgram; libr
     if (startDate === null) return;
     start.mutate(
       { plan, startDate },
-      { onSuccess: ({ programId }) => navigation.dispatch(StackActions.replace('ProgramDetail', { programId })) },
+      {
+        onSuccess: ({ programId }) =>
+          navigation.dispatch(StackActions.replace('ProgramDetail', { programId })),
+      },
     );
   }
 
@@ -49,7 +52,11 @@ export function GuidedPlanDetail({ plan, library }: { plan: CuratedProgram; libr
         <OutlineTimeline overview={overview} onPreview={setPreviewedWorkout} />
       </ScreenBody>
       <ScreenFooter>
-        <Button label={t('programs.startProgram')} isLoading={start.isPending} onPress={startPlan} />
+        <Button
+          label={t('programs.startProgram')}
+          isLoading={start.isPending}
+          onPress={startPlan}
+        />
       </ScreenFooter>
       <WorkoutPreviewSheet workout={previewedWorkout} onClose={() => setPreviewedWorkout(null)} />
     </>

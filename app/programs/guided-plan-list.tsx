@@ -40,19 +40,28 @@ export function GuidedPlanList({ plans }: { plans: readonly ProgramOverview[] })
       <View className="flex-row flex-wrap gap-2">
         <PlanFilterChip
           title={t('programs.filters.level')}
-          options={zDifficulty.options.map((value) => ({ value, label: t(`common.difficulties.${value}`) }))}
+          options={zDifficulty.options.map((value) => ({
+            value,
+            label: t(`common.difficulties.${value}`),
+          }))}
           value={filter.level}
           onChange={(level) => setFilter({ ...filter, level })}
         />
         <PlanFilterChip
           title={t('programs.filters.equipment')}
-          options={EQUIPMENT_SETUPS.map((value) => ({ value, label: t(`programs.setups.${value}`) }))}
+          options={EQUIPMENT_SETUPS.map((value) => ({
+            value,
+            label: t(`programs.setups.${value}`),
+          }))}
           value={filter.setup}
           onChange={(setup) => setFilter({ ...filter, setup })}
         />
         <PlanFilterChip
           title={t('programs.filters.days')}
-          options={dayCounts.map((count) => ({ value: count, label: t('programs.filters.daysPerWeek', { count }) }))}
+          options={dayCounts.map((count) => ({
+            value: count,
+            label: t('programs.filters.daysPerWeek', { count }),
+          }))}
           value={filter.daysPerWeek}
           onChange={(daysPerWeek) => setFilter({ ...filter, daysPerWeek })}
         />
@@ -65,7 +74,10 @@ export function GuidedPlanList({ plans }: { plans: readonly ProgramOverview[] })
           picture={{ icon: 'filter-variant-remove' }}
           title={t('programs.filters.noMatchTitle')}
           message={t('programs.filters.noMatchMessage')}
-          action={{ label: t('programs.filters.clear'), onPress: () => setFilter(EMPTY_PLAN_FILTER) }}
+          action={{
+            label: t('programs.filters.clear'),
+            onPress: () => setFilter(EMPTY_PLAN_FILTER),
+          }}
         />
       )}
     </>

@@ -11,7 +11,10 @@ export function MissingProgram() {
       picture={{ icon: 'calendar-remove-outline' }}
       title={t('programs.missingTitle')}
       message={t('programs.missingMessage')}
-      action={{ label: t('programs.backToPrograms'), onPress: () => navigation.navigate('Tabs', { screen: 'Programs' }, { pop: true }) }}
+      action={{
+        label: t('programs.backToPrograms'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Programs' }, { pop: true }),
+      }}
     />
   );
 }

@@ -34,7 +34,12 @@ export function OutlineTimeline({ overview, onPreview }: OutlineTimelineProps) {
             isInitiallyExpanded={week === 1}
           >
             {slots.map(({ weekday, workoutId }) => (
-              <SlotRow key={weekday} weekday={weekday} workout={findWorkout(workoutId)} onPress={onPreview} />
+              <SlotRow
+                key={weekday}
+                weekday={weekday}
+                workout={findWorkout(workoutId)}
+                onPress={onPreview}
+              />
             ))}
           </TimelineWeek>
         );

@@ -11,7 +11,11 @@ import { WorkoutPreviewSheet } from '@/components/workout-preview-sheet';
 import { useExercises } from '@/hooks/use-exercises';
 import type { Program } from '@/lib/api/generated/types.gen';
 import { describeProgram, type WorkoutOutline } from '@/lib/domain/program/program-overview';
-import { isActive, type ProgramProgress, type ScheduledSlot } from '@/lib/domain/program/program-progress';
+import {
+  isActive,
+  type ProgramProgress,
+  type ScheduledSlot,
+} from '@/lib/domain/program/program-progress';
 
 import { FinishedSummary } from './finished-summary';
 import { OutlineTimeline } from './outline-timeline';
@@ -73,7 +77,10 @@ function SlotPreviewSheet({ preview, progress, onClose }: SlotPreviewSheetProps)
 }
 
 export function OwnProgramDetail({ program, library }: { program: Program; library: Library }) {
-  const overview = describeProgram(program, { ...library, getExercise: useExercises().getExercise });
+  const overview = describeProgram(program, {
+    ...library,
+    getExercise: useExercises().getExercise,
+  });
   const [preview, setPreview] = useState<Preview | null>(null);
   const { ownProgress, today } = library;
   const progress = ownProgress?.status === 'stopped' ? null : ownProgress;

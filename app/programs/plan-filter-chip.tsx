@@ -13,7 +13,12 @@ interface PlanFilterChipProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
-export function PlanFilterChip<Value>({ title, options, value, onChange }: PlanFilterChipProps<Value>) {
+export function PlanFilterChip<Value>({
+  title,
+  options,
+  value,
+  onChange,
+}: PlanFilterChipProps<Value>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;

@@ -19,7 +19,10 @@ export function ProgramEditorScreen({ route }: ScreenProps<'ProgramEditor'>) {
 
   return (
     <Screen>
-      <Header title={t(programId ? 'programs.editProgram' : 'programs.newProgram')} dismissal="close" />
+      <Header
+        title={t(programId ? 'programs.editProgram' : 'programs.newProgram')}
+        dismissal="close"
+      />
       {library && (program || !programId) ? (
         <ProgramForm program={program} library={library} />
       ) : (

@@ -13,7 +13,13 @@ import type { Library } from './use-program-library';
 import { useStartPrompt } from './use-start-prompt';
 import { useStartWorkout } from './use-start-workout';
 
-export function ActiveProgramFooter({ progress, today }: { progress: ProgramProgress; today: string }) {
+export function ActiveProgramFooter({
+  progress,
+  today,
+}: {
+  progress: ProgramProgress;
+  today: string;
+}) {
   const { t } = useTranslation();
   const startWorkout = useStartWorkout(progress);
   const stop = useDatabaseMutation(stopEnrollment);
@@ -31,15 +37,30 @@ export function ActiveProgramFooter({ progress, today }: { progress: ProgramProg
 
   return (
     <View className="flex-row gap-3">
-      <Button label={t('programs.stop.action')} variant="destructive" className="flex-1 px-2" onPress={confirmStop} />
+      <Button
+        label={t('programs.stop.action')}
+        variant="destructive"
+        className="flex-1 px-2"
+        onPress={confirmStop}
+      />
       {nextSlot && (
-        <Button label={t('today.startWorkout')} className="flex-1 px-2" onPress={() => startWorkout(nextSlot.workoutId, nextSlot)} />
+        <Button
+          label={t('today.startWorkout')}
+          className="flex-1 px-2"
+          onPress={() => startWorkout(nextSlot.workoutId, nextSlot)}
+        />
       )}
     </View>
   );
 }
 
-export function InactiveProgramFooter({ program, library }: { program: Program; library: Library }) {
+export function InactiveProgramFooter({
+  program,
+  library,
+}: {
+  program: Program;
+  library: Library;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askForStartDate = useStartPrompt(library);

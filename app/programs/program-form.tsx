@@ -28,11 +28,21 @@ function WeekCountRow({ weeks, onChange }: { weeks: number; onChange: (weeks: nu
       <Text variant="row" className="flex-1">
         {label}
       </Text>
-      <StepperButton icon="minus" label={t('common.decrease', { label })} isDisabled={weeks <= min} onStep={() => onChange(weeks - 1)} />
+      <StepperButton
+        icon="minus"
+        label={t('common.decrease', { label })}
+        isDisabled={weeks <= min}
+        onStep={() => onChange(weeks - 1)}
+      />
       <Text aria-live="polite" variant="number" className="min-w-16 text-center">
         {formatNumber(weeks)}
       </Text>
-      <StepperButton icon="plus" label={t('common.increase', { label })} isDisabled={weeks >= max} onStep={() => onChange(weeks + 1)} />
+      <StepperButton
+        icon="plus"
+        label={t('common.increase', { label })}
+        isDisabled={weeks >= max}
+        onStep={() => onChange(weeks + 1)}
+      />
     </View>
   );
 }
@@ -48,7 +58,12 @@ export function ProgramForm({ program, library }: { program: Program | null; lib
   return (
     <>
       <ScreenBody>
-        <form.Field name="name" validators={{ onDynamic: ({ value }) => (value.trim() ? undefined : t('common.nameRequired')) }}>
+        <form.Field
+          name="name"
+          validators={{
+            onDynamic: ({ value }) => (value.trim() ? undefined : t('common.nameRequired')),
+          }}
+        >
           {(field) => (
             <TextField
               label={t('programs.editor.name')}
@@ -73,9 +88,21 @@ export function ProgramForm({ program, library }: { program: Program | null; lib
           )}
         </form.Field>
         <WeekCountRow weeks={weeks} onChange={changeWeekCount} />
-        <form.Field name="slots" validators={{ onDynamic: ({ value }) => value.length > 0 ? undefined : t('programs.editor.slotRequired') }}>
+        <form.Field
+          name="slots"
+          validators={{
+            onDynamic: ({ value }) =>
+              value.length > 0 ? undefined : t('programs.editor.slotRequired'),
+          }}
+        >
           {(field) => (
-            <SlotGrid weeks={weeks} slots={field.state.value} programId={program?.id ?? null} library={library} onChange={field.handleChange} />
+            <SlotGrid
+              weeks={weeks}
+              slots={field.state.value}
+              programId={program?.id ?? null}
+              library={library}
+              onChange={field.handleChange}
+            />
           )}
         </form.Field>
       </ScreenBody>

@@ -9,8 +9,8 @@ import { showToast } from '@/components/ui/toast';
 import { useDatabaseMutation } from '@/hooks/use-database';
 import type { Program } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { formatCopyName } from '@/lib/domain/copy-name';
 import { listExclusiveWorkouts } from '@/lib/domain/program/program-copy';
+import { truncateText } from '@/lib/domain/truncate-text';
 import { deleteProgramWithWorkouts, duplicateProgram } from '@/lib/programs/program-commands';
 
 import type { Library } from './use-program-library';
@@ -28,8 +28,10 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
   }
 
   function duplicate() {
-    const formatName = (name: string) => t('programs.copyName', { name });
-    const name = formatCopyName(program.name, formatName, limits.program.nameLength.max);
+    const name = truncateText(
+      t('programs.copyName', { name: program.name }),
+      limits.program.nameLength.max,
+    );
     duplication.mutate({ program, name }, { onSuccess: openCopy });
   }
 
@@ -37,7 +39,8 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
     const count = listExclusiveWorkouts(program.id, library.workouts, library.programs).length;
     const isConfirmed = await askConfirmation({
       title: t('programs.delete.title', { name: program.name }),
-      message: count > 0 ? t('programs.delete.withWorkouts', { count }) : t('programs.delete.message'),
+      message:
+        count > 0 ? t('programs.delete.withWorkouts', { count }) : t('programs.delete.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -52,9 +55,18 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
         onClose={() => setIsOpen(false)}
         title={program.name}
         actions={[
-          { label: t('programs.editProgram'), icon: 'pencil-outline', onPress: () => navigation.navigate('ProgramEditor', { programId: program.id }) },
+          {
+            label: t('programs.editProgram'),
+            icon: 'pencil-outline',
+            onPress: () => navigation.navigate('ProgramEditor', { programId: program.id }),
+          },
           { label: t('programs.duplicate'), icon: 'content-copy', onPress: duplicate },
-          { label: t('programs.delete.action'), icon: 'trash-can-outline', isDestructive: true, onPress: confirmDelete },
+          {
+            label: t('programs.delete.action'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: confirmDelete,
+          },
         ]}
       />
     </>

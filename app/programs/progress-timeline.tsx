@@ -35,7 +35,10 @@ function ProgressWeek(props: ProgressTimelineProps & { weekProgress: WeekProgres
   const marker = state === 'completed' && fraction < 1 ? 'unfinished' : state;
   const isRestWeek = slots.length === 0;
   const hasPercentage = !isRestWeek && (state !== 'upcoming' || doneCount > 0);
-  const dates = { first: formatDate(firstDate, 'dayMonth'), last: formatDate(lastDate, 'dayMonth') };
+  const dates = {
+    first: formatDate(firstDate, 'dayMonth'),
+    last: formatDate(lastDate, 'dayMonth'),
+  };
 
   function openSlot(workout: WorkoutOutline, slot: ScheduledSlot) {
     if (slot.session) navigation.navigate('SessionDetail', { sessionId: slot.session.id });

@@ -26,12 +26,26 @@ export function SlotCell({ cell: { week, weekday }, workout, onPress }: SlotCell
       onPress={() => onPress()}
       className="flex-1 gap-1 px-0.5 active:opacity-60"
     >
-      <Text variant="caption" weight="regular" color="muted" numberOfLines={1} className="text-center">
+      <Text
+        variant="caption"
+        weight="regular"
+        color="muted"
+        numberOfLines={1}
+        className="text-center"
+      >
         {formatWeekday(weekday, 'compact')}
       </Text>
       {workout ? (
-        <View className="h-14 justify-center overflow-hidden rounded-chip border" style={{ borderColor: getWorkoutColor(workout.id) }}>
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: getWorkoutColor(workout.id), opacity: 0.25 }]} />
+        <View
+          className="h-14 justify-center overflow-hidden rounded-chip border"
+          style={{ borderColor: getWorkoutColor(workout.id) }}
+        >
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              { backgroundColor: getWorkoutColor(workout.id), opacity: 0.25 },
+            ]}
+          />
           <Text variant="tab" numberOfLines={3} className="text-center">
             {workout.name}
           </Text>

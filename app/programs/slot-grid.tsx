@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { askConfirmation } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { WEEKDAYS } from '@/lib/domain/local-date';
 import { listWeekNumbers } from '@/lib/domain/program/program-calendar';
 import {
   assignCell,
@@ -18,8 +19,6 @@ import {
 import { SlotCell } from './slot-cell';
 import { SlotWorkoutSheet } from './slot-workout-sheet';
 import type { Library } from './use-program-library';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface SlotGridProps {
   weeks: number;
@@ -41,7 +40,9 @@ function WeekRow({ week, weeks, slots, library, onChange, onCellPress }: WeekRow
   function getWorkout(cell: GridCell) {
     const id = findSlot(slots, cell)?.workoutId;
     if (id === undefined) return null;
-    return library.workouts.find((it) => it.id === id) ?? { id, name: t('programs.unknownWorkout') };
+    return (
+      library.workouts.find((it) => it.id === id) ?? { id, name: t('programs.unknownWorkout') }
+    );
   }
 
   async function copyWeek() {
@@ -77,7 +78,12 @@ function WeekRow({ week, weeks, slots, library, onChange, onCellPress }: WeekRow
       </View>
       <View className="-mx-0.5 flex-row">
         {WEEKDAYS.map((weekday) => (
-          <SlotCell key={weekday} cell={{ week, weekday }} workout={getWorkout({ week, weekday })} onPress={() => onCellPress({ week, weekday })} />
+          <SlotCell
+            key={weekday}
+            cell={{ week, weekday }}
+            workout={getWorkout({ week, weekday })}
+            onPress={() => onCellPress({ week, weekday })}
+          />
         ))}
       </View>
     </View>

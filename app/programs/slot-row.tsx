@@ -26,7 +26,11 @@ export function SlotRow({ weekday, workout, isDone = false, onPress, onStart }: 
     <View className="flex-row items-center gap-2 border-t border-border">
       <Pressable
         role="button"
-        aria-label={joinDetails(formatWeekday(weekday, 'long'), name, isDone && t('today.completed'))}
+        aria-label={joinDetails(
+          formatWeekday(weekday, 'long'),
+          name,
+          isDone && t('today.completed'),
+        )}
         disabled={!workout}
         onPress={() => workout && onPress(workout)}
         className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 active:opacity-60"
@@ -41,7 +45,12 @@ export function SlotRow({ weekday, workout, isDone = false, onPress, onStart }: 
         {!isDone && !canStart && <Icon name="chevron-right" color="muted" />}
       </Pressable>
       {canStart && (
-        <Button label={t('programs.start')} accessibilityLabel={t('programs.startNamed', { name })} size="small" onPress={onStart} />
+        <Button
+          label={t('programs.start')}
+          accessibilityLabel={t('programs.startNamed', { name })}
+          size="small"
+          onPress={onStart}
+        />
       )}
     </View>
   );

@@ -7,8 +7,8 @@ import { OptionRow } from '@/components/ui/option-row';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { WorkoutDot } from '@/components/workout-dot';
 import { useFormatters } from '@/hooks/use-formatters';
-import { sortByProgram } from '@/lib/domain/program/workout-order';
 import type { GridCell } from '@/lib/domain/program/program-grid';
+import { groupWorkouts } from '@/lib/domain/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import type { Library } from './use-program-library';
@@ -28,7 +28,14 @@ export function SlotWorkoutSheet(props: SlotWorkoutSheetProps) {
   const navigation = useNavigation();
   const { formatWeekday } = useFormatters();
   const { cell, workoutId, programId, library, onSelect, onClose } = props;
-  const title = cell ? t('programs.editor.cell', { week: cell.week, weekday: formatWeekday(cell.weekday, 'long') }) : '';
+  const title = cell
+    ? t('programs.editor.cell', { week: cell.week, weekday: formatWeekday(cell.weekday, 'long') })
+    : '';
+  const groups = groupWorkouts(library.workouts, library.programs);
+  const choices = [
+    ...groups.filter(({ program }) => program?.id === programId),
+    ...groups.filter(({ program }) => program?.id !== programId),
+  ].flatMap(({ program, workouts }) => workouts.map((workout) => ({ workout, program })));
 
   return (
     <Sheet isOpen={cell !== null} onClose={onClose} title={title}>
@@ -39,12 +46,12 @@ export function SlotWorkoutSheet(props: SlotWorkoutSheetProps) {
           isSelected={workoutId === null}
           onPress={() => onSelect(null)}
         />
-        {sortByProgram(library.workouts, programId).map((workout) => (
+        {choices.map(({ workout, program }) => (
           <OptionRow
             key={workout.id}
             title={workout.name}
             subtitle={joinDetails(
-              library.programs.find(({ id }) => id === workout.programId)?.name,
+              program?.name,
               t('common.exerciseCount', { count: workout.exercises.length }),
             )}
             startAccessory={<WorkoutDot workoutId={workout.id} />}

@@ -33,7 +33,12 @@ function Rail({ week, marker, isLast }: Pick<TimelineWeekProps, 'week' | 'marker
   const { className, textColor } = MARKERS[marker];
   return (
     <View aria-hidden className="items-center">
-      <View className={mergeClassNames('h-8 w-8 items-center justify-center rounded-full border-2', className)}>
+      <View
+        className={mergeClassNames(
+          'h-8 w-8 items-center justify-center rounded-full border-2',
+          className,
+        )}
+      >
         {marker === 'completed' ? (
           <Icon name="check" size={18} color={textColor} />
         ) : (
@@ -42,7 +47,11 @@ function Rail({ week, marker, isLast }: Pick<TimelineWeekProps, 'week' | 'marker
           </Text>
         )}
       </View>
-      {!isLast && <View className={`w-0.5 flex-1 ${marker === 'completed' ? 'bg-success' : 'bg-border-strong'}`} />}
+      {!isLast && (
+        <View
+          className={`w-0.5 flex-1 ${marker === 'completed' ? 'bg-success' : 'bg-border-strong'}`}
+        />
+      )}
     </View>
   );
 }
@@ -56,7 +65,13 @@ export function TimelineWeek(props: TimelineWeekProps) {
   return (
     <View className="flex-row gap-3">
       <Rail week={week} marker={marker} isLast={isLast} />
-      <Card className={mergeClassNames('flex-1 px-3.5 py-0', !isLast && 'mb-3', marker === 'current' && 'border-accent')}>
+      <Card
+        className={mergeClassNames(
+          'flex-1 px-3.5 py-0',
+          !isLast && 'mb-3',
+          marker === 'current' && 'border-accent',
+        )}
+      >
         <Pressable
           role="button"
           aria-label={joinDetails(title, subtitle, percentage)}

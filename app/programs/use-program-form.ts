@@ -17,7 +17,12 @@ function getInitialEdits(program: Program | null): ProgramEdits {
     name: program?.name ?? '',
     description: program?.description ?? '',
     weeks: program?.weeks ?? DEFAULT_WEEK_COUNT,
-    slots: program?.slots.map(({ week, weekday, workoutId }): GridSlot => ({ week, weekday, workoutId })) ?? [],
+    slots:
+      program?.slots.map(({ week, weekday, workoutId }): GridSlot => ({
+        week,
+        weekday,
+        workoutId,
+      })) ?? [],
   };
 }
 
@@ -37,7 +42,8 @@ export function useProgramForm(program: Program | null, currentWeek: number | nu
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    onSubmit: ({ value }) => save.mutate({ programId: program?.id ?? null, edits: value }, { onSuccess: leaveEditor }),
+    onSubmit: ({ value }) =>
+      save.mutate({ programId: program?.id ?? null, edits: value }, { onSuccess: leaveEditor }),
   });
   const allowLeaving = useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
 
@@ -50,7 +56,9 @@ export function useProgramForm(program: Program | null, currentWeek: number | nu
     if (count > 0 || endsProgram) {
       const isConfirmed = await askConfirmation({
         title: t('programs.editor.shortenTitle', { week: previousWeeks }),
-        message: endsProgram ? t('programs.editor.shortenEnds') : t('programs.editor.shortenMessage', { count }),
+        message: endsProgram
+          ? t('programs.editor.shortenEnds')
+          : t('programs.editor.shortenMessage', { count }),
         confirmLabel: t('common.remove'),
         isDestructive: true,
       });

@@ -1,6 +1,7 @@
 import { MediaDownloader } from '@/app/catalog/media-downloader';
 import { NavigationRoot } from '@/app/navigation/navigation-root';
 import { SignedInStack } from '@/app/navigation/signed-in-stack';
+import { EnrollmentCompletion } from '@/app/programs/enrollment-completion';
 import { SessionLauncher } from '@/app/session/session-launcher';
 import { SessionProvider } from '@/app/session/session-provider';
 import { AccountContext } from '@/hooks/use-account';
@@ -17,6 +18,7 @@ export function SignedInApp({ account }: { account: OpenAccount }) {
         <UserProvider>
           <ExercisesProvider>
             <MediaDownloader />
+            <EnrollmentCompletion />
             <SessionProvider>
               <NavigationRoot>
                 <SignedInStack />

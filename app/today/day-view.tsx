@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRunningSessionId } from '@/app/session/use-session';
 import { SectionLabel } from '@/components/ui/section-label';
 import {
   getDayPlan,
   getNextWorkout,
   listMissedWorkouts,
+  type PlannedWorkout,
   type Schedule,
 } from '@/lib/domain/day-plan';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -26,6 +28,7 @@ interface DayViewProps {
 export function DayView({ schedule, date, today }: DayViewProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const runningSessionId = useRunningSessionId();
   const { progress } = schedule;
   const isToday = date === today;
   const { pendingWorkouts, doneSessions } = getDayPlan(schedule, date);
@@ -34,11 +37,15 @@ export function DayView({ schedule, date, today }: DayViewProps) {
     pendingWorkouts.length === 0 ? getNextWorkout(schedule, date > today ? date : today) : null;
   const isFree = pendingWorkouts.length === 0 && doneSessions.length === 0;
   const isUnscheduled = isFree && !nextWorkout && !progress?.currentWeek;
+  // The resume card stands for the workout in progress.
+  const runningSession = schedule.sessions.find(({ id }) => id === runningSessionId);
+  const isNotRunning = ({ workout }: PlannedWorkout) =>
+    !isToday || workout.id !== runningSession?.workoutId;
 
   return (
     <>
       {isFree && !isUnscheduled && <RestDayCard isToday={isToday} />}
-      {pendingWorkouts.map((planned) => (
+      {pendingWorkouts.filter(isNotRunning).map((planned) => (
         <WorkoutCard
           key={planned.workout.id}
           planned={planned}
@@ -49,11 +56,11 @@ export function DayView({ schedule, date, today }: DayViewProps) {
       {doneSessions.map((session) => (
         <DoneCard key={session.id} session={session} date={date} />
       ))}
-      {missedWorkouts.map((planned) => (
+      {missedWorkouts.filter(isNotRunning).map((planned) => (
         <MissedWorkoutCard key={planned.date} planned={planned} progress={progress} />
       ))}
       {progress && <ProgramCard progress={progress} today={today} />}
-      {nextWorkout && date >= today && (
+      {nextWorkout && date >= today && isNotRunning(nextWorkout) && (
         <>
           <SectionLabel
             title={t('today.nextWorkout')}

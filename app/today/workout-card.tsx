@@ -71,7 +71,12 @@ export function WorkoutCard(props: WorkoutCardProps) {
         </Text>
       </View>
       {isButtonFirst && <StartButton {...props} />}
-      <WorkoutExerciseList exercises={isExpanded ? workout.exercises : workout.exercises.slice(0, COLLAPSED_EXERCISE_COUNT)} upcomingTargets={upcomingTargets} />
+      <WorkoutExerciseList
+        exercises={
+          isExpanded ? workout.exercises : workout.exercises.slice(0, COLLAPSED_EXERCISE_COUNT)
+        }
+        upcomingTargets={upcomingTargets}
+      />
       {hiddenCount > 0 && (
         <Button
           label={isExpanded ? t('today.showFewer') : t('today.showMore', { count: hiddenCount })}

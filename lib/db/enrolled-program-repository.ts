@@ -1,11 +1,10 @@
-import type { ProgramEnrollment, Workout } from '@/lib/api/generated/types.gen';
+import type { ProgramEnrollment } from '@/lib/api/generated/types.gen';
 import { getProgramProgress, type ProgramProgress } from '@/lib/domain/program/program-progress';
 
 import type { DatabaseReader, TableName } from './database';
-import { getActiveEnrollment, listEnrollments } from './enrollment-repository';
+import { listEnrollments } from './enrollment-repository';
 import { getProgram } from './program-repository';
 import { listSessions } from './session-repository';
-import { listWorkouts } from './workout-repository';
 
 /** The tables that a `ProgramProgress` is read from. */
 export const PROGRESS_TABLES: readonly TableName[] = [
@@ -16,7 +15,7 @@ export const PROGRESS_TABLES: readonly TableName[] = [
 ];
 
 /** Returns null when the enrollment's program is deleted or has not synced yet. */
-export async function getEnrollmentProgress(
+async function getEnrollmentProgress(
   db: DatabaseReader,
   enrollment: ProgramEnrollment,
   today: string,
@@ -36,12 +35,4 @@ export async function getLatestProgress(
   const enrollments = await listEnrollments(db);
   const latest = enrollments.find((it) => programId === undefined || it.programId === programId);
   return latest ? getEnrollmentProgress(db, latest, today) : null;
-}
-
-/** Returns the workouts in the slots of the active enrollment's program. */
-export async function listActiveProgramWorkouts(db: DatabaseReader): Promise<Workout[]> {
-  const enrollment = await getActiveEnrollment(db);
-  const program = enrollment && (await getProgram(db, enrollment.programId));
-  const workoutIds = new Set(program?.slots.map(({ workoutId }) => workoutId));
-  return (await listWorkouts(db)).filter(({ id }) => workoutIds.has(id));
 }

@@ -19,6 +19,8 @@ export function getWeekday(date: Date): number {
 }
 
 export const DAYS_PER_WEEK = 7;
+/** Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the calendar date `dayCount` days after the date `yyyy-MM-dd`. */
 export function addLocalDays(date: string, dayCount: number): string {

@@ -14,7 +14,10 @@ export interface LiftingContext {
 }
 
 /** Turning progression off for some exercises, or in a workout of one's own, makes no deload. */
-export function isDeloadWorkout({ programId, exercises }: Pick<Workout, 'programId' | 'exercises'>) {
+export function isDeloadWorkout({
+  programId,
+  exercises,
+}: Pick<Workout, 'programId' | 'exercises'>) {
   return programId !== null && exercises.every(({ progressionEnabled }) => !progressionEnabled);
 }
 

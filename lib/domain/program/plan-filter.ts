@@ -29,6 +29,10 @@ export function getEquipmentSetup(equipment: readonly Equipment[]): EquipmentSet
 export function filterPlans(plans: readonly ProgramOverview[], filter: PlanFilter) {
   return plans
     .filter(({ level }) => filter.level === null || level === filter.level)
-    .filter(({ equipment }) => filter.setup === null || getEquipmentSetup(equipment) === filter.setup)
-    .filter((plan) => filter.daysPerWeek === null || getWeeklyFrequency(plan).max === filter.daysPerWeek);
+    .filter(
+      ({ equipment }) => filter.setup === null || getEquipmentSetup(equipment) === filter.setup,
+    )
+    .filter(
+      (plan) => filter.daysPerWeek === null || getWeeklyFrequency(plan).max === filter.daysPerWeek,
+    );
 }

@@ -1,0 +1,72 @@
+import { expect, test } from '../support/fixtures';
+import { addActiveProgram } from '../support/program-rows';
+import { getButtonStartingWith } from '../support/program-steps';
+import { API_URL } from '../support/environment';
+import { buildCatalogWorkout } from '../support/workout-rows';
+
+test('new account', async ({ app, page, account, t, capture }) => {
+  await page.route(`${API_URL}/v1/sync/status`, () => undefined);
+  await app.open(account);
+  await capture('today-loading');
+
+  await page.unrouteAll();
+  await app.disconnect();
+  await page.reload();
+  await expect(app.getText(t('today.notLoadedMessage'))).toBeVisible();
+  await capture('today-offline');
+
+  await app.reconnect();
+  await expect(app.getText(t('today.emptyMessage'))).toBeVisible();
+  await capture('today-empty');
+});
+
+test('program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  await addActiveProgram({ account, catalog, appLocale, doneCount: 4 });
+  await page.clock.install({ time: '2027-01-13T09:00:00Z' });
+  await app.open(account);
+  await expect(page.getByRole('img').first()).toBeVisible();
+  await capture('today-program');
+
+  await page.getByRole('radio').first().tap();
+  await capture('today-past-day');
+
+  await page.clock.setSystemTime('2027-01-14T09:00:00Z');
+  await app.requestSync();
+  await expect(app.getText(t('today.restDay'))).toBeVisible();
+  await capture('today-rest-day-missed');
+
+  await app.getButton(t('today.otherWorkout')).tap();
+  await capture('today-other-workout');
+});
+
+test('done and finished', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  await addActiveProgram({ account, catalog, appLocale, doneCount: 11 });
+  await page.clock.install({ time: '2027-01-27T09:00:00Z' });
+  await app.open(account);
+  await expect(getButtonStartingWith(app, t('today.completed'))).toBeVisible();
+  await capture('today-done');
+
+  await page.clock.setSystemTime('2027-02-02T09:00:00Z');
+  await app.requestSync();
+  await expect(app.getText(t('programs.finished.title'))).toBeVisible();
+  await capture('today-program-finished');
+});
+
+test('long workout', async ({ app, page, account, catalog, t, capture }) => {
+  const nameKeys = catalog.exercises.slice(0, 12).map(({ nameKey }) => nameKey);
+  const name = 'Heavy upper body with arms, shoulders and a long finisher';
+  await account.pushRows('workouts', [
+    buildCatalogWorkout(catalog, nameKeys, { name, weekdays: [1, 4] }),
+  ]);
+  await page.clock.install({ time: '2027-01-11T09:00:00Z' });
+  await app.open(account);
+  await expect(app.getText(name)).toBeVisible();
+  await app.disconnect();
+  await app.requestSync();
+  await capture('today-long-workout-offline');
+
+  await app.getButton(t('today.startWorkout')).tap();
+  await app.getButton(t('session.end.open')).tap();
+  await app.getButton(t('session.end.leave')).tap();
+  await capture('today-resume');
+});
