@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { usePreferencesStore } from '@/hooks/use-preferences';
 import { UserContext } from '@/hooks/use-user';
-import { getUser } from '@/lib/db/user-repository';
+import { getUser, isPlaceholderUser } from '@/lib/db/user-repository';
 
 import { FailureScreen } from './failure-screen';
 
@@ -14,7 +14,8 @@ export function UserProvider({ children }: { children: ReactNode }) {
   const user = query.data;
 
   useLayoutEffect(() => {
-    if (!user) return;
+    // A placeholder's defaults would replace the device's language until the first sync.
+    if (!user || isPlaceholderUser(user)) return;
     const { locale, weightUnit, soundOn } = user;
     preferencesStore.setState({ locale, weightUnit, soundOn });
   }, [user, preferencesStore]);
