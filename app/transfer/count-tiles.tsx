@@ -13,7 +13,6 @@ const COUNT_NAMES = [
   'customExercises',
   'reminders',
 ] as const;
-const TILES_PER_ROW = 2;
 
 type Counts = Partial<Record<(typeof COUNT_NAMES)[number], number>>;
 
@@ -21,8 +20,11 @@ type Counts = Partial<Record<(typeof COUNT_NAMES)[number], number>>;
 export function CountTiles({ counts }: { counts: Counts }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const names = COUNT_NAMES.filter((name, index) => index < TILES_PER_ROW || counts[name]);
-  return splitIntoBatches(names, TILES_PER_ROW).map((rowNames) => (
+  const names = COUNT_NAMES.filter(
+    (name) => name === 'sessions' || name === 'sets' || counts[name],
+  );
+  const tilesPerRow = names.length % 2 === 0 ? 2 : 3;
+  return splitIntoBatches(names, tilesPerRow).map((rowNames) => (
     <View key={rowNames[0]} className="flex-row gap-3">
       {rowNames.map((name) => (
         <StatTile

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { changeMatch, hasNewRows, type ImportPreview } from '@/lib/import/import-preview';
 import type { ExerciseMatch } from '@/lib/import/matching/exercise-matches';
 
+import { CenteredBody } from './centered-body';
 import type { PreviewState } from './import-state';
 import { MatchSheet } from './match-sheet';
 import { PreviewList } from './preview-list';
@@ -38,15 +38,15 @@ export function ImportPreviewStep(props: ImportPreviewStepProps) {
 
   return (
     <>
-      {content.kind === 'backup' ? (
-        <ScreenBody>{summary}</ScreenBody>
-      ) : (
+      {content.kind === 'log' && (hasNewRows(preview) || content.log.skippedRows.length > 0) ? (
         <PreviewList
           summary={summary}
           log={content.log}
           matches={content.matches}
           onPressMatch={(match) => setSheet({ isOpen: true, match })}
         />
+      ) : (
+        <CenteredBody>{summary}</CenteredBody>
       )}
       <ScreenFooter>
         {state.hasFailed && (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 
+import { CenteredBody } from './centered-body';
 import type { ProgressState } from './import-state';
 import { StepHeading } from './step-heading';
 
@@ -20,18 +19,16 @@ export function ImportProgressStep({ state: { task, fraction } }: { state: Progr
   const { formatPercent } = useFormatters();
   const title = t(`transfer.progress.${task}`);
   return (
-    <ScreenBody>
-      <View className="grow justify-center gap-3 pb-20">
-        <StepHeading
-          icon={TASK_ICONS[task]}
-          title={title}
-          message={t(`transfer.progress.${task}Hint`)}
-        />
-        <ProgressBar label={title} fractions={[fraction]} className="mx-6 h-2" />
-        <Text variant="number" className="text-center">
-          {formatPercent(fraction)}
-        </Text>
-      </View>
-    </ScreenBody>
+    <CenteredBody>
+      <StepHeading
+        icon={TASK_ICONS[task]}
+        title={title}
+        message={t(`transfer.progress.${task}Hint`)}
+      />
+      <ProgressBar label={title} fractions={[fraction]} className="mx-6 h-2" />
+      <Text variant="number" className="text-center">
+        {formatPercent(fraction)}
+      </Text>
+    </CenteredBody>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { MAX_FILE_SIZE_MB } from '@/lib/import/file-text';
 
+import { CenteredBody } from './centered-body';
 import type { RefusalState } from './import-state';
 import { RowIssueLine } from './row-issue-line';
 import { StepHeading } from './step-heading';
@@ -22,21 +21,19 @@ export function ImportRefusalStep({ state, onPickFile }: ImportRefusalStepProps)
   const isCatalogMissing = code === 'catalogMissing';
   return (
     <>
-      <ScreenBody>
-        <View className="grow justify-center gap-3">
-          <StepHeading
-            icon={isCatalogMissing ? 'cloud-off-outline' : 'file-alert-outline'}
-            tone="warning"
-            title={t(`transfer.refusals.${code}.title`)}
-            message={t(`transfer.refusals.${code}.message`, { maxSize: MAX_FILE_SIZE_MB })}
-          />
-          {line !== undefined && (
-            <Card className="py-0">
-              <RowIssueLine line={line} reason={reason} value={value} />
-            </Card>
-          )}
-        </View>
-      </ScreenBody>
+      <CenteredBody>
+        <StepHeading
+          icon={isCatalogMissing ? 'cloud-off-outline' : 'file-alert-outline'}
+          tone="warning"
+          title={t(`transfer.refusals.${code}.title`)}
+          message={t(`transfer.refusals.${code}.message`, { maxSize: MAX_FILE_SIZE_MB })}
+        />
+        {line !== undefined && (
+          <Card className="py-0">
+            <RowIssueLine line={line} reason={reason} value={value} />
+          </Card>
+        )}
+      </CenteredBody>
       <ScreenFooter>
         <Button
           label={t(isCatalogMissing ? 'common.retry' : 'transfer.import.chooseAnotherFile')}

@@ -1,12 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import type { ImportCounts } from '@/lib/import/import-rows';
 
+import { CenteredBody } from './centered-body';
 import { CountTiles } from './count-tiles';
 import { StepHeading } from './step-heading';
 import { useUndoImport } from './use-undo-import';
@@ -22,17 +21,15 @@ export function ImportResultStep({ counts, onUndone }: ImportResultStepProps) {
   const { confirmUndo, isUndoing } = useUndoImport(onUndone);
   return (
     <>
-      <ScreenBody>
-        <View className="grow justify-center gap-3">
-          <StepHeading
-            icon="check-bold"
-            tone="success"
-            title={t('transfer.result.title')}
-            message={t('transfer.result.message')}
-          />
-          <CountTiles counts={counts} />
-        </View>
-      </ScreenBody>
+      <CenteredBody>
+        <StepHeading
+          icon="check-bold"
+          tone="success"
+          title={t('transfer.result.title')}
+          message={t('transfer.result.message')}
+        />
+        <CountTiles counts={counts} />
+      </CenteredBody>
       <ScreenFooter>
         <Button
           label={t('transfer.result.viewHistory')}

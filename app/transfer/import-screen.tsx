@@ -25,15 +25,15 @@ export function ImportScreen() {
       {state.step === 'refusal' && <ImportRefusalStep state={state} onPickFile={pickFile} />}
       {state.step === 'unit' && (
         <ImportUnitStep
-          initialUnit={state.unit}
-          onConfirm={(unit) => previewFile(state.file, unit)}
+          initialUnit={state.previous?.unit}
+          onConfirm={(unit) => previewFile(state.file, unit, state.previous)}
         />
       )}
       {state.step === 'preview' && (
         <ImportPreviewStep
           state={state}
           onChange={(preview) => setState({ ...state, preview, hasChangedMatch: true })}
-          onChangeUnit={() => setState({ step: 'unit', file: state.file, unit: state.unit })}
+          onChangeUnit={() => setState({ step: 'unit', file: state.file, previous: state })}
           onPickFile={pickFile}
           onConfirm={() => confirmImport(state)}
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ScreenBody } from '@/components/ui/screen-body';
@@ -8,7 +9,6 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { Tag } from '@/components/ui/tag';
 
 import { LastImportCard } from './last-import-card';
-import { StepHeading } from './step-heading';
 
 const FILE_TYPES = [
   ['strong', 'csv'],
@@ -22,8 +22,8 @@ export function ImportStartStep({ onPickFile }: { onPickFile: () => void }) {
   return (
     <>
       <ScreenBody>
-        <StepHeading
-          icon="tray-arrow-down"
+        <EmptyState
+          picture={{ illustration: 'deadlift' }}
           title={t('transfer.import.heading')}
           message={t('transfer.import.introduction')}
         />

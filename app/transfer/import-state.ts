@@ -34,7 +34,7 @@ export interface RefusalState extends ImportErrorLocation {
 
 export type ImportState =
   | { step: 'start' }
-  | { step: 'unit'; file: ImportFile; unit?: WeightUnit }
+  | { step: 'unit'; file: ImportFile; previous?: PreviewState }
   | { step: 'result'; counts: ImportCounts }
   | ProgressState
   | PreviewState

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { OptionRow } from '@/components/ui/option-row';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { usePreference } from '@/hooks/use-preferences';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { zWeightUnit } from '@/lib/api/generated/zod.gen';
 
+import { CenteredBody } from './centered-body';
 import { StepHeading } from './step-heading';
 
 interface ImportUnitStepProps {
@@ -23,7 +23,7 @@ export function ImportUnitStep({ initialUnit, onConfirm }: ImportUnitStepProps) 
   const [unit, setUnit] = useState(initialUnit ?? preferredUnit);
   return (
     <>
-      <ScreenBody>
+      <CenteredBody>
         <StepHeading
           icon="scale-balance"
           title={t('transfer.unit.title')}
@@ -40,7 +40,7 @@ export function ImportUnitStep({ initialUnit, onConfirm }: ImportUnitStepProps) 
             />
           ))}
         </ListGroup>
-      </ScreenBody>
+      </CenteredBody>
       <ScreenFooter>
         <Button label={t('transfer.unit.continue')} onPress={() => onConfirm(unit)} />
       </ScreenFooter>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Divider } from '@/components/ui/divider';
-import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -31,19 +30,13 @@ interface PreviewListProps {
   onPressMatch: (match: ExerciseMatch) => void;
 }
 
-function MatchesLabel({ matches }: Pick<PreviewListProps, 'matches'>) {
+function MatchHint({ matches }: Pick<PreviewListProps, 'matches'>) {
   const { t } = useTranslation();
   const matched = matches.filter(({ exerciseId }) => exerciseId !== null).length;
   return (
-    <View>
-      <SectionLabel
-        title={t('transfer.preview.exercises')}
-        detail={t('transfer.preview.matchedCount', { matched, total: matches.length })}
-      />
-      <Text variant="secondary" color="muted">
-        {t('transfer.preview.matchHint')}
-      </Text>
-    </View>
+    <Text variant="secondary" color="muted">
+      {t('transfer.preview.matchHint', { matched, total: matches.length })}
+    </Text>
   );
 }
 
@@ -95,7 +88,7 @@ export function PreviewList({ summary, log, matches, onPressMatch }: PreviewList
               ]}
             />
           )}
-          {tab === 'matches' && <MatchesLabel matches={matches} />}
+          {tab === 'matches' && <MatchHint matches={matches} />}
         </View>
       }
     />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { hasNewRows } from '@/lib/import/import-preview';
@@ -54,11 +55,18 @@ export function PreviewSummary({
       </View>
       <CountTiles counts={preview.counts} />
       {unit && (
-        <Banner
-          icon="scale-balance"
-          message={t(`transfer.preview.unit.${unit}`)}
-          action={{ label: t('transfer.preview.changeUnit'), onPress: onChangeUnit }}
-        />
+        <View className="-my-2 flex-row flex-wrap items-center justify-between">
+          <Text variant="secondary" color="secondary">
+            {t(`transfer.preview.unit.${unit}`)}
+          </Text>
+          <Button
+            label={t('transfer.preview.changeUnit')}
+            variant="text"
+            size="small"
+            className="-mx-2"
+            onPress={onChangeUnit}
+          />
+        </View>
       )}
       {existingSessionCount > 0 && (
         <Banner

@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/use-services';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { assertFileSize, decodeFileText } from '@/lib/import/file-text';
 import { ImportError } from '@/lib/import/import-error';
-import { previewImport } from '@/lib/import/import-preview';
+import { copyMatches, previewImport } from '@/lib/import/import-preview';
 import { isEmptyImport } from '@/lib/import/import-rows';
 import { storeImport } from '@/lib/import/store-import';
 
@@ -32,11 +32,15 @@ export function useImportFlow() {
     }
   }
 
-  async function previewFile(file: ImportFile, unit?: WeightUnit) {
+  async function previewFile(file: ImportFile, unit?: WeightUnit, previous?: PreviewState) {
     try {
       const onProgress = startProgress('reading');
       const preview = await previewImport(database, file.text, { unit, onProgress });
-      setState({ step: 'preview', file, unit, preview });
+      setState(
+        previous
+          ? { ...previous, unit, preview: copyMatches(previous.preview, preview) }
+          : { step: 'preview', file, unit, preview },
+      );
     } catch (error) {
       const needsUnit = error instanceof ImportError && error.code === 'unitRequired';
       if (needsUnit) setState({ step: 'unit', file });

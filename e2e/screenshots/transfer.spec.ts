@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { createStrongCsv, readImportFixture } from '@/dev/testing/import-fixtures';
 
 import { expect, test } from '../support/fixtures';
@@ -13,6 +15,11 @@ const strongFile = {
   ].join('\n'),
 };
 const backupText = readImportFixture('heftwell-format-1.json');
+
+/** The development crash reporter logs to the console, which fails a test. */
+function silenceCrashReports(page: Page) {
+  return page.evaluate(() => void (console.error = () => undefined));
+}
 
 test('import a log', async ({ app, account, page, t, capture }) => {
   await app.open(account);
@@ -106,6 +113,18 @@ test('refused files', async ({ app, account, t, capture }) => {
   }
 });
 
+test('unreadable file', async ({ app, account, page, t, capture }) => {
+  await app.open(account);
+  await openTransferScreen(app, t, 'import');
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => Promise.reject(new Error('The file is not available'));
+  });
+  await silenceCrashReports(page);
+  await chooseFile(app, t('transfer.import.chooseFile'), strongFile);
+  await expect(app.getText(t('transfer.refusals.unreadableFile.title'))).toBeVisible();
+  await capture('transfer-refusal-unreadable');
+});
+
 test('before the first sync', async ({ app, account, t, capture }) => {
   await app.disconnect();
   await app.open(account);
@@ -130,9 +149,8 @@ test('export', async ({ app, account, page, t, capture }) => {
     URL.createObjectURL = () => {
       throw new Error('No space left on the device');
     };
-    // The development crash reporter logs to the console, which would fail this test.
-    console.error = () => undefined;
   });
+  await silenceCrashReports(page);
   await app.getButton(t('transfer.export.shareJson')).tap();
   await expect(app.getText(t('transfer.export.failed'))).toBeVisible();
   await capture('transfer-export-failed');

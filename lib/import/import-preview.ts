@@ -97,3 +97,12 @@ export function changeMatch(
   );
   return { ...preview, content: { ...content, matches } };
 }
+
+/** Returns `preview` with the lifter's matches from an `earlier` preview of the same file. */
+export function copyMatches(earlier: ImportPreview, preview: ImportPreview): ImportPreview {
+  const matches = earlier.content.kind === 'log' ? earlier.content.matches : [];
+  return matches.reduce(
+    (result, { name, exerciseId }) => changeMatch(result, name, exerciseId),
+    preview,
+  );
+}

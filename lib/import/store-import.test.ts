@@ -6,7 +6,7 @@ import { saveCatalog } from '@/lib/db/catalog-repository';
 import { listSessions, saveSession } from '@/lib/db/session-repository';
 import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
 import { saveWorkout } from '@/lib/db/workout-repository';
-import { changeMatch, previewImport } from './import-preview';
+import { changeMatch, copyMatches, previewImport } from './import-preview';
 import { getLastImport, undoLastImport } from './last-import';
 import { storeImport } from './store-import';
 
@@ -78,6 +78,20 @@ it('stores a changed match', async () => {
     customExercises: [],
     setLogs: [{ exerciseId: deadlift.id }],
   });
+});
+
+it('keeps a changed match when the file is read in another unit', async () => {
+  const database = await createDatabase();
+  const text = createStrongCsv([{ exercise: 'Deads' }]);
+  const inKg = changeMatch(
+    await previewImport(database, text, { unit: 'kg' }),
+    'Deads',
+    deadlift.id,
+  );
+
+  const inLb = copyMatches(inKg, await previewImport(database, text, { unit: 'lb' }));
+
+  expect(inLb.content).toMatchObject({ matches: [{ exerciseId: deadlift.id }] });
 });
 
 it('stores nothing when it fails partway', async () => {

@@ -29,7 +29,8 @@ export function readCsvRecords(text: string, delimiter: string): Promise<CsvReco
       const lineBreakCount = countLineBreaks(cells);
       // An unclosed quote takes the following rows into one cell, so their boundaries are unknown.
       if (lineBreakCount > 0 && rowsWithQuoteErrors.has(index)) {
-        throw new ImportError('malformedQuotes', `Line ${line} has an unclosed quote.`, { line });
+        const location = { line, value: cells.join(delimiter).split('\n', 1)[0] };
+        throw new ImportError('malformedQuotes', `Line ${line} has an unclosed quote.`, location);
       }
       if (!isBlankRow(cells)) records.push({ line, cells });
       line += 1 + lineBreakCount;

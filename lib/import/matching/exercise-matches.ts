@@ -1,4 +1,4 @@
-import type { CustomExercise, Exercise, TrackingType } from '@/lib/api/generated/types.gen';
+import type { CustomExercise, TrackingType } from '@/lib/api/generated/types.gen';
 import type { ImportedLog, ImportedSet } from '../imported-log';
 import { forEachInSlices } from '@/lib/slices';
 import { getNameKey, normalizeName } from './name-key';
@@ -17,7 +17,7 @@ export interface ExerciseMatch {
 }
 
 export interface KnownExercises {
-  catalog: readonly (MatchableExercise & Pick<Exercise, 'trackingType'>)[];
+  catalog: readonly MatchableExercise[];
   custom: readonly Pick<CustomExercise, 'id' | 'name' | 'trackingType'>[];
 }
 

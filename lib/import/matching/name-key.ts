@@ -1,21 +1,24 @@
 import type { Equipment } from '@/lib/api/generated/types.gen';
 
-/** The words for equipment in the six languages. A phrase comes before the words inside it. */
+/**
+ * The words for equipment in the six languages. A phrase comes before the words inside it, and a
+ * "barra fixa" is a pull-up bar.
+ */
 const EQUIPMENT_WORDS: [Equipment, string][] = [
   [
     'smith_machine',
-    '(maquina |machine )?smith( ?machine| ?maschine)?|multi(presse|power)|(جهاز )?سميث',
+    '(maquina |machine )?smith( ?machine| ?maschine)?|multi(presse|power)|barre guidee|(جهاز )?سميث',
   ],
-  ['ez_bar', '(ez|sz) ?(bar|stange|hantel)?|barr[ae] (ez|z|w)'],
-  ['trap_bar', '(trap|hex) ?bar|barr[ae] hexagonale?'],
+  ['ez_bar', '(ez|sz) ?(bar|stange|hantel)?|barr[ae] (ez|z|w)|(بال|ال)?بار المتعرج'],
+  ['trap_bar', '(trap|hex) ?bar|barr[ae] hexagonale?|تراب بار'],
   ['machine', 'plate loaded|machine( plates)?|maschine|maquina|gerat|(بال|ال)?جهاز'],
-  ['barbell', 'barbell|bb|langhantel|barra|barre|(بال|ال)?بار'],
+  ['barbell', 'barbell|bb|langhantel|barr[ae](?! fi[xj])|(بال|ال)?بار'],
   ['dumbbell', 'dumb?bells?|db|kurzhanteln?|mancuernas?|halter(es?)?|(بال|ال)?دمبل'],
   ['kettlebell', 'kettlebells?|kb|pesa rusa|kugelhantel'],
   ['cable', 'cables?|kabel(zug)?|polea|poulie|polia|cabo|(بال|ال)?(كابل|كيبل)'],
   ['band', '(resistance )?band|(banda|bande|faixa)( elastica)?|elasti(que|co)|widerstandsband'],
   ['plate', 'plate|disco|disque|anilha|(hantel)?scheibe'],
-  ['bodyweight', 'body ?weight|weighted|peso corporal|poids du corps|korpergewicht'],
+  ['bodyweight', 'body ?weight|weighted|com peso|peso corporal|poids du corps|korpergewicht'],
 ];
 
 const EQUIPMENT_PATTERNS = EQUIPMENT_WORDS.map(

@@ -2,7 +2,13 @@ import type { Equipment } from '@/lib/api/generated/types.gen';
 import { createNameMatcher, type MatchableExercise } from './name-matcher';
 
 function createExercise(name: string, equipment: Equipment, aliases: string[] = []) {
-  return { id: name, names: { en: name }, aliases: { en: aliases }, equipment: [equipment] };
+  return {
+    id: name,
+    names: { en: name },
+    aliases: { en: aliases },
+    equipment: [equipment],
+    trackingType: 'weight_reps' as const,
+  };
 }
 
 const exercises: MatchableExercise[] = [

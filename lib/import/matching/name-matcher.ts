@@ -2,7 +2,10 @@ import type { Equipment, Exercise } from '@/lib/api/generated/types.gen';
 import { forEachInSlices } from '@/lib/slices';
 import { getNameKey, type NameKey } from './name-key';
 
-export type MatchableExercise = Pick<Exercise, 'id' | 'names' | 'aliases' | 'equipment'>;
+export type MatchableExercise = Pick<
+  Exercise,
+  'id' | 'names' | 'aliases' | 'equipment' | 'trackingType'
+>;
 
 /** Equipment that only supports the body: the load is the lifter's own weight. */
 const BODYWEIGHT_SUPPORTS: Equipment[] = ['pull_up_bar', 'dip_bars', 'ab_wheel', 'bench', 'box'];
@@ -24,6 +27,11 @@ function getLoadEquipment({ equipment }: MatchableExercise): Equipment {
   return BODYWEIGHT_SUPPORTS.includes(mainEquipment) ? 'bodyweight' : mainEquipment;
 }
 
+function isSameVariant(equipment: Equipment[], exercise: MatchableExercise): boolean {
+  if (equipment.length === 0 || equipment.includes(getLoadEquipment(exercise))) return true;
+  return equipment.join() === 'bodyweight' && exercise.trackingType === 'bodyweight_reps';
+}
+
 function listRankedKeys(exercise: MatchableExercise): [NameKey, number][] {
   const loadEquipment = getLoadEquipment(exercise);
   const nameKeys = Object.values(exercise.names).map(getNameKey);
@@ -31,7 +39,7 @@ function listRankedKeys(exercise: MatchableExercise): [NameKey, number][] {
   const aliasKeys = Object.values(exercise.aliases)
     .flat()
     .map(getNameKey)
-    .filter(({ equipment }) => equipment.length === 0 || equipment.includes(loadEquipment));
+    .filter(({ equipment }) => isSameVariant(equipment, exercise));
   const impliedKeys = [...nameKeys, ...aliasKeys]
     .filter(({ equipment }) => equipment.length === 0)
     .map(({ movement }) => ({ movement, equipment: [loadEquipment] }));

@@ -1,0 +1,51 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readImportFixture } from '@/dev/testing/import-fixtures';
+import { renderApp } from '@/dev/testing/render-app';
+import * as storeImportModule from '@/lib/import/store-import';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
+}
+
+async function openFromProfile(name: RegExp) {
+  const { device } = await renderApp();
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await pressButton(name);
+  return device;
+}
+
+async function previewHevyFile() {
+  const device = await openFromProfile(/^Import/);
+  device.filePicker.setNextFile({ name: 'hevy.csv', content: readImportFixture('hevy.csv') });
+  await pressButton('Choose a file');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('imports a file that states its unit without asking for it', async () => {
+  await previewHevyFile();
+
+  await pressButton('Import 2 sessions');
+
+  expect(await screen.findByText('Import complete')).toBeTruthy();
+});
+
+it('returns to the preview with a message when storing fails', async () => {
+  jest.spyOn(storeImportModule, 'storeImport').mockRejectedValue(new Error('disk full'));
+  await previewHevyFile();
+
+  await pressButton('Import 2 sessions');
+
+  expect(await screen.findByText(/nothing was added/)).toBeTruthy();
+});
+
+it('hands the JSON export to the share sheet', async () => {
+  const device = await openFromProfile(/^Export/);
+
+  await pressButton('Export JSON');
+
+  await waitFor(() =>
+    expect(device.fileSharer.getSharedFiles()).toMatchObject([{ mimeType: 'application/json' }]),
+  );
+});
