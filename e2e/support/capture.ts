@@ -70,7 +70,13 @@ interface CaptureOptions {
 
 export async function captureScene(page: Page, { variant, sceneName, fontScale }: CaptureOptions) {
   await page.waitForTimeout(durationsMs.slow);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      // A lazy image on a covered screen would never load.
+      image.loading = 'eager';
+      return image.complete;
+    }),
+  );
   if (fontScale > 1) await enlargeText(page, fontScale);
   await page.waitForTimeout(durationsMs.slow);
   await resetClippedScroll(page);

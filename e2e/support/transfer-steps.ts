@@ -4,7 +4,7 @@ import type { AppPage } from './app-page';
 
 export async function openTransferScreen(app: AppPage, t: TFunction, screen: 'import' | 'export') {
   await app.getTab('Profile').tap();
-  await app.page.getByRole('button', { name: t(`transfer.${screen}.title`) }).tap();
+  await app.getButton(t(`profile.${screen}`)).tap();
 }
 
 interface ChosenFile {
