@@ -22,4 +22,17 @@ export const animations: AnimationSet = {
     { palm: [0.44, 0, 1.28], elbowDirection: [1, -0.4, -0.8], fingersOut: 20, protraction: 0.02 },
     34,
   ),
+  'diamond-push-up': {
+    ...createPushUp(
+      72.3,
+      {
+        palm: [0.11, 0, 1.19],
+        elbowDirection: [0.7, -1, -0.5],
+        fingersOut: -30,
+        protraction: 0.02,
+      },
+      42,
+    ),
+    highlight: { secondary: ['chest', 'front_deltoid'] },
+  },
 };
