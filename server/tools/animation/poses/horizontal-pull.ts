@@ -35,6 +35,7 @@ function createCableRow({ yaw, endHand, arm, attach, restingArm }: CableRow): An
       { ...FEET_ON_PLATFORM, pitch: 9, leftArm: extended, rightArm: restingArm ?? extended },
       { pitch: -4, leftArm: pulled, rightArm: restingArm ?? pulled },
     ],
+    thumbnailProgress: 0.45,
     highlight: restingArm && { side: 'left' },
     equipment: (skeleton, start) => createCableRowStation(skeleton, start, attach),
   };

@@ -65,6 +65,7 @@ export const animations: AnimationSet = {
   'one-arm-dumbbell-row': {
     camera: { yaw: 76, pitch: 22 },
     motion: createRow(HAND_AND_KNEE_ON_BENCH, [0.25, -0.04, 0.1], { elbowFlare: 6 }),
+    thumbnailProgress: 0.3,
     highlight: { side: 'left' },
     equipment: ({ left }) => [hangDumbbell(left), createSupportBench()],
   },
