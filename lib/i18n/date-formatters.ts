@@ -13,6 +13,7 @@ const DATE_FORMATS = {
   monthYear: { month: 'long', year: 'numeric' },
   /** Jan */
   month: { month: 'short' },
+  year: { year: 'numeric' },
   longWeekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
