@@ -31,7 +31,7 @@ function SetEditor({ set, onSave, removal }: SetEditorProps) {
   const amounts = { loadKg, actualReps, actualSec };
   const { load, effort, changes } = useAmountInputs({
     amounts,
-    equipment: exercise.equipment,
+    exercise,
     isTimed: actualReps === null && (actualSec !== null || exercise.trackingType === 'duration'),
   });
 

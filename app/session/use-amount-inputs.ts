@@ -2,19 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StepperProps } from '@/components/ui/stepper';
-import { usePreference } from '@/hooks/use-preferences';
-import type { Equipment } from '@/lib/api/generated/types.gen';
+import { useLoadField } from '@/hooks/use-load-field';
 import { limits } from '@/lib/api/limits';
+import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import { isInRange } from '@/lib/domain/number-input';
 import type { SetAmounts } from '@/lib/domain/set-values';
-import { getLoadStep, toDisplayLoad, toLoadKg } from '@/lib/domain/units';
 
 const HOLD_STEP_SEC = 5;
 const HOLD_RANGE = { min: 1, max: limits.setLog.durationSec.max };
 
 interface AmountInputOptions {
   amounts: SetAmounts;
-  equipment: readonly Equipment[];
+  exercise: ExerciseInfo;
   isTimed: boolean;
   /** Receives each edit that is in range. */
   onChange?: (amounts: Partial<SetAmounts>) => void;
@@ -25,24 +24,21 @@ interface AmountInputOptions {
  * edited fields, so that a load rounded for display is never written back. It is null while a
  * field is out of range.
  */
-export function useAmountInputs({ amounts, equipment, isTimed, onChange }: AmountInputOptions) {
+export function useAmountInputs({ amounts, exercise, isTimed, onChange }: AmountInputOptions) {
   const { t } = useTranslation();
-  const unit = usePreference('weightUnit');
+  const { range: loadRange, step, toFieldValue, toStoredLoad } = useLoadField(exercise);
   const [editedLoad, setEditedLoad] = useState<number | null>();
   const [editedEffort, setEditedEffort] = useState<number | null>();
 
   const effortField = isTimed ? 'actualSec' : 'actualReps';
   const effortRange = isTimed ? HOLD_RANGE : limits.setLog.reps;
-  const maxLoad = toDisplayLoad(limits.setLog.loadKg.max, unit);
-  const loadRange = { min: 0, max: maxLoad, allowsFraction: true, isOptional: true };
-  const toLoadChange = (load: number | null) => ({ loadKg: load && toLoadKg(load, unit) });
-  const storedLoad = amounts.loadKg && toDisplayLoad(amounts.loadKg, unit);
+  const toLoadChange = (load: number | null) => ({ loadKg: toStoredLoad(load, amounts.loadKg) });
 
   const load: StepperProps = {
     label: t('session.load'),
-    value: editedLoad === undefined ? storedLoad : editedLoad,
+    value: editedLoad === undefined ? toFieldValue(amounts.loadKg) : editedLoad,
     range: loadRange,
-    step: getLoadStep(unit, equipment),
+    step,
     placeholder: '0',
     onChange(value) {
       setEditedLoad(value);
@@ -67,3 +63,5 @@ export function useAmountInputs({ amounts, equipment, isTimed, onChange }: Amoun
   };
   return { load, effort, changes: isValid ? changes : null };
 }
+
+export type AmountInputs = ReturnType<typeof useAmountInputs>;

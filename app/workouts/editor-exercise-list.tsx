@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { DRAG_ACTIVATION_DISTANCE } from '@/components/ui/drag-handle';
 import { FieldError } from '@/components/ui/field-error';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -19,9 +20,6 @@ import { estimateWorkout } from '@/lib/domain/workout-estimate';
 import { AddExerciseButton } from './add-exercise-button';
 import { EditorExerciseRow } from './editor-exercise-row';
 import { ExerciseSettingsSheet } from './exercise-settings-sheet';
-
-/** Without it, the list's pan gesture takes every touch, and a drag never ends. */
-const DRAG_ACTIVATION_DISTANCE = 8;
 
 interface EditorExerciseListProps {
   header: ReactNode;

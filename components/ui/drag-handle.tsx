@@ -5,6 +5,9 @@ import { useServices } from '@/hooks/use-services';
 
 import { Icon } from './icon';
 
+/** Without it, a draggable list's pan gesture takes every touch, and a drag never ends. */
+export const DRAG_ACTIVATION_DISTANCE = 8;
+
 interface DragHandleProps {
   itemName: string;
   isDragging: boolean;

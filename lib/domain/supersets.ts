@@ -14,3 +14,11 @@ export function getSupersetBlocks<Item extends { supersetGroup: number | null }>
   }
   return blocks;
 }
+
+/** A group whose other members were removed or moved away is no longer a superset. */
+export function isInSuperset<Item extends { supersetGroup: number | null }>(
+  exercises: readonly Item[],
+  exercise: Item,
+): boolean {
+  return getSupersetBlocks(exercises).some((block) => block.length > 1 && block.includes(exercise));
+}

@@ -1,4 +1,4 @@
-import type { SetLog, TrackingType } from '@/lib/api/generated/types.gen';
+import type { SessionPlanEntry, SetLog, TrackingType } from '@/lib/api/generated/types.gen';
 
 type VolumeSet = Pick<SetLog, 'setType' | 'loadKg' | 'actualReps'>;
 
@@ -12,4 +12,12 @@ export function getVolumeKg(sets: readonly VolumeSet[], trackingType: TrackingTy
   return sets
     .filter(isWorkingSet)
     .reduce((total, set) => total + (set.loadKg ?? 0) * (set.actualReps ?? 0), 0);
+}
+
+/** Returns the volume of a session, whose `plan` gives the tracking type of each set. */
+export function getPlanVolumeKg(plan: readonly SessionPlanEntry[], sets: readonly SetLog[]): number {
+  return plan.reduce((total, { position, trackingType }) => {
+    const entrySets = sets.filter(({ exercisePosition }) => exercisePosition === position);
+    return total + getVolumeKg(entrySets, trackingType);
+  }, 0);
 }

@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { getActiveSession } from '@/lib/db/active-session-repository';
 import type { TableName, UserDatabase } from '@/lib/db/database';
 import { createTaskQueue } from '@/lib/db/task-queue';
+import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import { reduceSession } from '@/lib/domain/session/reduce-session';
-import type { SessionCommand } from '@/lib/domain/session/session-action';
+import type { SessionAction, SessionCommand } from '@/lib/domain/session/session-action';
 import type { SessionEffect } from '@/lib/domain/session/session-effects';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { isInProgress } from '@/lib/domain/session/session-time';
@@ -12,7 +13,7 @@ import { startSession } from '@/lib/domain/session/start-session';
 import type { Services } from '@/lib/services/services';
 
 import { runDeviceEffect, type DeviceEffectOptions } from './device-effects';
-import { loadStartInput, type ExerciseTraits, type StartRequest } from './session-sources';
+import { loadInsertion, loadStartInput, type StartRequest } from './session-sources';
 import {
   CLOSING_CHANGE,
   getExternalChange,
@@ -27,13 +28,22 @@ interface SessionRunnerOptions extends DeviceEffectOptions {
   services: DeviceEffectOptions['services'] &
     Pick<Services, 'clock' | 'createId' | 'appLifecycle' | 'keepAwake' | 'crashReporter'>;
   database: UserDatabase;
-  getExercise: (exerciseId: string) => ExerciseTraits;
+  getExercise: (exerciseId: string) => ExerciseInfo;
   onStorageError: (error: unknown) => void;
 }
 
 type GetChange = (
   state: SessionState | null,
 ) => Promise<SessionChange | null> | SessionChange | null;
+
+type InsertionCommand = { type: 'add_exercise' } | { type: 'swap_exercise'; position: number };
+
+/** A session that is quit or discarded has no summary, so it is closed at once. */
+function getActionChange(previous: SessionState, action: SessionAction): SessionChange | null {
+  const { state, effects } = reduceSession(previous, action);
+  if (state === previous) return null;
+  return { state: state.session.status === 'abandoned' ? null : state, effects };
+}
 
 /**
  * Runs the device's session. Steps run one at a time, and `store` changes only after a step is
@@ -83,14 +93,17 @@ export function createSessionRunner(options: SessionRunnerOptions) {
     });
   }
 
-  /** A session that is quit or discarded has no summary, so it is closed at once. */
   function dispatch(command: SessionCommand): Promise<boolean> {
-    const nowMs = getNowMs();
-    return runStep((previous) => {
-      if (!previous) return null;
-      const { state, effects } = reduceSession(previous, { ...command, nowMs });
-      if (state === previous) return null;
-      return { state: state.session.status === 'abandoned' ? null : state, effects };
+    const action = { ...command, nowMs: getNowMs() };
+    return runStep((state) => state && getActionChange(state, action));
+  }
+
+  function insertExercise(exerciseId: string, command: InsertionCommand): Promise<boolean> {
+    return runStep(async (state) => {
+      if (!state) return null;
+      const exercise = options.getExercise(exerciseId);
+      const insertion = await database.read((db) => loadInsertion(db, exercise, state.session.id));
+      return getActionChange(state, { ...command, ...insertion, nowMs: getNowMs() });
     });
   }
 
@@ -154,7 +167,7 @@ export function createSessionRunner(options: SessionRunnerOptions) {
     runEffect({ type: 'cancel_alert' });
   }
 
-  return { store, restore, start, dispatch, closeSummary, dispose };
+  return { store, restore, start, dispatch, insertExercise, closeSummary, dispose };
 }
 
 export type SessionRunner = ReturnType<typeof createSessionRunner>;

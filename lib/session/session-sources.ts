@@ -3,6 +3,7 @@ import { getSession } from '@/lib/db/session-repository';
 import { getUser } from '@/lib/db/user-repository';
 import { getWorkout } from '@/lib/db/workout-repository';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { EntryTargets } from '@/lib/domain/session/session-action';
 import type { SessionExercise } from '@/lib/domain/session/session-state';
 import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
 
@@ -13,15 +14,25 @@ export type StartRequest =
   | { repeatedSessionId: string }
   | { isEmpty: true };
 
-export type ExerciseTraits = Pick<ExerciseInfo, 'id' | 'trackingType' | 'equipment'>;
-
-export async function loadSessionExercise(
+async function loadSessionExercise(
   db: DatabaseReader,
-  { id, trackingType, equipment }: ExerciseTraits,
+  { id, trackingType, equipment }: ExerciseInfo,
   runningSessionId?: string,
 ): Promise<SessionExercise> {
   const history = await loadExerciseHistory(db, id, { excludeSessionId: runningSessionId });
   return { id, trackingType, equipment, history };
+}
+
+/** Returns what `add_exercise` and `swap_exercise` need, with the exercise's default targets. */
+export async function loadInsertion(db: DatabaseReader, exercise: ExerciseInfo, sessionId: string) {
+  const targets: EntryTargets = {
+    sets: exercise.defaultSets,
+    reps: exercise.defaultReps,
+    targetSec: exercise.defaultSec,
+    loadKg: exercise.defaultLoadKg,
+    restSec: exercise.defaultRestSec,
+  };
+  return { exercise: await loadSessionExercise(db, exercise, sessionId), targets };
 }
 
 async function loadSource(
@@ -52,7 +63,7 @@ function listExerciseIds(source: SessionSource): string[] {
 export async function loadStartInput(
   db: DatabaseReader,
   request: StartRequest,
-  getExercise: (exerciseId: string) => ExerciseTraits,
+  getExercise: (exerciseId: string) => ExerciseInfo,
 ): Promise<Omit<StartSessionInput, 'sessionId' | 'nowMs'> | null> {
   const source = await loadSource(db, request);
   if (!source) return null;

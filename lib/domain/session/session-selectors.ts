@@ -1,9 +1,9 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
 import type { BrokenRecord } from '../records';
-import { getVolumeKg } from '../volume';
+import { getPlanVolumeKg } from '../volume';
 import { getCurrentSlot } from './current-set';
-import { countWorkingLogs, getEntryLogs, getSlots, isPlanDone, type SetSlot } from './session-plan';
+import { countWorkingLogs, getSlots, isPlanDone, type SetSlot } from './session-plan';
 import { getSessionRecords } from './session-records';
 import type { SessionState } from './session-state';
 import { isInProgress } from './session-time';
@@ -65,18 +65,19 @@ export function getSetProgress(state: SessionState): SetProgress {
   };
 }
 
+export function findLoggedSlot(state: SessionState, setLogId: string): SetSlot | null {
+  const slots = state.session.plan.flatMap((entry) => getSlots(state, entry));
+  return slots.find(({ log }) => log?.id === setLogId) ?? null;
+}
+
 /** Returns the slot of the most recently logged set, which the rest view can edit or undo. */
 export function getLastLoggedSlot(state: SessionState): SetSlot | null {
   const lastLog = state.setLogs.at(-1);
-  const slots = state.session.plan.flatMap((entry) => getSlots(state, entry));
-  return slots.find(({ log }) => log === lastLog) ?? null;
+  return lastLog ? findLoggedSlot(state, lastLog.id) : null;
 }
 
 export function getSessionSummary(state: SessionState): SessionSummary {
   const { plan, totalSec } = state.session;
-  const volumeKg = plan.reduce(
-    (total, entry) => total + getVolumeKg(getEntryLogs(state, entry.position), entry.trackingType),
-    0,
-  );
+  const volumeKg = getPlanVolumeKg(plan, state.setLogs);
   return { ...getSetProgress(state), totalSec, volumeKg, records: getSessionRecords(state) };
 }

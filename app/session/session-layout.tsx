@@ -1,0 +1,41 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ScreenFooter } from '@/components/ui/screen-footer';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Fits the screen at the default font size, and scrolls when larger text does not. */
+export function SessionBody({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      className="flex-1"
+      contentContainerClassName="grow gap-2 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * Ignores touches for a moment after it mounts. Every view has its main button in the same spot,
+ * where the second tap of a double tap would otherwise press it.
+ */
+export function SessionFooter({ children }: { children: ReactNode }) {
+  const [isTouchable, setIsTouchable] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <ScreenFooter>
+      <View pointerEvents={isTouchable ? 'auto' : 'none'} className="gap-2">
+        {children}
+      </View>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+
+interface NoteFormProps {
+  initialText: string;
+  placeholder: string;
+  hint?: string;
+  maxLength: number;
+  /** Receives every edit within `maxLength`, so that dismissing the sheet loses nothing. */
+  onChange: (text: string) => void;
+  onClose: () => void;
+}
+
+function NoteForm({ initialText, maxLength, onChange, onClose, ...fieldProps }: NoteFormProps) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+  const isTooLong = text.length > maxLength;
+
+  function changeText(newText: string) {
+    setText(newText);
+    if (newText.length <= maxLength) onChange(newText);
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <TextField
+          {...fieldProps}
+          label={t('session.notes.label')}
+          value={text}
+          onChangeText={changeText}
+          error={isTooLong ? t('common.textTooLong', { max: maxLength }) : undefined}
+          multiline
+        />
+      </SheetBody>
+      <SheetFooter>
+        <Button label={t('common.done')} isDisabled={isTooLong} onPress={onClose} className="flex-1" />
+      </SheetFooter>
+    </>
+  );
+}
+
+export function NoteSheet({ isOpen, title, ...formProps }: NoteFormProps & { isOpen: boolean; title: string }) {
+  return (
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title}>
+      <NoteForm {...formProps} />
+    </Sheet>
+  );
+}

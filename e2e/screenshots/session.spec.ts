@@ -1,0 +1,121 @@
+import { expect } from '../support/fixtures';
+import { test, type WorkoutTargets } from '../support/session-steps';
+
+const FULL_BODY: WorkoutTargets = {
+  'barbell-back-squat': { sets: 4, reps: 5, loadKg: 80, restSec: 120 },
+  'barbell-bench-press': { reps: 8, warmupSetCount: 2, note: 'Rack at hole 7' },
+  'pull-up': { reps: 6, loadKg: null, supersetGroup: 0 },
+  'lateral-raise': { reps: 12, repsMax: 15, loadKg: 8, supersetGroup: 0 },
+};
+
+test('set, rest and summary', async ({ app, account, page, session, t, capture }) => {
+  await page.clock.install();
+  await session.savePastSession(await session.saveWorkout({ 'barbell-back-squat': { sets: 2, reps: 5, loadKg: 80, restSec: 120 }, 'pull-up': { sets: 1, reps: 6, loadKg: null } }));
+  await app.open(account);
+  await session.start();
+  await capture('session-set-suggestion');
+
+  await session.completeSet();
+  await capture('session-rest-permission');
+  await app.getButton(t('session.prompts.notifications.accept')).tap();
+  await page.clock.fastForward(36_000);
+  await capture('session-rest-record');
+
+  await app.getButton(t('common.edit')).tap();
+  await capture('session-set-editor');
+  await app.getButton(t('common.save')).tap();
+
+  await app.getButton(t('session.pause')).tap();
+  await capture('session-paused');
+  await app.getButton(t('session.resumeWorkout')).last().tap();
+  await session.skipRest();
+  await capture('session-set');
+
+  await session.loadField.fill('1200');
+  await capture('session-set-invalid');
+  await session.loadField.fill('82.5');
+  await app.getButton(t('session.options.addSet')).tap();
+  await page.clock.fastForward(2_400_000);
+  for (let setCount = 0; setCount < 2; setCount += 1) {
+    await session.completeSet();
+    await session.skipRest();
+  }
+  await session.completeSet();
+  await capture('session-summary');
+
+  await app.getButton(t('session.notes.add')).scrollIntoViewIfNeeded();
+  await capture('session-summary-end');
+  await app.getButton(t('session.notes.add')).tap();
+  await capture('session-summary-note');
+});
+
+test('overview and options', async ({ app, catalog, appLocale, session, t, capture }) => {
+  const getName = (nameKey: string) => catalog.getExercise(nameKey).names[appLocale] ?? '';
+  await session.openAndStart(FULL_BODY);
+  await session.loadField.fill('141');
+  await app.getButton(new RegExp(`^${t('session.plates.title')}`)).tap();
+  await capture('session-plates');
+  await app.getButton(t('session.plates.useNearest', { load: `140 ${t('common.units.kg')}` })).tap();
+
+  await session.openOptions(getName('barbell-back-squat'));
+  await capture('session-options');
+  await app.getButton(t('session.options.setDetails')).tap();
+  await app.page.getByRole('checkbox', { name: t('session.rpe', { value: 8 }), exact: true }).tap();
+  await capture('session-set-details');
+  await app.getButton(t('common.done')).tap();
+
+  await session.completeSet();
+  await session.skipRest();
+  await session.openOverview();
+  await capture('session-overview');
+  await app.getButton(t('session.overview.goTo', { name: getName('barbell-bench-press') })).tap();
+  await capture('session-set-warmup');
+
+  await app.getButton(t('session.nextExercise')).tap();
+  await app.getButton(t('session.nextExercise')).tap();
+  await capture('session-set-superset');
+
+  await app.getButton(t('session.end.open')).tap();
+  await capture('session-end-dialog');
+  await app.getButton(t('session.end.leave')).tap();
+  await capture('session-resume-card');
+});
+
+test('timed set, offline and stale', async ({ app, page, session, t, capture }) => {
+  await page.clock.install();
+  await session.openAndStart({
+    plank: { sets: 1, reps: null, targetSec: 45, loadKg: null, restSec: 0 },
+    'assisted-pull-up': { loadKg: 20 },
+  });
+  await capture('session-set-timed');
+  await app.getButton(t('session.startTimer')).tap();
+  await expect(session.countdown).toBeVisible();
+  await page.clock.fastForward(12_000);
+  await capture('session-timed-countdown');
+
+  await app.disconnect();
+  await session.completeSet();
+  await capture('session-set-assisted-offline');
+  await app.getButton(t('session.previousExercise')).tap();
+  await capture('session-exercise-done');
+
+  await page.clock.fastForward('04:00:00');
+  await capture('session-stale');
+});
+
+test('empty session', async ({ app, account, page, catalog, appLocale, session, t, capture }) => {
+  await app.open(account);
+  await app.getButton(t('today.startEmpty')).tap();
+  await capture('session-empty');
+
+  await session.chooseEnd(t('session.end.finish'));
+  await capture('session-discard-dialog');
+  await app.getButton(t('session.end.keepGoing')).tap();
+
+  await app.getButton(t('session.overview.addExercise')).tap();
+  const name = catalog.getExercise('barbell-back-squat').names[appLocale];
+  await page.getByRole('checkbox', { name }).first().tap();
+  await page.getByRole('button').filter({ visible: true }).last().tap();
+  await expect(app.getText(t('session.firstAttemptHint'))).toBeVisible();
+  await capture('session-set-first-attempt');
+});
