@@ -36,7 +36,11 @@ export function PlateStack({ plates }: PlatesProps) {
   return (
     <View aria-hidden className="max-w-20 flex-row items-center gap-0.5 overflow-hidden">
       {plates.map((load, index) => (
-        <View key={index} className="w-1.5 shrink rounded-sm" style={getPlateStyle(load, unit, 26)} />
+        <View
+          key={index}
+          className="w-1.5 shrink rounded-sm"
+          style={getPlateStyle(load, unit, 26)}
+        />
       ))}
     </View>
   );

@@ -31,7 +31,11 @@ function PhaseView(props: SessionViewProps) {
   if (state.pausedAtMs !== null) return <PausedView state={state} />;
   if (phase === 'rest') return <RestView {...props} nextSet={set} />;
   if (!set) return <IdleView {...props} />;
-  return phase === 'timed_set' ? <TimedSetView state={state} set={set} /> : <SetView {...props} set={set} />;
+  return phase === 'timed_set' ? (
+    <TimedSetView state={state} set={set} />
+  ) : (
+    <SetView {...props} set={set} />
+  );
 }
 
 function RunningView(props: SessionViewProps) {

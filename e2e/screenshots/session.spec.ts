@@ -1,3 +1,4 @@
+import { pickExercises } from '../support/catalog-picker';
 import { expect } from '../support/fixtures';
 import { test, type WorkoutTargets } from '../support/session-steps';
 
@@ -10,7 +11,12 @@ const FULL_BODY: WorkoutTargets = {
 
 test('set, rest and summary', async ({ app, account, page, session, t, capture }) => {
   await page.clock.install();
-  await session.savePastSession(await session.saveWorkout({ 'barbell-back-squat': { sets: 2, reps: 5, loadKg: 80, restSec: 120 }, 'pull-up': { sets: 1, reps: 6, loadKg: null } }));
+  await session.savePastSession(
+    await session.saveWorkout({
+      'barbell-back-squat': { sets: 2, reps: 5, loadKg: 80, restSec: 120 },
+      'pull-up': { sets: 1, reps: 6, loadKg: null },
+    }),
+  );
   await app.open(account);
   await session.start();
   await capture('session-set-suggestion');
@@ -55,7 +61,9 @@ test('overview and options', async ({ app, catalog, appLocale, session, t, captu
   await session.loadField.fill('141');
   await app.getButton(new RegExp(`^${t('session.plates.title')}`)).tap();
   await capture('session-plates');
-  await app.getButton(t('session.plates.useNearest', { load: `140 ${t('common.units.kg')}` })).tap();
+  await app
+    .getButton(t('session.plates.useNearest', { load: `140 ${t('common.units.kg')}` }))
+    .tap();
 
   await session.openOptions(getName('barbell-back-squat'));
   await capture('session-options');
@@ -103,7 +111,7 @@ test('timed set, offline and stale', async ({ app, page, session, t, capture }) 
   await capture('session-stale');
 });
 
-test('empty session', async ({ app, account, page, catalog, appLocale, session, t, capture }) => {
+test('empty session', async ({ app, account, catalog, appLocale, session, t, capture }) => {
   await app.open(account);
   await app.getButton(t('today.startEmpty')).tap();
   await capture('session-empty');
@@ -113,9 +121,7 @@ test('empty session', async ({ app, account, page, catalog, appLocale, session, 
   await app.getButton(t('session.end.keepGoing')).tap();
 
   await app.getButton(t('session.overview.addExercise')).tap();
-  const name = catalog.getExercise('barbell-back-squat').names[appLocale];
-  await page.getByRole('checkbox', { name }).first().tap();
-  await page.getByRole('button').filter({ visible: true }).last().tap();
+  await pickExercises(app, t, [catalog.getExercise('barbell-back-squat').names[appLocale] ?? '']);
   await expect(app.getText(t('session.firstAttemptHint'))).toBeVisible();
   await capture('session-set-first-attempt');
 });

@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { buildPlanEntry, buildSession, buildSetLog, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+import {
+  buildPlanEntry,
+  buildSession,
+  buildSetLog,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/row-builders';
 import type { Workout, WorkoutExercise } from '@/lib/api/generated/types.gen';
 
 import type { AppPage } from './app-page';

@@ -15,7 +15,10 @@ export function getVolumeKg(sets: readonly VolumeSet[], trackingType: TrackingTy
 }
 
 /** Returns the volume of a session, whose `plan` gives the tracking type of each set. */
-export function getPlanVolumeKg(plan: readonly SessionPlanEntry[], sets: readonly SetLog[]): number {
+export function getPlanVolumeKg(
+  plan: readonly SessionPlanEntry[],
+  sets: readonly SetLog[],
+): number {
   return plan.reduce((total, { position, trackingType }) => {
     const entrySets = sets.filter(({ exercisePosition }) => exercisePosition === position);
     return total + getVolumeKg(entrySets, trackingType);

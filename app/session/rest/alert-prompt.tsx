@@ -7,7 +7,11 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useDatabaseMutation, useDatabaseQuery } from '@/hooks/use-database';
 import { useServices } from '@/hooks/use-services';
-import { getAlertPrompt, markPromptAnswered, type AlertPromptName } from '@/lib/session/alert-prompts';
+import {
+  getAlertPrompt,
+  markPromptAnswered,
+  type AlertPromptName,
+} from '@/lib/session/alert-prompts';
 
 import { useSessionRunner } from '../use-session';
 

@@ -30,7 +30,14 @@ function AmountCard({ title, stepper, target, last, hasError, className }: Amoun
   const { t } = useTranslation();
   return (
     <Card className={mergeClassNames('gap-0.5 px-1.5 py-2', hasError && 'border-error', className)}>
-      <Text aria-hidden variant="label" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1} className="text-center">
+      <Text
+        aria-hidden
+        variant="label"
+        color="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className="text-center"
+      >
         {title}
       </Text>
       <Stepper size="large" {...stepper} />
@@ -46,7 +53,8 @@ function AmountCard({ title, stepper, target, last, hasError, className }: Amoun
 
 /** The errors stand above the cards, so that the cards do not move under the lifter's finger. */
 export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountInputs }) {
-  const { formatLoadValue, formatLoadHint, formatTargetEffort, formatHold, unitLabel } = useFormatters();
+  const { formatLoadValue, formatLoadHint, formatTargetEffort, formatHold, unitLabel } =
+    useFormatters();
   const { load, effort } = inputs;
   const { entry, lastSet, isWarmup } = set;
   const loadHint = formatLoadHint(useExercise(entry.exerciseId));
@@ -69,7 +77,10 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
         />
         <AmountCard
           title={effort.label}
-          stepper={{ ...effort, size: (effort.value ?? 0) > MAX_LARGE_EFFORT ? 'regular' : 'large' }}
+          stepper={{
+            ...effort,
+            size: (effort.value ?? 0) > MAX_LARGE_EFFORT ? 'regular' : 'large',
+          }}
           target={hasEffortTarget ? formatTargetEffort(entry) : null}
           last={lastSet && (lastSet.actualReps ?? formatHold(lastSet.actualSec ?? 0))}
           hasError={Boolean(effortError)}

@@ -19,7 +19,13 @@ interface PlatesSheetProps {
   onOpenSettings: () => void;
 }
 
-export function PlatesSheet({ isOpen, loading, onClose, onUseNearest, onOpenSettings }: PlatesSheetProps) {
+export function PlatesSheet({
+  isOpen,
+  loading,
+  onClose,
+  onUseNearest,
+  onOpenSettings,
+}: PlatesSheetProps) {
   const { t } = useTranslation();
   const { isExact, totalText, requestedText } = loading;
 
@@ -29,7 +35,11 @@ export function PlatesSheet({ isOpen, loading, onClose, onUseNearest, onOpenSett
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={joinDetails(t('session.plates.title'), totalText)}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={joinDetails(t('session.plates.title'), totalText)}
+    >
       <SheetBody>
         <View className="gap-3 pt-1">
           {!isExact && (

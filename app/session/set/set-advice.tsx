@@ -53,7 +53,13 @@ export function SetAdvice({ icon, tone, message, onDismiss }: Advice) {
   const { t } = useTranslation();
   const { fill, color } = TONES[tone];
   return (
-    <View className={mergeClassNames('flex-row items-center gap-2 rounded-field ps-3', fill, !onDismiss && 'pe-3')}>
+    <View
+      className={mergeClassNames(
+        'flex-row items-center gap-2 rounded-field ps-3',
+        fill,
+        !onDismiss && 'pe-3',
+      )}
+    >
       <Icon name={icon} size={18} color={color} />
       <Text variant="secondary" color="secondary" className="flex-1 py-1">
         {message}

@@ -31,7 +31,8 @@ export function SetView({ set, ...props }: SessionViewProps & { set: CurrentSet 
   const subtitle = joinDetails(
     formatSetOfCount(t, set),
     isInSuperset(state.session.plan, entry) && t('session.superset'),
-    values.setType !== (set.isWarmup ? 'warmup' : 'normal') && t(`common.setTypes.${values.setType}`),
+    values.setType !== (set.isWarmup ? 'warmup' : 'normal') &&
+      t(`common.setTypes.${values.setType}`),
     values.rpe !== null && t('session.rpe', { value: formatNumber(values.rpe) }),
   );
   // The form holds typed text, which belongs to one set and one unit.

@@ -38,13 +38,22 @@ function NoteForm({ initialText, maxLength, onChange, onClose, ...fieldProps }: 
         />
       </SheetBody>
       <SheetFooter>
-        <Button label={t('common.done')} isDisabled={isTooLong} onPress={onClose} className="flex-1" />
+        <Button
+          label={t('common.done')}
+          isDisabled={isTooLong}
+          onPress={onClose}
+          className="flex-1"
+        />
       </SheetFooter>
     </>
   );
 }
 
-export function NoteSheet({ isOpen, title, ...formProps }: NoteFormProps & { isOpen: boolean; title: string }) {
+export function NoteSheet({
+  isOpen,
+  title,
+  ...formProps
+}: NoteFormProps & { isOpen: boolean; title: string }) {
   return (
     <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title}>
       <NoteForm {...formProps} />

@@ -22,7 +22,13 @@ interface OverviewRowProps extends SessionViewProps {
   onMove: (offset: -1 | 1) => void;
 }
 
-export function OverviewRow({ state, onOpenSheet, progress, onPress, ...dragProps }: OverviewRowProps) {
+export function OverviewRow({
+  state,
+  onOpenSheet,
+  progress,
+  onPress,
+  ...dragProps
+}: OverviewRowProps) {
   const { t } = useTranslation();
   const { entry, slots, doneSetCount, plannedSetCount, isCurrent } = progress;
   const { name } = useExercise(entry.exerciseId);
@@ -61,7 +67,12 @@ export function OverviewRow({ state, onOpenSheet, progress, onPress, ...dragProp
         {loggedSlots.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5 px-2 pb-2">
             {loggedSlots.map((slot) => (
-              <LoggedSetChip key={slot.setIndex} state={state} onOpenSheet={onOpenSheet} slot={slot} />
+              <LoggedSetChip
+                key={slot.setIndex}
+                state={state}
+                onOpenSheet={onOpenSheet}
+                slot={slot}
+              />
             ))}
           </View>
         )}

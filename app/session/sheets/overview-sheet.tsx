@@ -15,7 +15,13 @@ import { useSessionRunner } from '../use-session';
 import { OverviewRow } from './overview-row';
 import type { SheetStack } from './use-sheet-stack';
 
-export function OverviewSheet({ state, sheetStack }: { state: SessionState; sheetStack: SheetStack }) {
+export function OverviewSheet({
+  state,
+  sheetStack,
+}: {
+  state: SessionState;
+  sheetStack: SheetStack;
+}) {
   const { t } = useTranslation();
   const { dispatch } = useSessionRunner();
   const { addExercises } = useExerciseChanges(state);

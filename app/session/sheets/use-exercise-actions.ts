@@ -31,11 +31,12 @@ export function useExerciseActions(state: SessionState, { openSheet, closeSheet 
     const isPending = pendingSlots.length > 0;
     const hasLogs = getEntryLogs(state, position).length > 0;
     const actions: (SheetAction | false)[] = [
-      isPending && position === state.currentPosition && {
-        label: t('session.options.setDetails'),
-        icon: 'speedometer',
-        onPress: () => openSheet({ type: 'set_details' }),
-      },
+      isPending &&
+        position === state.currentPosition && {
+          label: t('session.options.setDetails'),
+          icon: 'speedometer',
+          onPress: () => openSheet({ type: 'set_details' }),
+        },
       {
         label: t('session.options.note'),
         icon: 'note-text-outline',
@@ -51,26 +52,29 @@ export function useExerciseActions(state: SessionState, { openSheet, closeSheet 
         icon: 'plus',
         onPress: () => dispatch({ type: 'add_set', position }),
       },
-      isPending && (hasLogs || pendingSlots.length > 1) && {
-        label: t('session.options.removeSet'),
-        icon: 'minus',
-        onPress: () => dispatch({ type: 'remove_set', position }),
-      },
-      canAddSet(entry) && countWorkingLogs(state, entry) === 0 && {
-        label: t('session.options.addWarmup'),
-        icon: 'fire',
-        onPress: () => dispatch({ type: 'add_warmup_set', position }),
-      },
+      isPending &&
+        (hasLogs || pendingSlots.length > 1) && {
+          label: t('session.options.removeSet'),
+          icon: 'minus',
+          onPress: () => dispatch({ type: 'remove_set', position }),
+        },
+      canAddSet(entry) &&
+        countWorkingLogs(state, entry) === 0 && {
+          label: t('session.options.addWarmup'),
+          icon: 'fire',
+          onPress: () => dispatch({ type: 'add_warmup_set', position }),
+        },
       pendingSlots.some(({ isWarmup }) => isWarmup) && {
         label: t('session.options.skipWarmups'),
         icon: 'skip-next',
         onPress: () => dispatch({ type: 'skip_warmup_sets', position }),
       },
-      isPending && canAddExercise(state) && {
-        label: t('session.options.swap'),
-        icon: 'swap-horizontal',
-        onPress: () => leaveOverview(() => swapExercise(entry)),
-      },
+      isPending &&
+        canAddExercise(state) && {
+          label: t('session.options.swap'),
+          icon: 'swap-horizontal',
+          onPress: () => leaveOverview(() => swapExercise(entry)),
+        },
       isPending && {
         label: t(hasLogs ? 'session.options.removeRemaining' : 'session.options.remove'),
         icon: 'trash-can-outline',

@@ -18,7 +18,9 @@ export function useSheetStack() {
   }
 
   function findSheet<Type extends SheetType>(type: Type) {
-    return sheets.find((sheet): sheet is Extract<SessionSheet, { type: Type }> => sheet.type === type);
+    return sheets.find(
+      (sheet): sheet is Extract<SessionSheet, { type: Type }> => sheet.type === type,
+    );
   }
 
   return { openSheet, closeSheet, findSheet };

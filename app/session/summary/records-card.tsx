@@ -37,7 +37,11 @@ export function RecordsCard({ records }: { records: BrokenRecord[] }) {
           {t('session.records.title', { count: sets.length })}
         </Text>
         {sets.map((set) => (
-          <RecordLine key={set.id} set={set} records={records.filter((record) => record.set === set)} />
+          <RecordLine
+            key={set.id}
+            set={set}
+            records={records.filter((record) => record.set === set)}
+          />
         ))}
       </View>
     </Card>

@@ -32,7 +32,10 @@ function ExerciseResults({ state }: { state: SessionState }) {
         return (
           logs.length > 0 && (
             <View key={position} className="py-2.5">
-              <ExerciseLine exerciseId={exerciseId} detail={setsText || t('common.setTypes.warmup')} />
+              <ExerciseLine
+                exerciseId={exerciseId}
+                detail={setsText || t('common.setTypes.warmup')}
+              />
             </View>
           )
         );

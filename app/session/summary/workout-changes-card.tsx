@@ -38,7 +38,9 @@ export function WorkoutChangesCard({ state }: { state: SessionState }) {
         size="small"
         isLoading={saveMutation.isPending}
         onPress={() =>
-          saveMutation.mutate(workout, { onSuccess: () => showToast(t('session.summary.changesSaved')) })
+          saveMutation.mutate(workout, {
+            onSuccess: () => showToast(t('session.summary.changesSaved')),
+          })
         }
         className="mt-2"
       />
