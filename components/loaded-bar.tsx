@@ -26,20 +26,22 @@ function getPlateStyle(load: number, unit: WeightUnit, fullDiameter: number) {
 }
 
 interface PlatesProps {
-  /** The plates of one side, heaviest first, in the lifter's unit. */
+  /** The plates of one side, heaviest first, in `unit`. */
   plates: readonly number[];
+  /** Defaults to the lifter's unit. */
+  unit?: WeightUnit;
 }
 
 /** The plates at the size of a line of text. Decorative: the text beside it lists them. */
-export function PlateStack({ plates }: PlatesProps) {
-  const unit = usePreference('weightUnit');
+export function PlateStack({ plates, unit }: PlatesProps) {
+  const lifterUnit = usePreference('weightUnit');
   return (
     <View aria-hidden className="max-w-20 flex-row items-center gap-0.5 overflow-hidden">
       {plates.map((load, index) => (
         <View
           key={index}
           className="w-1.5 shrink rounded-sm"
-          style={getPlateStyle(load, unit, 26)}
+          style={getPlateStyle(load, unit ?? lifterUnit, 26)}
         />
       ))}
     </View>
@@ -47,8 +49,8 @@ export function PlateStack({ plates }: PlatesProps) {
 }
 
 /** One end of a barbell. Decorative: the text below it lists the plates. */
-export function LoadedBar({ plates }: PlatesProps) {
-  const unit = usePreference('weightUnit');
+export function LoadedBar({ plates, unit }: PlatesProps) {
+  const lifterUnit = usePreference('weightUnit');
   const { formatNumber } = useFormatters();
   return (
     <View
@@ -62,7 +64,7 @@ export function LoadedBar({ plates }: PlatesProps) {
         <View
           key={index}
           className="ms-0.5 w-9 shrink items-center justify-center rounded-md"
-          style={getPlateStyle(load, unit, 144)}
+          style={getPlateStyle(load, unit ?? lifterUnit, 144)}
         >
           {plates.length <= MAX_LABELLED_PLATE_COUNT && (
             <Text variant="caption" weight="bold" color="onBrand" numberOfLines={1}>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tones';
 import { useAccount } from '@/hooks/use-account';
+import { useWriteErrorHandler } from '@/hooks/use-database';
 import type { SyncStatus } from '@/lib/sync/sync-engine';
 
 export const SYNC_STATE_STYLES = {
@@ -24,4 +25,10 @@ function getSyncState(status: SyncStatus): SyncState {
 
 export function useSyncState(): SyncState {
   return useStore(useAccount().sync.store, getSyncState);
+}
+
+export function useRetryFailedRows(): () => Promise<void> {
+  const { sync } = useAccount();
+  const handleWriteError = useWriteErrorHandler();
+  return () => sync.retryFailedRows().catch(handleWriteError);
 }

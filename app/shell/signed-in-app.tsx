@@ -2,6 +2,7 @@ import { MediaDownloader } from '@/app/catalog/media-downloader';
 import { NavigationRoot } from '@/app/navigation/navigation-root';
 import { SignedInStack } from '@/app/navigation/signed-in-stack';
 import { EnrollmentCompletion } from '@/app/programs/enrollment-completion';
+import { ReminderScheduler } from '@/app/reminders/reminder-scheduler';
 import { SessionLauncher } from '@/app/session/session-launcher';
 import { SessionProvider } from '@/app/session/session-provider';
 import { AccountContext } from '@/hooks/use-account';
@@ -23,6 +24,7 @@ export function SignedInApp({ account }: { account: OpenAccount }) {
               <NavigationRoot>
                 <SignedInStack />
                 <SessionLauncher />
+                <ReminderScheduler />
               </NavigationRoot>
             </SessionProvider>
           </ExercisesProvider>

@@ -8,6 +8,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  isDisabled?: boolean;
   /** A "checkbox" is one of several choices, a "radio" the only one; a "button" opens something. */
   role?: 'checkbox' | 'radio' | 'button';
   accessibilityLabel?: string;
@@ -19,6 +20,7 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
+  isDisabled = false,
   role = 'checkbox',
   accessibilityLabel = label,
   endIcon,
@@ -30,10 +32,12 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClassNames(
         'min-h-11 flex-row items-center justify-center gap-1 rounded-chip border px-3 active:opacity-70',
         isSelected ? 'border-accent bg-accent/tint' : 'border-border-strong bg-card',
+        isDisabled && 'opacity-40',
         className,
       )}
     >

@@ -8,11 +8,13 @@ import { Text } from './text';
 
 interface StepperRowProps extends Omit<StepperProps, 'className' | 'size'> {
   hint?: string;
+  /** Shown while the value is within its range. */
+  error?: string;
 }
 
 /** A labelled stepper on one line, which shows its range while its value is outside it. */
-export function StepperRow({ hint, ...stepperProps }: StepperRowProps) {
-  const error = useRangeError(stepperProps.value, stepperProps.range);
+export function StepperRow({ hint, error, ...stepperProps }: StepperRowProps) {
+  const rangeError = useRangeError(stepperProps.value, stepperProps.range);
   return (
     <View className="gap-1 border-b border-border py-2">
       <View className="flex-row items-center gap-3">
@@ -26,7 +28,7 @@ export function StepperRow({ hint, ...stepperProps }: StepperRowProps) {
         </View>
         <Stepper {...stepperProps} className="w-[168px]" />
       </View>
-      <FieldError message={error} />
+      <FieldError message={rangeError ?? error} />
     </View>
   );
 }

@@ -11,7 +11,7 @@ export interface RowVersion {
   updatedAt: string;
 }
 
-export type UnsyncedRow = typeof unsyncedRows.$inferSelect;
+type UnsyncedRow = typeof unsyncedRows.$inferSelect;
 
 const isPending = eq(unsyncedRows.syncState, 'pending');
 const isFailed = eq(unsyncedRows.syncState, 'failed');
@@ -77,10 +77,6 @@ export async function listPendingIds(
     .where(and(isPending, eq(unsyncedRows.resource, resource)))
     .limit(limit);
   return entries.map(({ rowId }) => rowId);
-}
-
-export function listFailedRows(db: DatabaseReader): Promise<UnsyncedRow[]> {
-  return db.select().from(unsyncedRows).where(isFailed).all();
 }
 
 export async function countUnsyncedRows(db: DatabaseReader) {

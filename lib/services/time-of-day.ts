@@ -14,3 +14,9 @@ export function parseTimeOfDay(time: string): TimeOfDay {
 export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
   return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
 }
+
+/** Uses 15 January, because on a day with a daylight saving change some times do not exist. */
+export function convertTimeToDate(time: string): Date {
+  const { hour, minute } = parseTimeOfDay(time);
+  return new Date(new Date().getFullYear(), 0, 15, hour, minute);
+}

@@ -5,7 +5,7 @@ import { buildSetLog, buildWorkout } from '@/dev/testing/row-builders';
 import { createSignedInDevice } from '@/dev/testing/test-account';
 import { queueFeedback } from '@/lib/db/feedback-repository';
 import { saveSetLog } from '@/lib/db/set-log-repository';
-import { listFailedRows } from '@/lib/db/unsynced-row-repository';
+import { listFailedRowDetails } from '@/lib/db/failed-row-repository';
 import { listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
 
 let api: InMemoryApi;
@@ -156,7 +156,7 @@ describe('a rejected row', () => {
   });
 
   it('is listed with its code', async () => {
-    expect(await device.database.read(listFailedRows)).toMatchObject([
+    expect(await device.database.read((db) => listFailedRowDetails(db, 10))).toMatchObject([
       { resource: 'workouts', rowId: workout.id, errorCode: 'row_limit_exceeded' },
     ]);
   });

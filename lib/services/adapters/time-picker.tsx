@@ -1,14 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { formatTimeOfDay, parseTimeOfDay } from '../time-of-day';
+import { convertTimeToDate, formatTimeOfDay } from '../time-of-day';
 import type { TimePickerProps } from '../time-picker';
-
-/** Uses 15 January, because on a day with a daylight saving change some times do not exist. */
-function convertToDate(time: string): Date {
-  const { hour, minute } = parseTimeOfDay(time);
-  return new Date(new Date().getFullYear(), 0, 15, hour, minute);
-}
 
 function convertToTime(date: Date): string {
   return formatTimeOfDay({ hour: date.getHours(), minute: date.getMinutes() });
@@ -20,7 +14,7 @@ export function InlineTimePicker({ time, isDark, onChange }: TimePickerProps) {
     <DateTimePicker
       mode="time"
       display="spinner"
-      value={convertToDate(time)}
+      value={convertTimeToDate(time)}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(_event, date) => onChange(convertToTime(date))}
       style={{ alignSelf: 'center' }}
@@ -35,7 +29,7 @@ export function DialogTimePicker({ time, is24Hour, onChange, onDismiss }: TimePi
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'time',
-      value: convertToDate(time),
+      value: convertTimeToDate(time),
       is24Hour,
       onValueChange: (_event, date) => handleChange(date),
       onDismiss: () => handleDismiss(),
