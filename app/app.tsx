@@ -1,5 +1,3 @@
-import '@/lib/i18n/plural-rules-polyfill';
-
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

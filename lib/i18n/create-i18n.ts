@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which i18next applies English rules to every language.
+import 'intl-pluralrules';
+
 import { createInstance, type i18n } from 'i18next';
 
 import type { Locale } from '@/lib/api/generated/types.gen';
