@@ -1,6 +1,7 @@
 import type { CuratedProgram, Program, ProgramEnrollment } from '@/lib/api/generated/types.gen';
 import { listExercisesByIds } from '@/lib/db/catalog-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
+import { getStartingLoadKg } from '@/lib/db/last-sets-repository';
 import { deleteProgram, getProgram, listPrograms, saveProgram } from '@/lib/db/program-repository';
 import { getUser } from '@/lib/db/user-repository';
 import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
@@ -28,7 +29,7 @@ async function loadLifter(db: DatabaseReader, plan: CuratedProgram): Promise<Lif
   const exercises = await Promise.all(
     (await listExercisesByIds(db, ids)).map(async (exercise) => ({
       ...(await loadSessionExercise(db, exercise)),
-      defaultLoadKg: exercise.defaultLoadKg,
+      fallbackLoadKg: await getStartingLoadKg(db, exercise),
     })),
   );
   return { locale, settings: { weightUnit, plateSettings }, exercises };

@@ -8,10 +8,9 @@ import type {
 
 import { getLastPerformance, getMainSets } from '../exercise-history';
 import { getLocalized } from '../exercise-info';
-import { roundLoad, type LoadSettings } from '../load-rounding';
+import type { LoadSettings } from '../load-rounding';
 import { getHardestLoadKg } from '../progression';
 import type { SessionExercise } from '../session/session-state';
-import { toDisplayLoad, toLoadKg } from '../units';
 import { getDeloadKg, getWorkingPerformance, isDeloadWorkout } from './deload';
 
 type Unsaved<Row> = Omit<Row, 'updatedAt' | 'deletedAt'>;
@@ -22,8 +21,9 @@ export interface ProgramBundle {
   workouts: Unsaved<Workout>[];
 }
 
-export interface PlanExercise extends SessionExercise {
-  defaultLoadKg: number | null;
+interface PlanExercise extends SessionExercise {
+  /** Used when `history` has no working load. */
+  fallbackLoadKg: number | null;
 }
 
 export interface Lifter {
@@ -32,20 +32,12 @@ export interface Lifter {
   exercises: readonly PlanExercise[];
 }
 
-/** Default loads are round numbers in kilograms, so pounds need rounding to what can be loaded. */
-function getDefaultLoadKg(loadKg: number | null, exercise: PlanExercise, settings: LoadSettings) {
-  const unit = settings.weightUnit;
-  if (loadKg === null || unit === 'kg') return loadKg;
-  const context = { ...settings, equipment: exercise.equipment };
-  return toLoadKg(roundLoad(toDisplayLoad(loadKg, unit), context), unit) || loadKg;
-}
-
-function getStartingLoadKg(target: WorkoutExercise, isDeload: boolean, lifter: Lifter) {
+function getCopiedLoadKg(target: WorkoutExercise, isDeload: boolean, lifter: Lifter) {
   const { settings } = lifter;
   const exercise = lifter.exercises.find(({ id }) => id === target.exerciseId);
   if (!exercise) return target.loadKg;
-  const { trackingType, history, defaultLoadKg } = exercise;
-  const defaultKg = getDefaultLoadKg(target.loadKg ?? defaultLoadKg, exercise, settings);
+  const { trackingType, history, fallbackLoadKg } = exercise;
+  const defaultKg = target.loadKg ?? fallbackLoadKg;
   if (isDeload) {
     const working = getWorkingPerformance(exercise);
     return getDeloadKg(working ? getHardestLoadKg(working) : defaultKg, exercise, settings);
@@ -68,7 +60,7 @@ export function personalizePlan(plan: CuratedProgram, lifter: Lifter): ProgramBu
       createdAt,
       exercises: exercises.map((target) => ({
         ...target,
-        loadKg: getStartingLoadKg(target, isDeload, lifter),
+        loadKg: getCopiedLoadKg(target, isDeload, lifter),
       })),
     };
   });

@@ -1,0 +1,133 @@
+import {
+  buildProgress,
+  buildSlotSession,
+  buildWeeklySlots,
+  WORKOUT_A,
+} from '@/dev/testing/program-fixtures';
+import { buildPlanEntry, buildProgramSlot, buildSetLog } from '@/dev/testing/row-builders';
+
+import { getNextSlot, getRepeatableWeek, listOpenSlots } from './program-progress';
+import { getProgramTotals } from './program-totals';
+
+it('marks the weeks as completed, current and upcoming', () => {
+  const { weeks } = buildProgress('2027-01-11');
+
+  expect(weeks.map(({ state }) => state)).toEqual(['completed', 'current', 'upcoming', 'upcoming']);
+});
+
+it.each([
+  ['2027-01-03', 'scheduled'],
+  ['2027-01-04', 'running'],
+  ['2027-01-31', 'running'],
+  ['2027-02-01', 'completed'],
+])('on %s the program is %s', (today, expected) => {
+  expect(buildProgress(today).status).toBe(expected);
+});
+
+it('has no slot to start before a future start date', () => {
+  expect(listOpenSlots(buildProgress('2027-01-01'))).toEqual([]);
+});
+
+it('keeps a stopped program stopped after its last week', () => {
+  expect(buildProgress('2027-03-01', { enrollment: { status: 'stopped' } }).status).toBe('stopped');
+});
+
+it('lists Friday before Monday after a Thursday start', () => {
+  const { currentWeek } = buildProgress('2027-01-07', { enrollment: { startDate: '2027-01-07' } });
+
+  expect(currentWeek?.slots).toMatchObject([
+    { weekday: 5, date: '2027-01-08', dayNumber: 1 },
+    { weekday: 1, date: '2027-01-11', dayNumber: 2 },
+  ]);
+});
+
+describe("a week's progress", () => {
+  it('counts one session for each slot', () => {
+    const sessions = [buildSlotSession(1, 1), buildSlotSession(1, 1), buildSlotSession(1, 1)];
+
+    expect(buildProgress('2027-01-05', { sessions }).currentWeek?.fraction).toBe(0.5);
+  });
+
+  it.each(['abandoned', 'in_progress'] as const)('ignores a session that is %s', (status) => {
+    const sessions = [buildSlotSession(1, 1, { status })];
+
+    expect(buildProgress('2027-01-05', { sessions }).currentWeek?.fraction).toBe(0);
+  });
+
+  it('is full once a rest week has passed', () => {
+    const { weeks } = buildProgress('2027-01-18', { program: { slots: buildWeeklySlots([1, 3]) } });
+
+    expect(weeks.map(({ fraction }) => fraction)).toEqual([0, 1, 0, 0]);
+  });
+});
+
+describe('editing the active program', () => {
+  const sessions = [buildSlotSession(1, 1, { workoutId: WORKOUT_A.id })];
+
+  it('keeps a done workout done when it moves to another weekday', () => {
+    const slots = [buildProgramSlot({ weekday: 2, workoutId: WORKOUT_A.id })];
+
+    expect(
+      buildProgress('2027-01-05', { program: { slots }, sessions }).currentWeek?.fraction,
+    ).toBe(1);
+  });
+
+  it('does not count the session of a removed slot for another workout', () => {
+    const slots = [buildProgramSlot({ weekday: 2 })];
+
+    expect(
+      buildProgress('2027-01-05', { program: { slots }, sessions }).currentWeek?.fraction,
+    ).toBe(0);
+  });
+
+  it('completes it when the current week is removed', () => {
+    expect(buildProgress('2027-01-18', { program: { weeks: 2 } }).status).toBe('completed');
+  });
+});
+
+describe('the next slot', () => {
+  it("is today's, even after a missed one", () => {
+    expect(getNextSlot(buildProgress('2027-01-08'), '2027-01-08')?.weekday).toBe(5);
+  });
+
+  it('is the earliest open one on a rest day', () => {
+    expect(getNextSlot(buildProgress('2027-01-06'), '2027-01-06')?.weekday).toBe(1);
+  });
+});
+
+describe('going back a week', () => {
+  it('is offered after an unfinished week', () => {
+    expect(getRepeatableWeek(buildProgress('2027-01-11'))?.week).toBe(1);
+  });
+
+  it('is not offered in week 1', () => {
+    expect(getRepeatableWeek(buildProgress('2027-01-10'))).toBeNull();
+  });
+
+  it('is not offered after a finished week', () => {
+    const sessions = [buildSlotSession(1, 1), buildSlotSession(1, 5)];
+
+    expect(getRepeatableWeek(buildProgress('2027-01-11', { sessions }))).toBeNull();
+  });
+});
+
+it('totals only the sessions that count for a slot', () => {
+  const plan = [buildPlanEntry()];
+  const sessions = [
+    buildSlotSession(1, 1, { plan }),
+    buildSlotSession(1, 5, { plan, status: 'abandoned' }),
+  ];
+  const setLogs = sessions.map(({ id }) =>
+    buildSetLog({ sessionId: id, loadKg: 60, actualReps: 10 }),
+  );
+
+  const totals = getProgramTotals(buildProgress('2027-02-01', { sessions }), setLogs);
+
+  expect(totals).toEqual({
+    slotCount: 8,
+    doneCount: 1,
+    totalSec: 3600,
+    setCount: 1,
+    volumeKg: 600,
+  });
+});
