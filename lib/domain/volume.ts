@@ -6,9 +6,13 @@ export function isWorkingSet(set: Pick<SetLog, 'setType'>): boolean {
   return set.setType !== 'warmup';
 }
 
+export function hasVolume(trackingType: TrackingType): boolean {
+  return trackingType !== 'assisted_reps' && trackingType !== 'duration';
+}
+
 /** Returns load × reps over the working sets of one exercise. Assistance and holds add nothing. */
 export function getVolumeKg(sets: readonly VolumeSet[], trackingType: TrackingType): number {
-  if (trackingType === 'assisted_reps' || trackingType === 'duration') return 0;
+  if (!hasVolume(trackingType)) return 0;
   return sets
     .filter(isWorkingSet)
     .reduce((total, set) => total + (set.loadKg ?? 0) * (set.actualReps ?? 0), 0);

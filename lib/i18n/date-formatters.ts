@@ -9,6 +9,8 @@ const DATE_FORMATS = {
   dayMonth: { day: 'numeric', month: 'short' },
   /** 13 Jan 2027 */
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Wednesday, 13 January 2027 */
+  fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** Jan */

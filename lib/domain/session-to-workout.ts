@@ -1,0 +1,55 @@
+import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
+import { limits, type Limit } from '@/lib/api/limits';
+
+import type { ExerciseInfo } from './exercise-info';
+import type { SessionEntry } from './session-entries';
+import { isWorkingSet } from './volume';
+import { createWorkoutExercise, normalizeSupersets } from './workout-editing';
+
+const LIMITS = limits.workoutExercise;
+
+const clampToLimit = (value: number, { min, max }: Limit) => Math.min(max, Math.max(min, value));
+
+function getTargets({ planEntry, sets }: SessionEntry, exercise: ExerciseInfo) {
+  const firstSet = sets.find(isWorkingSet);
+  if (exercise.trackingType === 'duration') {
+    const seconds = planEntry?.targetSec || firstSet?.actualSec || exercise.defaultSec;
+    return { reps: null, repsMax: null, targetSec: clampToLimit(seconds ?? 0, LIMITS.targetSec) };
+  }
+  const loggedReps = planEntry?.reps || firstSet?.actualReps || exercise.defaultReps;
+  const reps = clampToLimit(loggedReps ?? 0, LIMITS.reps);
+  const repsMax = clampToLimit(planEntry?.repsMax ?? 0, LIMITS.reps);
+  return { reps, repsMax: repsMax > reps ? repsMax : null, targetSec: null };
+}
+
+function toWorkoutExercise(entry: SessionEntry, exercise: ExerciseInfo, id: string) {
+  const { planEntry, sets } = entry;
+  const workingSets = sets.filter(isWorkingSet);
+  return {
+    ...createWorkoutExercise(id, exercise, workingSets[0]?.loadKg ?? null),
+    ...getTargets(entry, exercise),
+    sets: clampToLimit(workingSets.length, LIMITS.sets),
+    warmupSetCount: clampToLimit(sets.length - workingSets.length, LIMITS.warmupSetCount),
+    restSec: clampToLimit(planEntry?.restSec ?? exercise.defaultRestSec, LIMITS.restSec),
+    supersetGroup: planEntry?.supersetGroup ?? null,
+    note: planEntry?.note ?? null,
+  };
+}
+
+/** Returns the entries that a workout can be made from: those with a working set. */
+export function getTrainedEntries(entries: readonly SessionEntry[]): SessionEntry[] {
+  return entries.filter(({ sets }) => sets.some(isWorkingSet));
+}
+
+/** Returns what was trained as the exercises of a workout, cut to a workout's limits. */
+export function toWorkoutExercises(
+  entries: readonly SessionEntry[],
+  getExercise: (exerciseId: string) => ExerciseInfo,
+  createId: () => string,
+): WorkoutExercise[] {
+  return normalizeSupersets(
+    getTrainedEntries(entries)
+      .slice(0, limits.workout.exerciseCount.max)
+      .map((entry) => toWorkoutExercise(entry, getExercise(entry.exerciseId), createId())),
+  );
+}
