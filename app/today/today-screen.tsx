@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StreakTag } from '@/app/progress/streak-tag';
 import { ResumeCard } from '@/app/session/resume-card';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
@@ -43,6 +44,7 @@ export function TodayScreen() {
       <TabHeader
         overline={formatDate(date, date === today ? 'weekdayDayMonth' : 'dayMonthYear')}
         title={date === today ? t('common.tabs.Today') : formatDate(date, 'longWeekday')}
+        action={<StreakTag />}
       />
       <ScreenBody refreshControl={refreshControl}>
         <ResumeCard />
