@@ -14,8 +14,16 @@ async function startProgramToday(app: AppPage) {
 }
 
 // A workout day, a rest day and the last day of the calendar week.
-for (const [weekday, date] of Object.entries({ Monday: '2027-01-11', Thursday: '2027-01-14', Sunday: '2027-01-17' })) {
-  test(`acceptance check 10: a first session on a ${weekday} shows in week 1`, async ({ app, page, account }) => {
+for (const [weekday, date] of Object.entries({
+  Monday: '2027-01-11',
+  Thursday: '2027-01-14',
+  Sunday: '2027-01-17',
+})) {
+  test(`acceptance check 10: a first session on a ${weekday} shows in week 1`, async ({
+    app,
+    page,
+    account,
+  }) => {
     await page.clock.install({ time: `${date}T09:00:00Z` });
     await app.open(account);
     await openProgram(app, PLAN_NAME);
@@ -42,7 +50,14 @@ test('a new account logs its first set of a plan in six taps, offline', async ({
   await expect(app.getText('No workout today')).toBeVisible();
   await app.disconnect();
 
-  const labels = ['Browse guided plans', PLAN_NAME, 'Start program', 'Start today', 'Start workout', 'Set done'];
+  const labels = [
+    'Browse guided plans',
+    PLAN_NAME,
+    'Start program',
+    'Start today',
+    'Start workout',
+    'Set done',
+  ];
   for (const label of labels) {
     const button = getButtonStartingWith(app, label);
     await expect(button).toBeInViewport();
@@ -73,7 +88,12 @@ test('the editor refuses a program without a name or a slot', async ({ app, acco
   await expect(app.getText('Add a workout to at least one day')).toBeVisible();
 });
 
-test('a week is copied to the later weeks of a new program', async ({ app, page, account, catalog }) => {
+test('a week is copied to the later weeks of a new program', async ({
+  app,
+  page,
+  account,
+  catalog,
+}) => {
   await account.pushRows('workouts', [buildCatalogWorkout(catalog, ['push-up'], { name: 'Push' })]);
   await app.open(account);
   await app.getTab('Programs').tap();
@@ -106,12 +126,14 @@ test.describe('in week 2 of an active program', () => {
     await app.getButton('Stop and continue').tap();
     await app.getButton('Next Monday, 18 Jan').tap();
 
-    await expect.poll(() => account.pullRows('program-enrollments')).toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ status: 'stopped', startDate: '2027-01-04' }),
-        expect.objectContaining({ status: 'active', startDate: '2027-01-18' }),
-      ]),
-    );
+    await expect
+      .poll(() => account.pullRows('program-enrollments'))
+      .toEqual(
+        expect.arrayContaining([
+          expect.objectContaining({ status: 'stopped', startDate: '2027-01-04' }),
+          expect.objectContaining({ status: 'active', startDate: '2027-01-18' }),
+        ]),
+      );
   });
 
   test('stopping it offers a restart', async ({ app }) => {
@@ -171,6 +193,8 @@ test.describe('in week 2 of an active program', () => {
     await app.requestSync();
 
     await expect(app.getText('Program complete')).toBeVisible();
-    await expect.poll(() => account.pullRows('program-enrollments')).toMatchObject([{ status: 'completed' }]);
+    await expect
+      .poll(() => account.pullRows('program-enrollments'))
+      .toMatchObject([{ status: 'completed' }]);
   });
 });

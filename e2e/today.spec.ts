@@ -7,7 +7,10 @@ const MONDAY = '2027-01-11T09:00:00Z';
 
 test.describe('with a workout on Mondays', () => {
   test.beforeEach(async ({ account, catalog }) => {
-    const workout = buildCatalogWorkout(catalog, ['barbell-back-squat'], { name: 'Legs', weekdays: [1] });
+    const workout = buildCatalogWorkout(catalog, ['barbell-back-squat'], {
+      name: 'Legs',
+      weekdays: [1],
+    });
     await account.pushRows('workouts', [workout]);
   });
 
@@ -42,10 +45,17 @@ test.describe('with a workout on Mondays', () => {
   });
 });
 
-test('Start workout is in view for 50 exercises at 360×640', async ({ app, page, account, catalog }) => {
+test('Start workout is in view for 50 exercises at 360×640', async ({
+  app,
+  page,
+  account,
+  catalog,
+}) => {
   const nameKeys = catalog.exercises.slice(0, 50).map(({ nameKey }) => nameKey);
   const name = 'A name of sixty characters that fills two lines on this card';
-  await account.pushRows('workouts', [buildCatalogWorkout(catalog, nameKeys, { name, weekdays: [1] })]);
+  await account.pushRows('workouts', [
+    buildCatalogWorkout(catalog, nameKeys, { name, weekdays: [1] }),
+  ]);
   await page.setViewportSize({ width: 360, height: 640 });
   await page.clock.install({ time: MONDAY });
 
@@ -58,7 +68,9 @@ test('a reached target shows the suggested load', async ({ app, page, account, c
   const workout = buildCatalogWorkout(catalog, ['barbell-back-squat'], { weekdays: [1] });
   workout.exercises[0] = { ...workout.exercises[0]!, sets: 4, reps: 5, loadKg: 80 };
   await account.pushRows('workouts', [workout]);
-  await addCompletedSession({ account, catalog }, workout, { startedAt: '2027-01-04T09:00:00.000Z' });
+  await addCompletedSession({ account, catalog }, workout, {
+    startedAt: '2027-01-04T09:00:00.000Z',
+  });
   await page.clock.install({ time: MONDAY });
 
   await app.open(account);
@@ -67,7 +79,12 @@ test('a reached target shows the suggested load', async ({ app, page, account, c
   await expect(page.getByRole('img', { name: '2.5 kg more than last time' })).toBeVisible();
 });
 
-test('a missed slot starts from Today and counts for its day', async ({ app, page, account, catalog }) => {
+test('a missed slot starts from Today and counts for its day', async ({
+  app,
+  page,
+  account,
+  catalog,
+}) => {
   await addActiveProgram({ account, catalog });
   await page.clock.install({ time: '2027-01-05T09:00:00Z' });
   await app.open(account);
@@ -75,10 +92,17 @@ test('a missed slot starts from Today and counts for its day', async ({ app, pag
   await app.getButton('Start Full Body A').tap();
   await app.getButton('Set done').tap();
 
-  await expect.poll(() => account.pullRows('sessions')).toMatchObject([{ programWeek: 1, programWeekday: 1 }]);
+  await expect
+    .poll(() => account.pullRows('sessions'))
+    .toMatchObject([{ programWeek: 1, programWeekday: 1 }]);
 });
 
-test("a done slot shows as completed with the program's progress", async ({ app, page, account, catalog }) => {
+test("a done slot shows as completed with the program's progress", async ({
+  app,
+  page,
+  account,
+  catalog,
+}) => {
   await addActiveProgram({ account, catalog, doneCount: 4 });
   await page.clock.install({ time: MONDAY });
 

@@ -5,7 +5,9 @@ import { buildCuratedProgram, buildExercise } from '@/dev/testing/row-builders';
 
 it('shows the first workout of a started plan on Today', async () => {
   const plan = buildCuratedProgram();
-  await renderApp({ catalog: { exercises: [buildExercise({ id: plan.coverExerciseId })], programs: [plan] } });
+  await renderApp({
+    catalog: { exercises: [buildExercise({ id: plan.coverExerciseId })], programs: [plan] },
+  });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Browse guided plans' }));
   await userEvent.press(await screen.findByRole('button', { name: /^Push Pull/ }));
