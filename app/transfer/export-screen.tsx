@@ -17,7 +17,7 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { countUserData } from '@/lib/db/user-data-repository';
 import type { ExportFileType } from '@/lib/export/export-file';
 
-import { CountTiles } from './count-tiles';
+import { CountSummary } from './count-summary';
 import { StepHeading } from './step-heading';
 import { useExport } from './use-export';
 
@@ -66,7 +66,7 @@ export function ExportScreen() {
           ))}
         </ListGroup>
         <SectionLabel title={t('transfer.export.contents')} />
-        <QueryView query={countsQuery}>{(counts) => <CountTiles counts={counts} />}</QueryView>
+        <QueryView query={countsQuery}>{(counts) => <CountSummary counts={counts} />}</QueryView>
       </ScreenBody>
       <ScreenFooter>
         {isError && (

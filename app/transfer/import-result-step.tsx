@@ -6,7 +6,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import type { ImportCounts } from '@/lib/import/import-rows';
 
 import { CenteredBody } from './centered-body';
-import { CountTiles } from './count-tiles';
+import { CountSummary } from './count-summary';
 import { StepHeading } from './step-heading';
 import { useUndoImport } from './use-undo-import';
 
@@ -28,7 +28,7 @@ export function ImportResultStep({ counts, onUndone }: ImportResultStepProps) {
           title={t('transfer.result.title')}
           message={t('transfer.result.message')}
         />
-        <CountTiles counts={counts} />
+        <CountSummary counts={counts} />
       </CenteredBody>
       <ScreenFooter>
         <Button

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { hasNewRows } from '@/lib/import/import-preview';
 
-import { CountTiles } from './count-tiles';
+import { CountSummary } from './count-summary';
 import type { PreviewState } from './import-state';
 import { StepHeading } from './step-heading';
 import { useCountOptions } from './use-count-options';
@@ -53,7 +53,7 @@ export function PreviewSummary({
           </Text>
         )}
       </View>
-      <CountTiles counts={preview.counts} />
+      <CountSummary counts={preview.counts} />
       {unit && (
         <View className="-my-2 flex-row flex-wrap items-center justify-between">
           <Text variant="secondary" color="secondary">

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readImportFixture } from '@/dev/testing/import-fixtures';
 import { renderApp } from '@/dev/testing/render-app';
 import * as storeImportModule from '@/lib/import/store-import';
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
+  const button = await screen.findByRole('button', { name }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openFromProfile(name: RegExp) {

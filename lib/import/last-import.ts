@@ -23,7 +23,7 @@ const STORAGE_KEY = 'lastImport';
 const SESSIONS_PER_BATCH = 100;
 
 /** The record that this device keeps of its last import, for undoing it. */
-export interface LastImport {
+interface LastImport {
   source: ImportSource;
   importedAt: string;
   counts: ImportCounts;

@@ -61,7 +61,7 @@ export function findMetersPerUnit(text: string): number | undefined {
   return DISTANCE_UNITS.find(([pattern]) => pattern.test(text))?.[1];
 }
 
-export interface HeaderCell {
+interface HeaderCell {
   column: ColumnName | undefined;
   /** The last word, which is the unit in `Weight (kg)`, `weight_lbs` and `km`. */
   lastWord: string;
