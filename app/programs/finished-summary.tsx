@@ -5,22 +5,18 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
-import { listSetLogsOfSessions } from '@/lib/db/set-log-repository';
 import type { ProgramProgress } from '@/lib/domain/program/program-progress';
-import { getProgramTotals } from '@/lib/domain/program/program-totals';
+
+import { useSessionTotals } from './use-session-totals';
 
 export function FinishedSummary({ progress }: { progress: ProgramProgress }) {
   const { t } = useTranslation();
   const { formatNumber, formatDuration, formatVolumeValue, unitLabel } = useFormatters();
-  const sessionIds = progress.sessions.map(({ id }) => id);
-  const { data: setLogs = [] } = useDatabaseQuery({
-    key: ['program-set-logs', sessionIds],
-    tables: ['set_logs'],
-    read: (db) => listSetLogsOfSessions(db, sessionIds),
-  });
-  const totals = getProgramTotals(progress, setLogs);
+  const slots = progress.weeks.flatMap((week) => week.slots);
+  const sessions = slots.flatMap(({ session }) => session ?? []);
+  const totalSec = sessions.reduce((sum, session) => sum + session.totalSec, 0);
+  const totals = useSessionTotals(sessions);
 
   return (
     <>
@@ -38,15 +34,15 @@ export function FinishedSummary({ progress }: { progress: ProgramProgress }) {
       <View className="flex-row gap-3">
         <StatTile
           label={t('programs.finished.sessions')}
-          value={formatNumber(totals.doneCount)}
-          unit={t('programs.finished.ofTotal', { total: totals.slotCount })}
-          note={formatDuration(totals.totalSec)}
+          value={formatNumber(sessions.length)}
+          unit={t('programs.finished.ofTotal', { total: slots.length })}
+          note={formatDuration(totalSec)}
         />
         <StatTile
           label={t('programs.finished.volume')}
-          value={formatVolumeValue(totals.volumeKg)}
+          value={totals ? formatVolumeValue(totals.volumeKg) : '–'}
           unit={unitLabel}
-          note={t('common.setCount', { count: totals.setCount })}
+          note={totals ? t('common.setCount', { count: totals.setCount }) : undefined}
         />
       </View>
     </>

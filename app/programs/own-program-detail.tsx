@@ -49,7 +49,7 @@ interface SlotPreviewSheetProps {
 function SlotPreviewSheet({ preview, progress, onClose }: SlotPreviewSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startWorkout = useStartWorkout(progress);
+  const startWorkout = useStartWorkout();
   const { workout = null, slot } = preview ?? {};
   return (
     <WorkoutPreviewSheet workout={workout} onClose={onClose}>

@@ -21,7 +21,7 @@ export function ActiveProgramFooter({
   today: string;
 }) {
   const { t } = useTranslation();
-  const startWorkout = useStartWorkout(progress);
+  const startWorkout = useStartWorkout();
   const stop = useDatabaseMutation(stopEnrollment);
   const nextSlot = getNextSlot(progress, today);
 

@@ -82,7 +82,7 @@ export function ProgramForm({ program, library }: { program: Program | null; lib
               multiline
               value={field.state.value}
               maxLength={limits.program.descriptionLength.max}
-              style={{ minHeight: 72 }}
+              style={{ minHeight: 86 }}
               onChangeText={field.handleChange}
             />
           )}

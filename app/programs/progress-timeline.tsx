@@ -30,7 +30,7 @@ function ProgressWeek(props: ProgressTimelineProps & { weekProgress: WeekProgres
   const { formatDate, formatPercent } = useFormatters();
   const { progress, workouts, today, onPreview } = props;
   const { week, state, slots, fraction, doneCount, firstDate, lastDate } = props.weekProgress;
-  const startWorkout = useStartWorkout(progress);
+  const startWorkout = useStartWorkout();
   const nextSlot = getNextSlot(progress, today);
   const marker = state === 'completed' && fraction < 1 ? 'unfinished' : state;
   const isRestWeek = slots.length === 0;

@@ -1,18 +1,24 @@
 import { useStartSession } from '@/app/session/use-start-session';
-import type { ProgramSlot } from '@/lib/api/generated/types.gen';
-import { listOpenSlots, type ProgramProgress } from '@/lib/domain/program/program-progress';
+import { useDatabaseQuery } from '@/hooks/use-database';
+import { useToday } from '@/hooks/use-today';
+import { getLatestProgress, PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import { listOpenSlots, type ScheduledSlot } from '@/lib/domain/program/program-progress';
 
 /**
  * Returns a function that starts a workout. The session counts for `slot`, or without one for the
- * first open slot of the current week that holds the workout.
+ * first open slot of the current program week that holds the workout.
  */
-export function useStartWorkout(progress: ProgramProgress | null) {
+export function useStartWorkout() {
   const startSession = useStartSession();
-  return (workoutId: string, slot?: ProgramSlot | null) => {
-    const countedSlot = slot ?? listOpenSlots(progress).find((it) => it.workoutId === workoutId);
-    if (!progress || !countedSlot) return startSession({ workoutId });
-    const { week, weekday } = countedSlot;
-    const programSlot = { enrollmentId: progress.enrollment.id, week, weekday };
+  const today = useToday();
+  const { data: openSlots } = useDatabaseQuery({
+    key: ['open-slots', today],
+    tables: PROGRESS_TABLES,
+    read: async (db) => listOpenSlots(await getLatestProgress(db, today)),
+  });
+
+  return (workoutId: string, slot?: ScheduledSlot | null) => {
+    const programSlot = slot ?? openSlots?.find((it) => it.workoutId === workoutId);
     return startSession({ workoutId, programSlot });
   };
 }

@@ -57,7 +57,7 @@ export function DayView({ schedule, date, today }: DayViewProps) {
         <DoneCard key={session.id} session={session} date={date} />
       ))}
       {missedWorkouts.filter(isNotRunning).map((planned) => (
-        <MissedWorkoutCard key={planned.date} planned={planned} progress={progress} />
+        <MissedWorkoutCard key={planned.date} planned={planned} />
       ))}
       {progress && <ProgramCard progress={progress} today={today} />}
       {nextWorkout && date >= today && isNotRunning(nextWorkout) && (
@@ -70,7 +70,7 @@ export function DayView({ schedule, date, today }: DayViewProps) {
         </>
       )}
       {isUnscheduled && <UnscheduledDay isToday={isToday} />}
-      <OtherWorkoutButton schedule={schedule} />
+      <OtherWorkoutButton />
     </>
   );
 }

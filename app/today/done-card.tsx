@@ -2,39 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSessionTotals } from '@/app/programs/use-session-totals';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Session } from '@/lib/api/generated/types.gen';
-import { listSetLogs } from '@/lib/db/set-log-repository';
-import { isWorkingSet } from '@/lib/domain/volume';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** `date` is the day on screen, which for a program slot may differ from the session's. */
 export function DoneCard({ session, date }: { session: Session; date: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDuration, formatDate } = useFormatters();
-  const { data: setLogs } = useDatabaseQuery({
-    key: ['done-card', session.id],
-    tables: ['set_logs'],
-    read: (db) => listSetLogs(db, session.id),
-  });
+  const { formatDuration, formatDate, formatVolume } = useFormatters();
+  const totals = useSessionTotals([session]);
   const name = session.workoutName ?? t('common.freeWorkout');
   const status =
     session.localDate === date
       ? t('today.completed')
       : t('today.completedOn', { date: formatDate(session.localDate, 'shortWeekdayDayMonth') });
-  const totals = joinDetails(
+  const details = joinDetails(
     formatDuration(session.totalSec),
-    setLogs && t('common.setCount', { count: setLogs.filter(isWorkingSet).length }),
+    totals && t('common.setCount', { count: totals.setCount }),
+    totals && totals.volumeKg > 0 && formatVolume(totals.volumeKg),
   );
 
   return (
     <PressableCard
-      label={joinDetails(status, name, totals)}
+      label={joinDetails(status, name, details)}
       className="flex-row items-center gap-3 border-success/edge"
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
@@ -49,7 +44,7 @@ export function DoneCard({ session, date }: { session: Session; date: string }) 
           {name}
         </Text>
         <Text variant="secondary" color="muted">
-          {totals}
+          {details}
         </Text>
       </View>
       <Icon name="chevron-right" color="muted" />

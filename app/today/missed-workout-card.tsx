@@ -8,17 +8,11 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { PlannedWorkout } from '@/lib/domain/day-plan';
-import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 
-interface MissedWorkoutCardProps {
-  planned: PlannedWorkout;
-  progress: ProgramProgress | null;
-}
-
-export function MissedWorkoutCard({ planned, progress }: MissedWorkoutCardProps) {
+export function MissedWorkoutCard({ planned }: { planned: PlannedWorkout }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const startWorkout = useStartWorkout(progress);
+  const startWorkout = useStartWorkout();
   const { workout, slot, date } = planned;
   return (
     <Card className="flex-row items-center gap-3 border-warning/edge py-3">

@@ -4,28 +4,32 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/app/programs/use-start-workout';
 import { useStartSession } from '@/app/session/use-start-session';
+import { useWorkoutLibrary } from '@/app/workouts/use-workout-library';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet, SheetBody } from '@/components/ui/sheet';
 import { WorkoutDot } from '@/components/workout-dot';
-import type { Schedule } from '@/lib/domain/day-plan';
+import { groupWorkouts } from '@/lib/domain/workout-groups';
+import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** Starts an empty session, or any workout whether or not it is scheduled. */
-export function OtherWorkoutButton({ schedule }: { schedule: Schedule }) {
+export function OtherWorkoutButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startSession = useStartSession();
-  const startWorkout = useStartWorkout(schedule.progress);
+  const startWorkout = useStartWorkout();
+  const { data: library } = useWorkoutLibrary();
   const [isOpen, setIsOpen] = useState(false);
 
-  const closeAnd = (action: () => void) => () => {
+  const closeSheetBefore = (action: () => void) => () => {
     setIsOpen(false);
     action();
   };
 
-  if (schedule.workouts.length === 0) {
+  if (!library) return null;
+  if (library.workouts.length === 0) {
     return (
       <Button
         label={t('today.startEmpty')}
@@ -49,24 +53,29 @@ export function OtherWorkoutButton({ schedule }: { schedule: Schedule }) {
             title={t('today.startEmpty')}
             subtitle={t('today.startEmptyHint')}
             icon="lightning-bolt"
-            onPress={closeAnd(() => startSession({ isEmpty: true }))}
+            onPress={closeSheetBefore(() => startSession({ isEmpty: true }))}
           />
           <ListRow
             title={t('today.createWorkout')}
             icon="plus"
-            onPress={closeAnd(() => navigation.navigate('WorkoutEditor'))}
+            onPress={closeSheetBefore(() => navigation.navigate('WorkoutEditor'))}
           />
           <Divider />
-          {schedule.workouts.map((workout) => (
-            <ListRow
-              key={workout.id}
-              title={workout.name}
-              subtitle={t('common.exerciseCount', { count: workout.exercises.length })}
-              startAccessory={<WorkoutDot workoutId={workout.id} />}
-              endAccessory={<Icon name="play" color="accent" />}
-              onPress={closeAnd(() => startWorkout(workout.id))}
-            />
-          ))}
+          {groupWorkouts(library.workouts, library.programs).flatMap(({ program, workouts }) =>
+            workouts.map((workout) => (
+              <ListRow
+                key={workout.id}
+                title={workout.name}
+                subtitle={joinDetails(
+                  program?.name,
+                  t('common.exerciseCount', { count: workout.exercises.length }),
+                )}
+                startAccessory={<WorkoutDot workoutId={workout.id} />}
+                endAccessory={<Icon name="play" color="accent" />}
+                onPress={closeSheetBefore(() => startWorkout(workout.id))}
+              />
+            )),
+          )}
         </SheetBody>
       </Sheet>
     </>

@@ -25,7 +25,7 @@ interface WorkoutCardProps {
 
 function StartButton({ planned: { workout, slot }, progress, isDue }: WorkoutCardProps) {
   const { t } = useTranslation();
-  const startWorkout = useStartWorkout(progress);
+  const startWorkout = useStartWorkout();
   if (slot && slot.week !== progress?.currentWeek?.week) return null;
   return (
     <Button

@@ -85,6 +85,7 @@ test('finished program', async ({ app, page, account, catalog, appLocale, t, cap
   const { program } = await addActiveProgram({ account, catalog, appLocale, doneCount: 11 });
   await page.clock.install({ time: '2027-02-02T09:00:00Z' });
   await app.open(account);
+  await expect(app.getText(t('programs.finished.title'))).toBeVisible();
   await openProgram(app, program.name);
   await expect(app.getButton(t('programs.restartProgram'))).toBeVisible();
   await capture('programs-finished');
@@ -95,6 +96,7 @@ test('editor', async ({ app, page, account, catalog, appLocale, t, capture }) =>
   await page.clock.install({ time: '2027-01-06T09:00:00Z' });
   await app.open(account);
   await app.getTab('Programs').tap();
+  await expect(app.getText(t('programs.activeProgram'))).toBeVisible();
   await app.getButton(t('programs.newProgram')).tap();
   await app.getButton(t('common.save')).tap();
   await capture('programs-editor-invalid');

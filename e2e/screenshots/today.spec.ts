@@ -44,6 +44,7 @@ test('done and finished', async ({ app, page, account, catalog, appLocale, t, ca
   await page.clock.install({ time: '2027-01-27T09:00:00Z' });
   await app.open(account);
   await expect(getButtonStartingWith(app, t('today.completed'))).toBeVisible();
+  await expect(page.getByRole('img').first()).toBeVisible();
   await capture('today-done');
 
   await page.clock.setSystemTime('2027-02-02T09:00:00Z');
@@ -63,6 +64,7 @@ test('long workout', async ({ app, page, account, catalog, t, capture }) => {
   await expect(app.getText(name)).toBeVisible();
   await app.disconnect();
   await app.requestSync();
+  await expect(app.getText(t('common.offline'))).toBeVisible();
   await capture('today-long-workout-offline');
 
   await app.getButton(t('today.startWorkout')).tap();

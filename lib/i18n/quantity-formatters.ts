@@ -34,7 +34,8 @@ export function createQuantityFormatters(languageTag: string, t: TFunction, unit
     const totalMinutes = Math.round(totalSec / 60);
     if (totalMinutes < 60) return t('common.minutes', { minutes: totalMinutes });
     const hours = Math.floor(totalMinutes / 60);
-    return t('common.hoursMinutes', { hours, minutes: totalMinutes % 60 });
+    const minutes = totalMinutes % 60;
+    return t(minutes === 0 ? 'common.hours' : 'common.hoursMinutes', { hours, minutes });
   }
 
   return {

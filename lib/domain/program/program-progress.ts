@@ -7,7 +7,7 @@ import type {
 
 import { getProgramWeek, getSlotDate, getWeekDateRange, listWeekNumbers } from './program-calendar';
 
-export interface EnrolledProgram {
+interface EnrolledProgram {
   program: Program;
   enrollment: ProgramEnrollment;
   /** The enrollment's sessions, of any status. */
@@ -15,6 +15,7 @@ export interface EnrolledProgram {
 }
 
 export interface ScheduledSlot extends ProgramSlot {
+  enrollmentId: string;
   date: string;
   /** 1-based among the slots of its week, in date order. */
   dayNumber: number;
@@ -35,7 +36,7 @@ export interface WeekProgress {
 }
 
 /** An active enrollment is `scheduled` before its start date, and `completed` after its last week. */
-export type ProgramStatus = 'scheduled' | 'running' | 'completed' | 'stopped';
+type ProgramStatus = 'scheduled' | 'running' | 'completed' | 'stopped';
 
 export interface ProgramProgress extends EnrolledProgram {
   status: ProgramStatus;
@@ -75,6 +76,7 @@ function scheduleSlots(enrolled: EnrolledProgram, week: number): ScheduledSlot[]
   );
   return slots.map((slot, index) => ({
     ...slot,
+    enrollmentId: enrolled.enrollment.id,
     dayNumber: index + 1,
     session: sessions[index] ?? null,
   }));
