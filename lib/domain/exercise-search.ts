@@ -6,10 +6,11 @@ interface IndexEntry {
   /** The name and each other name, without spaces. */
   joinedNames: Set<string>;
   nameTokens: string;
-  otherNameTokens: string;
   keywordTokens: string;
   /** The words of every name, for matches inside a word. */
   allWords: string;
+  /** Every name and keyword without spaces. One scan of it rules out most exercises. */
+  joinedText: string;
 }
 
 export type SearchIndex = readonly IndexEntry[];
@@ -19,10 +20,10 @@ const MIN_INFIX_LENGTH = 3;
 
 /**
  * Returns the strings that a term may be a prefix of, each after a space: every word, and the
- * text from every word on without spaces ("pullup"). The final "s" lets plurals match.
+ * text from every word on without spaces ("pullup"). The endings let plurals match.
  */
 function createTokens(words: readonly string[]): string {
-  return words.map((word, index) => ` ${word}s ${words.slice(index).join('')}s`).join('');
+  return words.map((word, index) => ` ${word}s ${word}es ${words.slice(index).join('')}s`).join('');
 }
 
 /**
@@ -36,16 +37,15 @@ export function createSearchIndex(
   return [...exercises]
     .sort((first, second) => first.popularityRank - second.popularityRank)
     .map((exercise) => {
-      const name = getSearchWords(exercise.name);
-      const otherNames = exercise.otherNames.map(getSearchWords);
-      const allNames = [name, ...otherNames];
+      const names = [exercise.name, ...exercise.otherNames].map(getSearchWords);
+      const keywords = getKeywords(exercise).map(getSearchWords);
       return {
         exercise,
-        joinedNames: new Set(allNames.map((words) => words.join(''))),
-        nameTokens: createTokens(name),
-        otherNameTokens: otherNames.map(createTokens).join(''),
-        keywordTokens: getKeywords(exercise).map(getSearchWords).map(createTokens).join(''),
-        allWords: allNames.flat().join(' '),
+        joinedNames: new Set(names.map((words) => words.join(''))),
+        nameTokens: names.map(createTokens).join(''),
+        keywordTokens: keywords.map(createTokens).join(''),
+        allWords: names.flat().join(' '),
+        joinedText: [...names, ...keywords].flat().join(''),
       };
     });
 }
@@ -55,19 +55,16 @@ function createMatchers(terms: readonly string[]): ((entry: IndexEntry) => boole
   const joinedTerms = terms.join('');
   const prefixes = terms.map((term) => ` ${term}`);
   const joinedPrefix = ` ${joinedTerms}`;
-  const isInAnyName = (entry: IndexEntry, prefix: string) =>
-    entry.nameTokens.includes(prefix) || entry.otherNameTokens.includes(prefix);
   // German compounds ("Bankdrücken") and the Arabic article put a term inside a word.
   const isAnywhere = (entry: IndexEntry, prefix: string) =>
-    isInAnyName(entry, prefix) ||
+    entry.nameTokens.includes(prefix) ||
     entry.keywordTokens.includes(prefix) ||
     (prefix.length > MIN_INFIX_LENGTH && entry.allWords.includes(prefix.trimStart()));
 
   return [
     (entry) => entry.joinedNames.has(joinedTerms),
+    (entry) => entry.nameTokens.includes(joinedPrefix),
     (entry) => prefixes.every((prefix) => entry.nameTokens.includes(prefix)),
-    (entry) =>
-      isInAnyName(entry, joinedPrefix) || prefixes.every((prefix) => isInAnyName(entry, prefix)),
     (entry) => prefixes.every((prefix) => isAnywhere(entry, prefix)),
   ];
 }
@@ -77,9 +74,11 @@ export function searchExercises(index: SearchIndex, text: string): ExerciseInfo[
   const terms = getSearchWords(text);
   if (terms.length === 0) return index.map((entry) => entry.exercise);
 
+  const stems = terms.map((term) => term.replace(/e?s?$/, ''));
   const matchers = createMatchers(terms);
   const resultsByMatcher = matchers.map((): ExerciseInfo[] => []);
   for (const entry of index) {
+    if (!stems.every((stem) => entry.joinedText.includes(stem))) continue;
     const matcherIndex = matchers.findIndex((isMatch) => isMatch(entry));
     if (matcherIndex !== -1) resultsByMatcher[matcherIndex]?.push(entry.exercise);
   }

@@ -1,0 +1,43 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { renderApp } from '@/dev/testing/render-app';
+import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+
+const exercise = buildExercise({
+  animationPath: '/media/animations/bench-press.webp',
+  thumbnailPath: '/media/thumbnails/bench-press.webp',
+});
+const catalog = { exercises: [exercise] };
+
+async function openDetail() {
+  await renderApp({ catalog });
+  await userEvent.press(screen.getByRole('tab', { name: 'Catalog' }));
+  await userEvent.press(await screen.findByRole('button', { name: /^Bench Press, Chest/ }));
+}
+
+it('opens an exercise with its form cues', async () => {
+  await openDetail();
+  expect(await screen.findByText('Keep your feet flat.')).toBeOnTheScreen();
+});
+
+it('stops the animation at its current frame when it is tapped', async () => {
+  const stopAnimating = jest.spyOn(Image.prototype, 'stopAnimating').mockResolvedValue();
+  await openDetail();
+  await userEvent.press(await screen.findByRole('button', { name: 'Pause animation' }));
+  expect(stopAnimating).toHaveBeenCalledTimes(1);
+});
+
+it('downloads the media of a workout without a visit to the catalog', async () => {
+  const workout = buildWorkout({ exercises: [buildWorkoutExercise({ exerciseId: exercise.id })] });
+  const { device } = await renderApp({
+    catalog,
+    prepare: ({ api }) => api.addRows('workouts', [workout]),
+  });
+  await waitFor(() =>
+    expect(device.mediaStore.getStoredPaths()).toEqual([
+      exercise.thumbnailPath,
+      exercise.animationPath,
+    ]),
+  );
+});

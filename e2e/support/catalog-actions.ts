@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { AppPage } from './app-page';
+import { getExerciseSearchField } from './catalog-picker';
+import type { TestAccount } from './test-account';
+
+/** Starts the app signed in to `account`, and waits for the Catalog tab's search field. */
+export async function openCatalog(app: AppPage, t: TFunction, account: TestAccount) {
+  await app.open(account);
+  await app.getTab('Catalog').tap();
+  await expect(getExerciseSearchField(app, t)).toBeVisible();
+}
+
+/** Returns a row of the Catalog tab, whose label continues after the name with a list separator. */
+export function getCatalogRow(app: AppPage, t: TFunction, name: string) {
+  const prefix = (name + t('common.listSeparator')).replace(/[^\p{L}\p{N} ]/gu, '.');
+  return app.getButton(new RegExp(`^${prefix}`));
+}
+
+/** Opens an exercise's detail from the Catalog tab. */
+export async function openExerciseDetail(app: AppPage, t: TFunction, name: string) {
+  await getExerciseSearchField(app, t).fill(name);
+  await getCatalogRow(app, t, name).tap();
+  await expect(app.page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function openFilterSheet({ page }: AppPage, title: string) {
+  await page.getByRole('button', { name: new RegExp(`^${title}( · |$)`) }).tap();
+  return page.getByRole('dialog', { name: title });
+}
+
+/** Selects `optionNames` in the filter `title`, and closes its sheet. */
+export async function applyFilter(app: AppPage, title: string, optionNames: readonly string[]) {
+  const sheet = await openFilterSheet(app, title);
+  for (const name of optionNames) await sheet.getByRole('checkbox', { name, exact: true }).tap();
+  await sheet.getByRole('button').last().tap();
+  await expect(sheet).toBeHidden();
+}
