@@ -1,13 +1,17 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ExerciseHistory } from '@/app/progress/exercise-history';
+import { ExerciseProgress } from '@/app/progress/exercise-progress';
 import { ExerciseAnimation } from '@/components/exercise-animation';
 import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
@@ -17,10 +21,13 @@ import { ExerciseHowTo } from './exercise-how-to';
 import { ExerciseTags } from './exercise-tags';
 import { SimilarExercises } from './similar-exercises';
 
+const TABS = ['howTo', 'progress', 'history'] as const;
+
 export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'ExerciseDetail'>) {
   const { t } = useTranslation();
   const { exerciseId, isReadOnly = false } = route.params;
   const exercise = useExercise(exerciseId);
+  const [tab, setTab] = useState(route.params.tab ?? 'howTo');
   const animationHeight = useIsShortScreen() ? 'h-52' : 'h-72';
 
   const editButton = exercise.isCustom && !isReadOnly && (
@@ -35,9 +42,7 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
     <Screen>
       <Header action={editButton} />
       <ScreenBody>
-        {!exercise.isCustom && (
-          <ExerciseAnimation exercise={exercise} className={animationHeight} />
-        )}
+        {!exercise.isCustom && <ExerciseAnimation exercise={exercise} className={animationHeight} />}
         <View className="gap-2">
           <Text role="heading" variant="heading">
             {exercise.name}
@@ -50,13 +55,20 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
             message={t(`catalog.detail.${exercise.isCustom ? 'archived' : 'deactivated'}`)}
           />
         )}
-        <ExerciseHowTo exercise={exercise} />
-        {!isReadOnly && (
+        <SegmentedControl
+          options={TABS.map((value) => ({ value, label: t(`catalog.detail.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        {tab === 'howTo' && <ExerciseHowTo exercise={exercise} />}
+        {tab === 'howTo' && !isReadOnly && (
           <SimilarExercises
             exercise={exercise}
             onOpen={(similarId) => navigation.push('ExerciseDetail', { exerciseId: similarId })}
           />
         )}
+        {tab === 'progress' && <ExerciseProgress exerciseId={exerciseId} />}
+        {tab === 'history' && <ExerciseHistory exerciseId={exerciseId} />}
       </ScreenBody>
       {!isReadOnly && <ExerciseDetailFooter exercise={exercise} />}
     </Screen>
