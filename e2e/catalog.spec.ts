@@ -1,19 +1,15 @@
-import pg from 'pg';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 
 import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
-import { getDevDatabaseUrl } from '../server/dev/database-setup';
-
 import { applyFilter, getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-actions';
 import { getExerciseSearchField } from './support/catalog-picker';
-import { DATABASE_NAME } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 /** Runs `statement` as a content editor would in psql. */
 async function runSql(statement: string) {
-  const client = new pg.Client({ connectionString: getDevDatabaseUrl(DATABASE_NAME) });
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'e2e/support/run-sql.ts', statement]);
 }
 
 test('acceptance check 4: filters narrow the catalog, and a search narrows it further', async ({
