@@ -18,7 +18,12 @@ test('an exercise created from an empty search syncs', async ({ app, page, accou
   await expect
     .poll(() => account.pullRows('custom-exercises'))
     .toMatchObject([
-      { name: 'Tire Hold', trackingType: 'duration', primaryMuscle: 'forearms', equipment: ['plate'] },
+      {
+        name: 'Tire Hold',
+        trackingType: 'duration',
+        primaryMuscle: 'forearms',
+        equipment: ['plate'],
+      },
     ]);
 });
 

@@ -77,7 +77,11 @@ test('a placeholder replaces media that cannot load', async ({ app, page, accoun
   await expect(page.locator('img').filter({ visible: true })).toHaveCount(0);
 });
 
-test('a catalog that never synced asks for a connection, then loads', async ({ app, account, t }) => {
+test('a catalog that never synced asks for a connection, then loads', async ({
+  app,
+  account,
+  t,
+}) => {
   await app.disconnect();
   await app.open(account);
   await app.getTab('Catalog').tap();

@@ -3,13 +3,23 @@ import { promisify } from 'node:util';
 
 import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
-import { applyFilter, getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-actions';
+import {
+  applyFilter,
+  getCatalogRow,
+  openCatalog,
+  openExerciseDetail,
+} from './support/catalog-actions';
 import { getExerciseSearchField } from './support/catalog-picker';
 import { expect, test } from './support/fixtures';
 
 /** Runs `statement` as a content editor would in psql. */
 async function runSql(statement: string) {
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'e2e/support/run-sql.ts', statement]);
+  await promisify(execFile)(process.execPath, [
+    '--import',
+    'tsx',
+    'e2e/support/run-sql.ts',
+    statement,
+  ]);
 }
 
 test('acceptance check 4: filters narrow the catalog, and a search narrows it further', async ({
@@ -59,7 +69,12 @@ test('a search in a scrolled list shows its best match', async ({ app, page, acc
   await expect(getCatalogRow(app, t, 'Barbell Bench Press')).toBeInViewport();
 });
 
-test('the detail shows the description, cues and equipment', async ({ app, account, catalog, t }) => {
+test('the detail shows the description, cues and equipment', async ({
+  app,
+  account,
+  catalog,
+  t,
+}) => {
   const { names, description, formCues } = catalog.getExercise('barbell-bench-press');
   await openCatalog(app, t, account);
 

@@ -42,7 +42,9 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
     <Screen>
       <Header action={editButton} />
       <ScreenBody>
-        {!exercise.isCustom && <ExerciseAnimation exercise={exercise} className={animationHeight} />}
+        {!exercise.isCustom && (
+          <ExerciseAnimation exercise={exercise} className={animationHeight} />
+        )}
         <View className="gap-2">
           <Text role="heading" variant="heading">
             {exercise.name}

@@ -1,4 +1,8 @@
-import { buildCustomExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+import {
+  buildCustomExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/row-builders';
 import { getLocalized } from '@/lib/domain/exercise-info';
 
 import {

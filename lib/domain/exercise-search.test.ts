@@ -7,7 +7,11 @@ import { createSearchIndex, searchExercises } from './exercise-search';
 function searchNames(text: string, exercises: (string | Partial<ExerciseInfo>)[]): string[] {
   const index = createSearchIndex(
     exercises.map((fields, popularityRank) =>
-      buildExerciseInfo({ popularityRank, equipment: [], ...(typeof fields === 'string' ? { name: fields } : fields) }),
+      buildExerciseInfo({
+        popularityRank,
+        equipment: [],
+        ...(typeof fields === 'string' ? { name: fields } : fields),
+      }),
     ),
     (exercise) => exercise.equipment,
   );

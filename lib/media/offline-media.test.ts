@@ -1,6 +1,11 @@
 import { createFakeMediaStore } from '@/dev/services/fake-media-store';
 
-import { downloadMedia, listOfflinePaths, MAX_CONCURRENT_DOWNLOADS, pruneMedia } from './offline-media';
+import {
+  downloadMedia,
+  listOfflinePaths,
+  MAX_CONCURRENT_DOWNLOADS,
+  pruneMedia,
+} from './offline-media';
 
 const api = { baseUrl: 'https://api.example.com' };
 const PATHS = ['/a', '/b', '/c', '/d', '/e'];
