@@ -47,9 +47,9 @@ function getRecordValue(set: RecordSet, type: RecordType): number | null {
     case 'least_assistance':
       return set.loadKg ?? 0;
     case 'most_reps':
-      return set.actualReps;
+      return set.actualReps || null;
     case 'longest_hold':
-      return set.actualSec;
+      return set.actualSec || null;
   }
 }
 
