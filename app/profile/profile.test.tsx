@@ -1,0 +1,55 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '@/dev/testing/render-app';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openProfile(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  return app;
+}
+
+it('links to the exact alarm setting on a device that has one', async () => {
+  const { device } = await openProfile({
+    prepare: ({ device }) => Object.assign(device.systemSettings, { hasExactAlarmSetting: true }),
+  });
+
+  await pressButton(/^On-time alerts/);
+
+  expect(device.systemSettings.getOpenedPages()).toEqual(['exactAlarms']);
+});
+
+it('shows reminder times in the 12-hour format of the device', async () => {
+  await openProfile({
+    prepare: ({ device }) => device.deviceLocale.update({ uses24HourClock: false }),
+  });
+
+  await pressButton('Reminders');
+
+  expect(await screen.findAllByText(/^6:00\spm$/)).toHaveLength(7);
+});
+
+it('asks for the permission once, however many reminders are enabled', async () => {
+  const { device } = await openProfile();
+  await pressButton('Reminders');
+
+  await userEvent.press(await screen.findByRole('switch', { name: 'Monday' }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Friday' }));
+
+  await waitFor(() => expect(device.notifier.getScheduled()).toHaveLength(2));
+  expect(device.notifier.getPermissionRequestCount()).toBe(1);
+});
+
+it('returns to an invalid field of the other unit instead of saving the plates', async () => {
+  await openProfile();
+  await pressButton('Bar and plates');
+  await userEvent.clear(await screen.findByLabelText('Bar weight'));
+  await userEvent.press(screen.getByRole('tab', { name: 'lb' }));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
+});
