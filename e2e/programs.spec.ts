@@ -31,6 +31,7 @@ for (const [weekday, date] of Object.entries({
 
     await app.getButton('Start workout').tap();
     await app.getButton('Set done').tap();
+    await expect(app.getButton('Skip rest')).toBeVisible();
     await app.getButton('End workout').tap();
     await app.getButton('Finish early').tap();
     await app.getButton('Done').tap();
