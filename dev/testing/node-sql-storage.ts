@@ -5,12 +5,24 @@ import Database from 'better-sqlite3';
 
 import type { SqlConnection, SqlStorage } from '@/lib/services/sql-storage';
 
+/** The phone's connection keeps as many prepared statements. */
+const MAX_CACHED_STATEMENT_COUNT = 64;
+
 function createConnection(database: Database.Database, onClose: () => void): SqlConnection {
+  const statements = new Map<string, Database.Statement>();
   let isOpen = true;
+
+  function prepareStatement(sql: string): Database.Statement {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    if (statements.size >= MAX_CACHED_STATEMENT_COUNT) statements.clear();
+    statements.set(sql, statement);
+    return statement;
+  }
+
   return {
     async executeSql(sql, params) {
       if (!isOpen) throw new Error('The connection is closed');
-      const statement = database.prepare(sql);
+      const statement = prepareStatement(sql);
       // Copied, because a native module's array is not an instance of Array in Jest's sandbox.
       if (statement.reader) return Array.from(statement.raw().all(params) as unknown[][]);
       statement.run(params);

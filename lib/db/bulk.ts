@@ -6,9 +6,14 @@ import type { WriteTransaction } from './database';
 /** SQLite binds at most 32,766 parameters a statement, and no table has 64 columns. */
 const ROWS_PER_STATEMENT = 500;
 
+/** A table whose column `value` holds `values`. */
+export function selectEach(values: readonly string[]): SQL {
+  return sql`json_each(${JSON.stringify(values)})`;
+}
+
 /** Like Drizzle's `inArray`, but with one parameter, so `values` may have any length. */
 export function isOneOf(column: SQLiteColumn, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  return sql`${column} in (select value from ${selectEach(values)})`;
 }
 
 /**
@@ -39,6 +44,24 @@ export async function upsertRows<Table extends SQLiteTable>(
       params,
     );
   }
+}
+
+/**
+ * Maps the `values()` of a query for every column of `table` to rows. Drizzle's `all()` gives the
+ * same rows, but takes longer than SQLite does to read them.
+ */
+export function mapValuesToRows<Table extends SQLiteTable>(
+  table: Table,
+  valueRows: readonly unknown[][],
+): Table['$inferSelect'][] {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  return valueRows.map((values) => {
+    const row: Record<string, unknown> = {};
+    columns.forEach(([key, column], index) => {
+      row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+    });
+    return row;
+  });
 }
 
 /** Groups `rows` by `getKey`, keeping their order. */

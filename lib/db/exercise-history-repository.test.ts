@@ -8,7 +8,12 @@ import { createTestDatabase } from '@/dev/testing/test-database';
 import type { SetLog } from '@/lib/api/generated/types.gen';
 
 import type { UserDatabase } from './database';
-import { type BestSets, getBestSets, listRecentPerformances } from './exercise-history-repository';
+import {
+  type BestSets,
+  getBestSets,
+  getRecentPerformances,
+  listRecentPerformances,
+} from './exercise-history-repository';
 import { deleteSession, saveSession } from './session-repository';
 import { deleteSetLog, saveSetLogs } from './set-log-repository';
 
@@ -86,9 +91,31 @@ describe('listRecentPerformances', () => {
   });
 });
 
+describe('getRecentPerformances', () => {
+  it('counts the sessions of each exercise separately', async () => {
+    const otherId = createTestId();
+    const other = { exerciseId: otherId, exercisePosition: 1 };
+    await logSession(1, [{ actualReps: 1 }, { ...other, actualReps: 2 }]);
+    await logSession(2, [{ actualReps: 3 }]);
+
+    const performances = await database.read((db) =>
+      getRecentPerformances(db, [exerciseId, otherId], { sessionCount: 1 }),
+    );
+
+    expect(Object.fromEntries(performances)).toMatchObject({
+      [exerciseId]: [{ sets: [{ actualReps: 3 }] }],
+      [otherId]: [{ sets: [{ actualReps: 2 }] }],
+    });
+  });
+});
+
 describe('getBestSets', () => {
-  const getBest = (excludeSessionId?: string) =>
-    database.read((db) => getBestSets(db, exerciseId, { excludeSessionId }));
+  async function getBest(excludeSessionId?: string) {
+    const bestSets = await database.read((db) =>
+      getBestSets(db, [exerciseId], { excludeSessionId }),
+    );
+    return bestSets.get(exerciseId)!;
+  }
 
   it.each<[keyof BestSets, string, Partial<SetLog>, Partial<SetLog>]>([
     ['heaviestLoad', 'the heavier set', { loadKg: 100, actualReps: 1 }, { loadKg: 90 }],

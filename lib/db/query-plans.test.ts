@@ -37,7 +37,7 @@ async function explainTask(task: Task): Promise<string[]> {
 it.each<[string, Task, string[]]>([
   [
     'best sets',
-    (tx) => getBestSets(tx, id, { excludeSessionId: id }),
+    (tx) => getBestSets(tx, [id], { excludeSessionId: id }),
     ['set_logs_by_load', 'set_logs_by_estimate', 'set_logs_by_reps', 'set_logs_by_hold'],
   ],
   [

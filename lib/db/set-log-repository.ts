@@ -2,7 +2,7 @@ import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { SetLog } from '@/lib/api/generated/types.gen';
 
-import { isOneOf } from './bulk';
+import { isOneOf, mapValuesToRows } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { setLogs } from './schema/training';
 import { deleteRows, type Draft, saveRow, saveRows } from './synced-rows';
@@ -15,35 +15,30 @@ export const isVisibleSetLog = sql`${isNull(setLogs.deletedAt)} and exists (
 
 const planOrder = [setLogs.sessionId, setLogs.exercisePosition, setLogs.setIndex];
 
-/** Selects the visible sets that match `condition`. */
-export function selectSetLogs(db: DatabaseReader, condition?: SQL) {
-  return db.select().from(setLogs).where(and(condition, isVisibleSetLog));
+/** Returns the visible sets that match `condition`, by session, `exercisePosition` and `setIndex`. */
+export async function listMatchingSetLogs(db: DatabaseReader, condition?: SQL): Promise<SetLog[]> {
+  const query = db.select().from(setLogs).where(and(condition, isVisibleSetLog));
+  return mapValuesToRows(setLogs, await query.orderBy(...planOrder).values());
 }
 
 export async function getSetLog(db: DatabaseReader, id: string): Promise<SetLog | null> {
-  return (await selectSetLogs(db, eq(setLogs.id, id)).get()) ?? null;
+  const [setLog] = await listMatchingSetLogs(db, eq(setLogs.id, id));
+  return setLog ?? null;
 }
 
-/** Returns a session's sets, ordered by `exercisePosition` and `setIndex`. */
 export function listSetLogs(db: DatabaseReader, sessionId: string): Promise<SetLog[]> {
-  return selectSetLogs(db, eq(setLogs.sessionId, sessionId))
-    .orderBy(...planOrder)
-    .all();
+  return listMatchingSetLogs(db, eq(setLogs.sessionId, sessionId));
 }
 
 export function listSetLogsOfSessions(
   db: DatabaseReader,
   sessionIds: readonly string[],
 ): Promise<SetLog[]> {
-  return selectSetLogs(db, isOneOf(setLogs.sessionId, sessionIds))
-    .orderBy(...planOrder)
-    .all();
+  return listMatchingSetLogs(db, isOneOf(setLogs.sessionId, sessionIds));
 }
 
 export function listAllSetLogs(db: DatabaseReader): Promise<SetLog[]> {
-  return selectSetLogs(db)
-    .orderBy(...planOrder)
-    .all();
+  return listMatchingSetLogs(db);
 }
 
 export function saveSetLog(tx: WriteTransaction, setLog: Draft<SetLog>): Promise<SetLog> {

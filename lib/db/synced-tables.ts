@@ -13,7 +13,7 @@ import {
   workoutSchema,
 } from '@/lib/api/row-schemas';
 
-import { groupRows, isOneOf, upsertRows } from './bulk';
+import { groupRows, isOneOf, mapValuesToRows, upsertRows } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import type { SyncedTableName } from './schema/sync';
 import {
@@ -53,8 +53,10 @@ function defineFlatTable<
     name,
     sqlTable,
     schema,
-    readRows: (db, condition) =>
-      db.select().from<SQLiteTable>(sqlTable).where(condition).all() as Promise<Row[]>,
+    async readRows(db, condition) {
+      const values = await db.select().from<SQLiteTable>(sqlTable).where(condition).values();
+      return mapValuesToRows(sqlTable, values) as Row[];
+    },
     writeRows: (tx, rows) => upsertRows(tx, sqlTable, rows),
   };
 }

@@ -13,7 +13,7 @@ import {
   type ProgramBundle,
 } from '@/lib/domain/program/program-copy';
 import { findSlot, truncateGrid, type GridSlot } from '@/lib/domain/program/program-grid';
-import { loadExerciseHistory } from '@/lib/session/exercise-history';
+import { addHistories } from '@/lib/session/exercise-history';
 
 import { completeExpiredEnrollment, startProgram } from './enrollment-commands';
 
@@ -27,9 +27,8 @@ async function loadLifter(db: DatabaseReader, plan: CuratedProgram): Promise<Lif
   const { locale, weightUnit, plateSettings } = await getUser(db);
   const ids = plan.workouts.flatMap(({ exercises }) => exercises.map((it) => it.exerciseId));
   const exercises = await Promise.all(
-    (await listExercisesByIds(db, ids)).map(async (exercise) => ({
+    (await addHistories(db, await listExercisesByIds(db, ids))).map(async (exercise) => ({
       ...exercise,
-      history: await loadExerciseHistory(db, exercise.id),
       fallbackLoadKg: await getStartingLoadKg(db, exercise),
     })),
   );

@@ -4,23 +4,17 @@ import { getUser } from '@/lib/db/user-repository';
 import { getWorkout } from '@/lib/db/workout-repository';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import type { EntryTargets } from '@/lib/domain/session/session-action';
-import type { SessionExercise } from '@/lib/domain/session/session-state';
 import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
 
-import { loadExerciseHistory } from './exercise-history';
+import { addHistories, loadExerciseHistory } from './exercise-history';
 
 export type StartRequest =
   | { workoutId: string; programSlot?: { enrollmentId: string; week: number; weekday: number } }
   | { repeatedSessionId: string }
   | { isEmpty: true };
 
-async function loadSessionExercise(
-  db: DatabaseReader,
-  { id, trackingType, equipment }: ExerciseInfo,
-  runningSessionId?: string,
-): Promise<SessionExercise> {
-  const history = await loadExerciseHistory(db, id, { excludeSessionId: runningSessionId });
-  return { id, trackingType, equipment, history };
+function toSessionFields({ id, trackingType, equipment }: ExerciseInfo) {
+  return { id, trackingType, equipment };
 }
 
 /** Returns what `add_exercise` and `swap_exercise` need, with the exercise's default targets. */
@@ -32,7 +26,8 @@ export async function loadInsertion(db: DatabaseReader, exercise: ExerciseInfo, 
     loadKg: exercise.defaultLoadKg,
     restSec: exercise.defaultRestSec,
   };
-  return { exercise: await loadSessionExercise(db, exercise, sessionId), targets };
+  const history = await loadExerciseHistory(db, exercise.id, { excludeSessionId: sessionId });
+  return { exercise: { ...toSessionFields(exercise), history }, targets };
 }
 
 async function loadSource(
@@ -68,8 +63,9 @@ export async function loadStartInput(
   const source = await loadSource(db, request);
   if (!source) return null;
   const { weightUnit, plateSettings } = await getUser(db);
-  const exercises = await Promise.all(
-    listExerciseIds(source).map((id) => loadSessionExercise(db, getExercise(id))),
+  const exercises = await addHistories(
+    db,
+    listExerciseIds(source).map(getExercise).map(toSessionFields),
   );
   return { source, exercises, settings: { weightUnit, plateSettings } };
 }
