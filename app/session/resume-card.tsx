@@ -10,6 +10,7 @@ import { isInProgress } from '@/lib/domain/session/session-time';
 
 import { ElapsedTime } from './elapsed-time';
 import { SessionProgressBar } from './session-progress-bar';
+import { formatSetProgress } from './set-labels';
 import { useSessionState } from './use-session';
 
 /** Leads back to the running session. Draws nothing without one. */
@@ -19,7 +20,7 @@ export function ResumeCard() {
   const state = useSessionState();
   if (!state || !isInProgress(state)) return null;
 
-  const { doneSetCount, plannedSetCount } = getSetProgress(state);
+  const progress = getSetProgress(state);
   return (
     <Card className="gap-3 border-accent/edge">
       <View className="flex-row items-center gap-3">
@@ -31,12 +32,12 @@ export function ResumeCard() {
             {state.session.workoutName ?? t('common.freeWorkout')}
           </Text>
           <Text variant="secondary" color="muted">
-            {t('session.setProgress', { done: doneSetCount, count: plannedSetCount })}
+            {formatSetProgress(t, progress)}
           </Text>
         </View>
         <ElapsedTime state={state} variant="number" />
       </View>
-      {plannedSetCount > 0 && <SessionProgressBar state={state} />}
+      {progress.plannedSetCount > 0 && <SessionProgressBar state={state} />}
       <Button
         label={t('session.resumeWorkout')}
         icon="play"

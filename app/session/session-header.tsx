@@ -9,6 +9,7 @@ import { getSetProgress } from '@/lib/domain/session/session-selectors';
 import { ElapsedTime } from './elapsed-time';
 import { SessionProgressBar } from './session-progress-bar';
 import type { SessionViewProps } from './session-view-props';
+import { formatSetProgress } from './set-labels';
 import { useEndSession } from './use-end-session';
 import { useSessionRunner } from './use-session';
 
@@ -16,8 +17,7 @@ export function SessionHeader({ state, onOpenSheet }: SessionViewProps) {
   const { t } = useTranslation();
   const { dispatch } = useSessionRunner();
   const endSession = useEndSession(state);
-  const { doneSetCount, plannedSetCount } = getSetProgress(state);
-  const progressText = t('session.setProgress', { done: doneSetCount, count: plannedSetCount });
+  const progressText = formatSetProgress(t, getSetProgress(state));
   const isPaused = state.pausedAtMs !== null;
 
   return (

@@ -2,8 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ScreenFooter } from '@/components/ui/screen-footer';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Fits the screen at the default font size, and scrolls when larger text does not. */
 export function SessionBody({ children }: { children: ReactNode }) {
@@ -12,7 +13,7 @@ export function SessionBody({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       className="flex-1"
-      contentContainerClassName="grow gap-2 px-4"
+      contentContainerClassName={useIsShortScreen() ? 'grow gap-2 px-4' : 'grow gap-3 px-4 pb-1'}
     >
       {children}
     </ScrollView>
@@ -24,6 +25,7 @@ export function SessionBody({ children }: { children: ReactNode }) {
  * where the second tap of a double tap would otherwise press it.
  */
 export function SessionFooter({ children }: { children: ReactNode }) {
+  const isShortScreen = useIsShortScreen();
   const [isTouchable, setIsTouchable] = useState(false);
 
   useEffect(() => {
@@ -33,7 +35,7 @@ export function SessionFooter({ children }: { children: ReactNode }) {
 
   return (
     <ScreenFooter>
-      <View pointerEvents={isTouchable ? 'auto' : 'none'} className="gap-2">
+      <View pointerEvents={isTouchable ? 'auto' : 'none'} className={isShortScreen ? 'gap-2' : 'gap-3'}>
         {children}
       </View>
     </ScreenFooter>

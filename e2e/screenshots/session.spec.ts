@@ -6,7 +6,7 @@ const FULL_BODY: WorkoutTargets = {
   'barbell-back-squat': { sets: 4, reps: 5, loadKg: 80, restSec: 120 },
   'barbell-bench-press': { reps: 8, warmupSetCount: 2, note: 'Rack at hole 7' },
   'pull-up': { reps: 6, loadKg: null, supersetGroup: 0 },
-  'lateral-raise': { reps: 12, repsMax: 15, loadKg: 8, supersetGroup: 0 },
+  'dumbbell-lateral-raise': { reps: 12, repsMax: 15, loadKg: 8, supersetGroup: 0 },
 };
 
 test('set, rest and summary', async ({ app, account, page, session, t, capture }) => {

@@ -14,7 +14,7 @@ import { useAnnouncement } from '../use-announcement';
 import { useClockValue } from '../use-clock-value';
 
 const MAX_RING_SIZE = 280;
-const MIN_HERO_RING_SIZE = 200;
+const MIN_HERO_RING_SIZE = 230;
 const RING_MARGIN = 16;
 const RING_THICKNESS = 12;
 /** About one step for each point of the circumference, so that the ring appears to glide. */

@@ -29,7 +29,7 @@ interface AmountCardProps {
 function AmountCard({ title, stepper, target, last, hasError, className }: AmountCardProps) {
   const { t } = useTranslation();
   return (
-    <Card className={mergeClassNames('gap-0.5 px-1.5 py-2', hasError && 'border-error', className)}>
+    <Card className={mergeClassNames('gap-0.5 px-[5px] py-2', hasError && 'border-error', className)}>
       <Text
         aria-hidden
         variant="label"
@@ -73,7 +73,7 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
           target={entry.loadKg && !isWarmup ? formatLoadValue(entry.loadKg) : null}
           last={lastSet?.loadKg ? formatLoadValue(lastSet.loadKg) : null}
           hasError={Boolean(loadError)}
-          className="flex-[1.15]"
+          className="flex-[1.2]"
         />
         <AmountCard
           title={effort.label}

@@ -13,6 +13,7 @@ import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { LoggedSetChip } from '../logged-set-chip';
 import type { SessionViewProps } from '../session-view-props';
+import { formatSetProgress } from '../set-labels';
 
 interface OverviewRowProps extends SessionViewProps {
   progress: EntryProgress;
@@ -30,11 +31,11 @@ export function OverviewRow({
   ...dragProps
 }: OverviewRowProps) {
   const { t } = useTranslation();
-  const { entry, slots, doneSetCount, plannedSetCount, isCurrent } = progress;
+  const { entry, slots, isCurrent } = progress;
   const { name } = useExercise(entry.exerciseId);
   const loggedSlots = slots.filter(({ log }) => log);
   const detail = joinDetails(
-    t('session.setProgress', { done: doneSetCount, count: plannedSetCount }),
+    formatSetProgress(t, progress),
     isInSuperset(state.session.plan, entry) && t('session.superset'),
   );
 

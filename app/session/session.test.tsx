@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderApp } from '@/dev/testing/render-app';
+import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+
+import { DOUBLE_TAP_INTERVAL_MS } from './session-layout';
+
+const squat = buildExercise({ nameKey: 'squat', names: { en: 'Squat' } });
+const press = buildExercise({ nameKey: 'press', names: { en: 'Press' } });
+
+async function startSession() {
+  const exercises = [squat, press].map(({ id }, position) =>
+    buildWorkoutExercise({ exerciseId: id, position, sets: 1 }),
+  );
+  await renderApp({
+    catalog: { exercises: [squat, press] },
+    prepare: ({ api }) => api.addRows('workouts', [buildWorkout({ weekdays: [1], exercises })]),
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Start workout' }));
+  await screen.findByRole('heading', { name: 'Squat' });
+}
+
+/** A footer ignores touches for a moment after it appears. */
+async function pressFooterButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
+  await userEvent.press(button);
+}
+
+it('leads from a set through the rest to the summary, and announces each', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await startSession();
+
+  await pressFooterButton('Set done');
+  await pressFooterButton('Skip rest');
+  await pressFooterButton('Set done');
+
+  expect(await screen.findByText('Workout complete')).toBeVisible();
+  expect(announce.mock.calls.flat()).toEqual([
+    'Squat · Set 1 of 1',
+    'Set logged. Rest for 90 s.',
+    'Press · Set 1 of 1',
+    'Workout complete',
+  ]);
+});
+
+it('reorders exercises with the screen reader action of the drag handle', async () => {
+  await startSession();
+  await userEvent.press(screen.getByRole('button', { name: 'Workout overview' }));
+
+  // The mocked sheet renders inside the screen that it hides from screen readers.
+  const options = { includeHiddenElements: true };
+  const handle = await screen.findByRole('button', { ...options, name: 'Reorder Press' });
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  await userEvent.press(screen.getByRole('button', { ...options, name: 'Done' }));
+
+  expect(await screen.findByRole('heading', { name: 'Press' })).toBeVisible();
+});

@@ -1,0 +1,68 @@
+import { buildSession } from '@/dev/testing/row-builders';
+import { startRunnerHarness } from '@/dev/testing/runner-harness';
+import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
+import { deleteSetLog, saveSetLog } from '@/lib/db/set-log-repository';
+import { sessionTable } from '@/lib/db/synced-tables';
+import { getCurrentSet } from '@/lib/domain/session/current-set';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function startWithOneSet() {
+  const harness = await startRunnerHarness();
+  await harness.advanceSeconds(60);
+  await harness.completeSet();
+  await harness.advanceSeconds(1);
+  const [setLog] = await harness.listStoredSets();
+  return { ...harness, setLog, session: harness.getState().session };
+}
+
+it('adopts a set that is edited elsewhere', async () => {
+  const { database, setLog, advanceSeconds, getState } = await startWithOneSet();
+
+  await database.write((tx) => saveSetLog(tx, { ...setLog, actualReps: 4 }));
+  await advanceSeconds(0);
+
+  expect(getState().setLogs).toMatchObject([{ actualReps: 4 }]);
+});
+
+it('makes a set pending again when it is deleted elsewhere', async () => {
+  const { database, setLog, advanceSeconds, getState } = await startWithOneSet();
+
+  await database.write((tx) => deleteSetLog(tx, setLog.id));
+  await advanceSeconds(0);
+
+  expect(getCurrentSet(getState())?.number).toBe(1);
+});
+
+it('closes a session that is deleted elsewhere, and cancels its alert', async () => {
+  const { database, device, runner, session, advanceSeconds } = await startWithOneSet();
+
+  await database.write((tx) => deleteSession(tx, session.id));
+  await advanceSeconds(0);
+
+  expect(runner.store.getState()).toBeNull();
+  expect(device.notifier.getScheduled()).toEqual([]);
+});
+
+it('restores a deleted session when a set was logged after the deletion', async () => {
+  const { database, session, advanceSeconds, listStoredSets } = await startWithOneSet();
+  const deletedAt = new Date(Date.parse(session.startedAt) + 30_000).toISOString();
+  const tombstone = { ...session, updatedAt: deletedAt, deletedAt };
+
+  await database.write((tx) => sessionTable.writeRows(tx, [tombstone]));
+  await advanceSeconds(0);
+
+  expect(await listStoredSets()).toHaveLength(1);
+});
+
+it('keeps running beside the session of another device', async () => {
+  const { database, session, advanceSeconds, getState } = await startWithOneSet();
+  const otherSession = buildSession({ status: 'in_progress', endedAt: null });
+
+  await database.write((tx) => saveSession(tx, otherSession));
+  await advanceSeconds(0);
+
+  expect(getState().session.id).toBe(session.id);
+  expect(await database.read(listSessions)).toHaveLength(2);
+});
