@@ -43,7 +43,7 @@ export function LastSetCard({ state, onOpenSheet, caption }: LastSetCardProps) {
           {formatSet(slot.log, getExercise(state.exercises, exerciseId).trackingType)}
         </Text>
         <Text variant="caption" color={isRecord ? 'warning' : 'muted'}>
-          {isRecord ? t('session.records.title', { count: 1 }) : (caption ?? formatSlot(t, slot))}
+          {isRecord ? t('session.newRecord', { count: 1 }) : (caption ?? formatSlot(t, slot))}
         </Text>
       </View>
       <Button

@@ -25,7 +25,7 @@ export function LoggedSetChip({ state, onOpenSheet, slot }: SessionViewProps & {
   const { fill, border, color } = isRecord ? TONES.warning : doneTone;
   const fullText = formatSet(log, getExercise(state.exercises, log.exerciseId).trackingType);
   const effort = log.actualReps ?? formatHold(log.actualSec ?? 0);
-  const values = joinDetails(fullText, isRecord && t('session.records.title', { count: 1 }));
+  const values = joinDetails(fullText, isRecord && t('session.newRecord', { count: 1 }));
   return (
     <Pressable
       role="button"

@@ -19,6 +19,7 @@ test('set, rest and summary', async ({ app, account, page, session, t, capture }
   );
   await app.open(account);
   await session.start();
+  await expect(app.getButton(t('session.suggestion.dismiss'))).toBeVisible();
   await capture('session-set-suggestion');
 
   await session.completeSet();
@@ -124,4 +125,22 @@ test('empty session', async ({ app, account, catalog, appLocale, session, t, cap
   await pickExercises(app, t, [catalog.getExercise('barbell-back-squat').names[appLocale] ?? '']);
   await expect(app.getText(t('session.firstAttemptHint'))).toBeVisible();
   await capture('session-set-first-attempt');
+});
+
+test('long workout', async ({ app, catalog, session, t, capture }) => {
+  const exercises = catalog.exercises.filter(({ trackingType }) => trackingType === 'weight_reps');
+  const byNameLength = exercises.sort((a, b) => b.names.en.length - a.names.en.length);
+  const targets = { sets: 8, reps: 100, loadKg: 102.25 };
+  await session.openAndStart(
+    Object.fromEntries(byNameLength.slice(0, 24).map(({ nameKey }) => [nameKey, targets])),
+  );
+  for (let setCount = 0; setCount < 3; setCount += 1) {
+    await session.completeSet();
+    await session.skipRest();
+  }
+  await capture('session-set-long');
+
+  await session.openOverview();
+  await app.getButton(new RegExp(t('session.overview.goTo', { name: '.+' }))).last().scrollIntoViewIfNeeded();
+  await capture('session-overview-long');
 });

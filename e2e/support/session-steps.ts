@@ -65,7 +65,6 @@ function createSessionSteps({ app, account, catalog, t }: SessionStepOptions) {
     await account.pushRows('set-logs', setLogs);
   }
 
-  /** Taps Start on Today, once the first sync has brought the catalog and the history. */
   async function start() {
     await app.getButton(t('today.startWorkout')).tap();
     await expect(app.getButton(t('session.setDone'))).toBeVisible();

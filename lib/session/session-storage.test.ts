@@ -1,4 +1,4 @@
-import { buildSession } from '@/dev/testing/row-builders';
+import { buildSession, buildSetLog } from '@/dev/testing/row-builders';
 import { startRunnerHarness } from '@/dev/testing/runner-harness';
 import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
 import { deleteSetLog, saveSetLog } from '@/lib/db/set-log-repository';
@@ -65,4 +65,19 @@ it('keeps running beside the session of another device', async () => {
 
   expect(getState().session.id).toBe(session.id);
   expect(await database.read(listSessions)).toHaveLength(2);
+});
+
+it('suggests a load from history that arrives after the start', async () => {
+  const { database, advanceSeconds, getState } = await startRunnerHarness({ sets: 1 });
+  const { plan } = getState().session;
+  const pastSession = buildSession({ plan });
+  const pastSet = buildSetLog({ sessionId: pastSession.id, exerciseId: plan[0].exerciseId });
+
+  await database.write(async (tx) => {
+    await saveSession(tx, pastSession);
+    await saveSetLog(tx, pastSet);
+  });
+  await advanceSeconds(0);
+
+  expect(getCurrentSet(getState())?.values.loadKg).toBe(62.5);
 });

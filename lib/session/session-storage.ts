@@ -9,6 +9,8 @@ import type { SessionState } from '@/lib/domain/session/session-state';
 import { getLastSetMs, isInProgress } from '@/lib/domain/session/session-time';
 import { mergeStoredRows } from '@/lib/domain/session/stored-rows';
 
+import { loadExerciseHistory } from './exercise-history';
+
 /** A step of the runner. A null `state` leaves the device without a session. */
 export interface SessionChange {
   state: SessionState | null;
@@ -28,6 +30,17 @@ export async function saveChange(tx: WriteTransaction, { state, effects }: Sessi
   else await clearActiveSession(tx);
 }
 
+/** History can arrive after the start, as when a session begins during a device's first sync. */
+async function reloadHistories(db: DatabaseReader, state: SessionState): Promise<SessionState> {
+  const exercises = { ...state.exercises };
+  const options = { excludeSessionId: state.session.id };
+  for (const exercise of Object.values(exercises)) {
+    const history = await loadExerciseHistory(db, exercise.id, options);
+    exercises[exercise.id] = { ...exercise, history };
+  }
+  return { ...state, exercises };
+}
+
 /**
  * Returns the change that brings `state` in line with rows written by History or by sync, or null
  * if they agree. A deletion or an end holds unless this device has logged a set since.
@@ -39,7 +52,8 @@ export async function getExternalChange(
   const { session } = state;
   const storedSession = await getSession(db, session.id);
   if (storedSession && (storedSession.status === 'in_progress' || !isInProgress(state))) {
-    const merged = mergeStoredRows(state, storedSession, await listSetLogs(db, session.id));
+    const storedLogs = await listSetLogs(db, session.id);
+const merged = await reloadHistories(db, mergeStoredRows(state, storedSession, storedLogs));
     return JSON.stringify(merged) === JSON.stringify(state) ? null : { state: merged, effects: [] };
   }
   const changedAt = (await getRowVersions(db, sessionTable, [session.id])).get(session.id);

@@ -18,7 +18,7 @@ function RecordLine({ set, records }: { set: SetLog; records: BrokenRecord[] }) 
     <View accessible>
       <Text variant="control">{joinDetails(name, formatSet(set, trackingType))}</Text>
       <Text variant="secondary" color="secondary">
-        {joinDetails(...records.map(({ type }) => t(`session.records.${type}`)))}
+        {joinDetails(...records.map(({ type }) => t(`progress.metrics.${type}`)))}
       </Text>
     </View>
   );
@@ -34,7 +34,7 @@ export function RecordsCard({ records }: { records: BrokenRecord[] }) {
       <Icon name="trophy" size={28} color="warning" />
       <View className="flex-1 gap-1.5">
         <Text role="heading" variant="row">
-          {t('session.records.title', { count: sets.length })}
+          {t('session.newRecord', { count: sets.length })}
         </Text>
         {sets.map((set) => (
           <RecordLine
