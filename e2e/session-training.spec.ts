@@ -29,7 +29,11 @@ test('each tracking type is logged with its own values', async ({ app, page, ses
   }
 });
 
-test('a superset alternates its exercises and rests after each round', async ({ app, page, session }) => {
+test('a superset alternates its exercises and rests after each round', async ({
+  app,
+  page,
+  session,
+}) => {
   await session.openAndStart({ [BENCH]: { supersetGroup: 0 }, 'pull-up': { supersetGroup: 0 } });
 
   await session.completeSet();
@@ -41,7 +45,13 @@ test('a superset alternates its exercises and rests after each round', async ({ 
   await expect(app.getText('Set 2 of 3 · Superset')).toBeVisible();
 });
 
-test('changes made in the overview can be saved to the workout', async ({ app, account, catalog, session, t }) => {
+test('changes made in the overview can be saved to the workout', async ({
+  app,
+  account,
+  catalog,
+  session,
+  t,
+}) => {
   await session.openAndStart({ [BENCH]: {}, 'pull-up': {}, 'dumbbell-lateral-raise': {} });
 
   await session.openOverview();
@@ -78,7 +88,11 @@ test('an empty session takes exercises as it goes', async ({ app, account, sessi
   await expect(app.getText(/^Free workout · /)).toBeVisible();
 });
 
-test('over three sessions the suggestion rises, and a corrected 800 kg is no record', async ({ app, page, session }) => {
+test('over three sessions the suggestion rises, and a corrected 800 kg is no record', async ({
+  app,
+  page,
+  session,
+}) => {
   async function startNextDay() {
     await app.getButton('Done').tap();
     await page.clock.fastForward('24:00:00');
@@ -142,7 +156,13 @@ test('the plate calculator offers the nearest load that can be made', async ({ a
 });
 
 test('225 lb is two 45 lb plates on each side', async ({ app, account, session }) => {
-  await account.request('PUT', '/v1/account', { locale: 'en', weightUnit: 'lb', soundOn: true, displayName: null, updatedAt: new Date().toISOString() });
+  await account.request('PUT', '/v1/account', {
+    locale: 'en',
+    weightUnit: 'lb',
+    soundOn: true,
+    displayName: null,
+    updatedAt: new Date().toISOString(),
+  });
   await session.openAndStart({ [BENCH]: {} });
 
   await session.loadField.fill('225');

@@ -3,7 +3,11 @@ import { test } from './support/session-steps';
 
 const BENCH = 'barbell-bench-press';
 
-test('acceptance check 7: a 30 s rest counts down, sounds and shows the next set', async ({ app, page, session }) => {
+test('acceptance check 7: a 30 s rest counts down, sounds and shows the next set', async ({
+  app,
+  page,
+  session,
+}) => {
   await page.clock.install();
   await session.openAndStart({ [BENCH]: { restSec: 30 } });
 
@@ -18,7 +22,11 @@ test('acceptance check 7: a 30 s rest counts down, sounds and shows the next set
   expect(await page.evaluate(() => heftwellDev.soundPlayer.getToneCount())).toBe(1);
 });
 
-test('acceptance check 8: a notification arrives when rest ends in the background', async ({ app, page, session }) => {
+test('acceptance check 8: a notification arrives when rest ends in the background', async ({
+  app,
+  page,
+  session,
+}) => {
   await page.clock.install();
   await session.openAndStart({ [BENCH]: {} });
   await session.completeSet();
@@ -33,7 +41,12 @@ test('acceptance check 8: a notification arrives when rest ends in the backgroun
   ]);
 });
 
-test('acceptance check 9: the total time is within 2 s of the elapsed time', async ({ app, account, page, session }) => {
+test('acceptance check 9: the total time is within 2 s of the elapsed time', async ({
+  app,
+  account,
+  page,
+  session,
+}) => {
   await page.clock.install();
   await session.saveWorkout({ [BENCH]: { sets: 2 } });
   await app.open(account);
@@ -58,7 +71,12 @@ for (const viewport of [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ]) {
-  test(`2 taps log the first set and 1 each later set at ${viewport.width}×${viewport.height}`, async ({ app, account, page, session }) => {
+  test(`2 taps log the first set and 1 each later set at ${viewport.width}×${viewport.height}`, async ({
+    app,
+    account,
+    page,
+    session,
+  }) => {
     await page.setViewportSize(viewport);
     await page.clock.install();
     await session.savePastSession(await session.saveWorkout({ [BENCH]: {} }));
@@ -79,7 +97,12 @@ for (const viewport of [
   });
 }
 
-test('a session without the API, reloaded during a rest, uploads every set once', async ({ app, account, page, session }) => {
+test('a session without the API, reloaded during a rest, uploads every set once', async ({
+  app,
+  account,
+  page,
+  session,
+}) => {
   await session.saveWorkout({ [BENCH]: { restSec: 600 } });
   await app.open(account);
   await expect(app.getButton('Start workout')).toBeVisible();
@@ -103,7 +126,11 @@ test('a session without the API, reloaded during a rest, uploads every set once'
   expect(await account.pullRows('sessions')).toMatchObject([{ status: 'completed' }]);
 });
 
-test('a double tap on "Set done" logs one set and keeps the rest', async ({ app, page, session }) => {
+test('a double tap on "Set done" logs one set and keeps the rest', async ({
+  app,
+  page,
+  session,
+}) => {
   await page.clock.install();
   await session.openAndStart({ [BENCH]: {} });
   const button = app.getButton('Set done');
@@ -122,7 +149,10 @@ test('a double tap on "Set done" logs one set and keeps the rest', async ({ app,
   await expect(app.getText('1 of 3 sets').last()).toBeVisible();
 });
 
-test('out-of-range input shows its range and logs nothing until it is corrected', async ({ app, session }) => {
+test('out-of-range input shows its range and logs nothing until it is corrected', async ({
+  app,
+  session,
+}) => {
   await session.openAndStart({ [BENCH]: {} });
 
   await session.loadField.fill('1200');
@@ -161,7 +191,11 @@ test('undo on the summary reopens the last set with its values', async ({ app, s
   await expect(session.repsField).toHaveValue('7');
 });
 
-test('quitting saves the session as abandoned and returns to Today', async ({ app, account, session }) => {
+test('quitting saves the session as abandoned and returns to Today', async ({
+  app,
+  account,
+  session,
+}) => {
   await session.openAndStart({ [BENCH]: {} });
   await session.completeSet();
 
@@ -184,7 +218,11 @@ test('starting another session offers to resume the running one', async ({ app, 
   await expect(session.countdown).toBeVisible();
 });
 
-test('a session reopened after three hours can finish at its last set', async ({ app, page, session }) => {
+test('a session reopened after three hours can finish at its last set', async ({
+  app,
+  page,
+  session,
+}) => {
   await page.clock.install();
   await session.openAndStart({ [BENCH]: {} });
   await page.clock.fastForward('20:00');

@@ -35,7 +35,10 @@ export function SessionFooter({ children }: { children: ReactNode }) {
 
   return (
     <ScreenFooter>
-      <View pointerEvents={isTouchable ? 'auto' : 'none'} className={isShortScreen ? 'gap-2' : 'gap-3'}>
+      <View
+        pointerEvents={isTouchable ? 'auto' : 'none'}
+        className={isShortScreen ? 'gap-2' : 'gap-3'}
+      >
         {children}
       </View>
     </ScreenFooter>

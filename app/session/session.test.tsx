@@ -51,9 +51,9 @@ it('reorders exercises with the screen reader action of the drag handle', async 
 
   // The mocked sheet renders inside the screen that it hides from screen readers.
   const options = { includeHiddenElements: true };
-  const handle = await screen.findByRole('button', { ...options, name: 'Reorder Press' });
+  const handle = await screen.findByLabelText('Reorder Press', options);
   fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-  await userEvent.press(screen.getByRole('button', { ...options, name: 'Done' }));
+  await userEvent.press(screen.getByLabelText('Done', options));
 
   expect(await screen.findByRole('heading', { name: 'Press' })).toBeVisible();
 });

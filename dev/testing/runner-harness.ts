@@ -73,7 +73,12 @@ export async function startRunnerHarness(targets: Partial<WorkoutExercise> = {})
     completeSet(values?: Partial<SetValues>) {
       const set = getCurrentSet(harness.getState())?.key;
       if (!set) throw new Error('The session has no pending set');
-      return harness.runner.dispatch({ type: 'complete_set', set, setLogId: device.createId(), values });
+      return harness.runner.dispatch({
+        type: 'complete_set',
+        set,
+        setLogId: device.createId(),
+        values,
+      });
     },
     /** Moves the clock and the timers, and waits for the steps that they start. */
     async advanceSeconds(seconds: number) {

@@ -60,11 +60,10 @@ test('overview and options', async ({ app, catalog, appLocale, session, t, captu
   const getName = (nameKey: string) => catalog.getExercise(nameKey).names[appLocale] ?? '';
   await session.openAndStart(FULL_BODY);
   await session.loadField.fill('141');
-  await app.getButton(new RegExp(`^${t('session.plates.title')}`)).tap();
+  const load = `140 ${t('common.units.kg')}`;
+  await app.getText(t('session.plates.nearest', { load })).tap();
   await capture('session-plates');
-  await app
-    .getButton(t('session.plates.useNearest', { load: `140 ${t('common.units.kg')}` }))
-    .tap();
+  await app.getButton(t('session.plates.useNearest', { load })).tap();
 
   await session.openOptions(getName('barbell-back-squat'));
   await capture('session-options');
@@ -82,6 +81,7 @@ test('overview and options', async ({ app, catalog, appLocale, session, t, captu
 
   await app.getButton(t('session.nextExercise')).tap();
   await app.getButton(t('session.nextExercise')).tap();
+  await expect(app.getText(t('session.target', { value: '12–15' }))).toBeVisible();
   await capture('session-set-superset');
 
   await app.getButton(t('session.end.open')).tap();
@@ -109,12 +109,14 @@ test('timed set, offline and stale', async ({ app, page, session, t, capture }) 
   await capture('session-exercise-done');
 
   await page.clock.fastForward('04:00:00');
+  await expect(app.getText(t('session.stale.title'))).toBeVisible();
   await capture('session-stale');
 });
 
 test('empty session', async ({ app, account, catalog, appLocale, session, t, capture }) => {
   await app.open(account);
   await app.getButton(t('today.startEmpty')).tap();
+  await expect(app.getText(t('session.idle.emptyTitle'))).toBeVisible();
   await capture('session-empty');
 
   await session.chooseEnd(t('session.end.finish'));
@@ -141,6 +143,9 @@ test('long workout', async ({ app, catalog, session, t, capture }) => {
   await capture('session-set-long');
 
   await session.openOverview();
-  await app.getButton(new RegExp(t('session.overview.goTo', { name: '.+' }))).last().scrollIntoViewIfNeeded();
+  await app
+    .getButton(new RegExp(t('session.overview.goTo', { name: '.+' })))
+    .last()
+    .scrollIntoViewIfNeeded();
   await capture('session-overview-long');
 });

@@ -16,12 +16,15 @@ it.each([
   ['granted', true, 'exactAlarms'],
   ['granted', false, null],
   ['denied', true, null],
-] as const)('permission %s, hasExactAlarmSetting %s: %s', async (permission, hasSetting, expected) => {
-  const database = await createTestDatabase();
-  const services = createServices(permission, hasSetting);
+] as const)(
+  'permission %s, hasExactAlarmSetting %s: %s',
+  async (permission, hasSetting, expected) => {
+    const database = await createTestDatabase();
+    const services = createServices(permission, hasSetting);
 
-  expect(await database.read((db) => getAlertPrompt(db, services))).toBe(expected);
-});
+    expect(await database.read((db) => getAlertPrompt(db, services))).toBe(expected);
+  },
+);
 
 it('does not repeat a prompt that was answered', async () => {
   const database = await createTestDatabase();

@@ -144,7 +144,9 @@ describe('starting and ending', () => {
   });
 
   it('keeps the date of its start for a session that passes midnight', async () => {
-    const { runner, device, workout, completeSet, getState } = await startRunnerHarness({ sets: 1 });
+    const { runner, device, workout, completeSet, getState } = await startRunnerHarness({
+      sets: 1,
+    });
     await runner.dispatch({ type: 'discard' });
     device.clock.setNow('2027-01-11T23:55:00');
     await runner.start({ workoutId: workout.id });

@@ -53,7 +53,7 @@ export async function getExternalChange(
   const storedSession = await getSession(db, session.id);
   if (storedSession && (storedSession.status === 'in_progress' || !isInProgress(state))) {
     const storedLogs = await listSetLogs(db, session.id);
-const merged = await reloadHistories(db, mergeStoredRows(state, storedSession, storedLogs));
+    const merged = await reloadHistories(db, mergeStoredRows(state, storedSession, storedLogs));
     return JSON.stringify(merged) === JSON.stringify(state) ? null : { state: merged, effects: [] };
   }
   const changedAt = (await getRowVersions(db, sessionTable, [session.id])).get(session.id);

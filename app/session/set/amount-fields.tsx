@@ -29,7 +29,9 @@ interface AmountCardProps {
 function AmountCard({ title, stepper, target, last, hasError, className }: AmountCardProps) {
   const { t } = useTranslation();
   return (
-    <Card className={mergeClassNames('gap-0.5 px-[5px] py-2', hasError && 'border-error', className)}>
+    <Card
+      className={mergeClassNames('gap-0.5 px-[5px] py-2', hasError && 'border-error', className)}
+    >
       <Text
         aria-hidden
         variant="label"
