@@ -151,7 +151,7 @@ test.describe('a session', () => {
   test('is found by its new note', async ({ app, page, t }) => {
     await chooseSessionAction(app, t, 'Edit note');
     await app.getField(t('session.notes.label')).fill('Très lourd');
-    await app.getButton('Save').tap();
+    await app.getButton('Done').tap();
     await app.getButton('Back').tap();
 
     await page.getByRole('searchbox').fill('tres');

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
-import { TextField } from '@/components/ui/text-field';
-import { useTextValidators } from '@/hooks/use-text-validators';
 import type { Session } from '@/lib/api/generated/types.gen';
-import { limits } from '@/lib/api/limits';
 import type { SessionCorrection } from '@/lib/db/session-correction-repository';
 import { getMonth } from '@/lib/domain/calendar-month';
 import { isInRange, type NumberRange } from '@/lib/domain/number-input';
@@ -83,30 +80,6 @@ export function DurationForm({ session, onSave }: CorrectionFormProps) {
       <SaveFooter
         isDisabled={!isValid || totalMinutes === storedMinutes}
         onPress={() => onSave({ type: 'duration', totalSec: totalMinutes * 60 })}
-      />
-    </>
-  );
-}
-
-export function NoteForm({ session, onSave }: CorrectionFormProps) {
-  const { t } = useTranslation();
-  const [text, setText] = useState(session.note ?? '');
-  const error = useTextValidators(limits.session.noteLength).validateOptionalText({ value: text });
-  return (
-    <>
-      <SheetBody>
-        <TextField
-          label={t('session.notes.label')}
-          placeholder={t('session.notes.sessionPlaceholder')}
-          value={text}
-          onChangeText={setText}
-          error={error}
-          multiline
-        />
-      </SheetBody>
-      <SaveFooter
-        isDisabled={error !== undefined}
-        onPress={() => onSave({ type: 'note', note: text.trim() || null })}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRunningSessionId } from '@/app/session/use-session';
@@ -7,7 +6,6 @@ import { useStartSession } from '@/app/session/use-start-session';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
@@ -16,7 +14,7 @@ import { listSessionEntries, type LoggedSession } from '@/lib/domain/session-ent
 
 import { EntryList } from './entry-list';
 import { SessionHeading } from './session-heading';
-import { SessionSheets, type SessionSheetName } from './session-sheets';
+import { SessionMenu } from './session-menu';
 
 function MainAction({ session, isRunningHere }: { session: Session; isRunningHere: boolean }) {
   const { t } = useTranslation();
@@ -44,24 +42,13 @@ function MainAction({ session, isRunningHere }: { session: Session; isRunningHer
 
 export function SessionDetail({ session, sets }: LoggedSession) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<SessionSheetName | null>(null);
   const isRunningHere = useRunningSessionId() === session.id;
   // The device that runs a session rewrites it, which would undo a correction, or be undone by one.
   const isEditable = session.status !== 'in_progress';
   const entries = listSessionEntries({ session, sets });
   return (
     <Screen>
-      <Header
-        action={
-          isEditable && (
-            <IconButton
-              icon="dots-horizontal"
-              label={t('common.more')}
-              onPress={() => setOpenSheet('menu')}
-            />
-          )
-        }
-      />
+      <Header action={isEditable && <SessionMenu session={session} entries={entries} />} />
       <ScreenBody>
         <SessionHeading session={session} entries={entries} />
         {!isEditable && (
@@ -74,12 +61,6 @@ export function SessionDetail({ session, sets }: LoggedSession) {
         <EntryList sessionId={session.id} entries={entries} isEditable={isEditable} />
       </ScreenBody>
       <MainAction session={session} isRunningHere={isRunningHere} />
-      <SessionSheets
-        session={session}
-        entries={entries}
-        openSheet={openSheet}
-        onChangeSheet={setOpenSheet}
-      />
     </Screen>
   );
 }

@@ -33,16 +33,22 @@ function SessionTiles({ session: { status, totalSec }, entries }: SessionHeading
   );
   return (
     <View className="flex-row gap-2">
-      <StatTile
-        label={t('history.detail.duration')}
-        value={totalSec > 0 && status !== 'in_progress' ? formatClock(totalSec) : NO_VALUE}
-      />
-      <StatTile label={t('history.detail.sets')} value={formatNumber(setCount)} />
-      <StatTile
-        label={t('history.detail.volume')}
-        value={formatVolumeValue(volumeKg)}
-        unit={unitLabel}
-      />
+      <View className="flex-[5] flex-row">
+        <StatTile
+          label={t('history.detail.duration')}
+          value={totalSec > 0 && status !== 'in_progress' ? formatClock(totalSec) : NO_VALUE}
+        />
+      </View>
+      <View className="flex-[4] flex-row">
+        <StatTile label={t('history.detail.sets')} value={formatNumber(setCount)} />
+      </View>
+      <View className="flex-[6] flex-row">
+        <StatTile
+          label={t('history.detail.volume')}
+          value={formatVolumeValue(volumeKg)}
+          unit={unitLabel}
+        />
+      </View>
     </View>
   );
 }

@@ -20,13 +20,15 @@ function WeeklyChart({ weeks, measure }: { weeks: readonly WeekTotals[]; measure
   const { formatDate, formatNumber, formatInputNumber, formatList, unitLabel } = useFormatters();
   const unit = usePreference('weightUnit');
   const lastIndex = weeks.length - 1;
-  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const [touchedIndex, setTouchedIndex] = useState<number>();
   const bars = weeks.map(({ monday, sessionCount, volumeKg }) => ({
     label: formatDate(monday, 'dayMonth'),
     value: measure === 'sessions' ? sessionCount : toDisplayValue(volumeKg, 'volume', unit),
   }));
+  const lastTrainedIndex = bars.map(({ value }) => value > 0).lastIndexOf(true);
+  const selectedIndex = touchedIndex ?? lastTrainedIndex;
   const selected = bars[selectedIndex];
-  if (!selected || bars.every(({ value }) => value === 0)) {
+  if (!selected || lastTrainedIndex < 0) {
     return <EmptyChart message={t('progress.weekly.empty')} />;
   }
   return (
@@ -50,7 +52,7 @@ function WeeklyChart({ weeks, measure }: { weeks: readonly WeekTotals[]; measure
         })}
         formatTick={formatNumber}
         selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
+        onSelect={setTouchedIndex}
       />
     </>
   );

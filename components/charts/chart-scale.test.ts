@@ -2,6 +2,7 @@ import { createLinearScale, getDateTicks, getValueTicks } from './chart-scale';
 
 it.each([
   [78, 96, [70, 80, 90, 100]],
+  [87, 90, [86, 87, 88, 89, 90]],
   [0, 3, [0, 1, 2, 3]],
   [0, 23_400, [0, 10_000, 20_000, 30_000]],
   [80, 80, [70, 80, 90]],

@@ -24,9 +24,9 @@ export function getValueTicks(min: number, max: number): number[] {
   const roughStep = Math.max(1, (max - min || max / 4) / MAX_VALUE_STEP_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
-  const paddingSteps = min === max ? 1 : 0;
-  const firstStep = Math.max(0, Math.floor(min / step) - paddingSteps);
-  const lastStep = Math.ceil(max / step) + paddingSteps;
+  // The first tick is below `min`, so that a line does not run along the axis.
+  const firstStep = Math.max(0, Math.ceil(min / step) - 1);
+  const lastStep = Math.ceil(max / step) + (min === max ? 1 : 0);
   return Array.from({ length: lastStep - firstStep + 1 }, (_, index) => (firstStep + index) * step);
 }
 

@@ -157,7 +157,7 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
   await account.copySampleHistory();
   await app.open(account);
   await openHistory(app, t, 'progress');
-  await expect(page.getByRole('radio', { name: t('progress.ranges.all') })).toBeVisible();
+  await expect(page.getByRole('img', { name: t('common.muscles.quads') })).toBeVisible();
   await capture('history-progress');
   await scrollToTop(app.getText(t('progress.weekly.title')));
   await capture('history-progress-weekly');
@@ -178,6 +178,7 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
     .getByRole('button', { name: t('progress.openExercise', { name: '' }) })
     .first()
     .tap();
+  await scrollToTop(page.getByRole('tablist'));
   await capture('history-exercise-progress');
   await page.getByRole('tab').last().tap();
   await capture('history-exercise-history');
