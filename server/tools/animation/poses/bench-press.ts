@@ -4,8 +4,7 @@ import { X_AXIS } from '../equipment/parts.ts';
 import type { Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { lieOnBench, OVERHAND } from '../rig/stances.ts';
-
-const PRESS_HIGHLIGHT = { secondary: ['triceps', 'front_deltoid'] } as const;
+import { PRESS_HIGHLIGHT } from './shared/highlights.ts';
 
 function createBarbellBenchPress(
   topHand: Vector,

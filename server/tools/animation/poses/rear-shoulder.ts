@@ -1,0 +1,110 @@
+import {
+  attachLeftHandle,
+  attachRope,
+  createBand,
+  createCableStation,
+} from '../equipment/cables.ts';
+import { createDualCables } from '../equipment/dual-cables.ts';
+import { holdDumbbells } from '../equipment/free-weights.ts';
+import { createReverseFlyMachine } from '../equipment/chest-shoulder-stations.ts';
+import type { AnimationSet } from '../rig/animation.ts';
+import { HANDS_ON_HIPS, hinge, OVERHAND, sit, stand } from '../rig/stances.ts';
+import { createHorizontalSweep } from './shared/hand-path.ts';
+
+const REAR_HIGHLIGHT = { primary: ['rear_deltoid'] } as const;
+
+export const animations: AnimationSet = {
+  'dumbbell-reverse-fly': {
+    camera: { yaw: 38, pitch: 30 },
+    motion: [
+      {
+        ...hinge(74),
+        arms: { space: 'world', abduction: 3, rotation: -90, elbow: 18, pronation: -90 },
+      },
+      { arms: { abduction: 92, protraction: -0.02 } },
+    ],
+    highlight: REAR_HIGHLIGHT,
+    equipment: holdDumbbells,
+  },
+  'machine-reverse-fly': {
+    camera: { yaw: 152, pitch: 16 },
+    motion: createHorizontalSweep(
+      { ...sit(), pitch: 4, arms: { thumb: [0, 1, 0], elbowDirection: [1, 0, -1] } },
+      { radius: 0.61, drop: 0.02, degrees: [-6, 88] },
+    ),
+    highlight: REAR_HIGHLIGHT,
+    equipment: createReverseFlyMachine,
+  },
+  'cable-reverse-fly': {
+    camera: { yaw: 164, pitch: 22 },
+    // The hands start at different heights so that the cables cross without touching.
+    motion: [
+      {
+        ...stand({ footX: 0.16 }),
+        arms: { abduction: -14, rotation: -90, elbow: 14, pronation: -90 },
+        leftArm: { flexion: 95 },
+        rightArm: { flexion: 83 },
+      },
+      { arms: { abduction: 92, protraction: -0.025 } },
+    ],
+    highlight: REAR_HIGHLIGHT,
+    equipment: createDualCables([-0.62, 1.43, 0.9], [-0.62, 0, 1.08]),
+  },
+  'band-pull-apart': {
+    camera: { yaw: 132, pitch: 32 },
+    motion: createHorizontalSweep(
+      { ...stand(), arms: { pronation: 0, elbowDirection: [1, 0, -1] } },
+      { radius: 0.615, drop: 0.04, degrees: [2, 77] },
+    ),
+    thumbnailProgress: 0.4,
+    highlight: REAR_HIGHLIGHT,
+    equipment: ({ left, right }) => createBand([left.grip, right.grip]),
+  },
+  'cable-face-pull': {
+    camera: { yaw: 144, pitch: 14 },
+    motion: [
+      {
+        ...stand({ footX: 0.18, shinLean: 8, thighLean: 14, pitch: -2 }),
+        arms: {
+          hand: [0.08, 1.52, 0.55],
+          elbowDirection: [1, 0, -0.2],
+          thumb: OVERHAND,
+          protraction: 0.03,
+        },
+      },
+      {
+        arms: {
+          hand: [0.29, 1.63, -0.01],
+          elbowDirection: [1, 0, -0.4],
+          thumb: [-0.2, 0, -1],
+          protraction: -0.03,
+        },
+      },
+    ],
+    highlight: REAR_HIGHLIGHT,
+    equipment: (skeleton, start) =>
+      createCableStation(skeleton, start, {
+        pulley: [0, 1.65, 1.12],
+        base: [0, 0, 1.3],
+        attach: attachRope,
+      }),
+  },
+  'cable-external-rotation': {
+    camera: { yaw: 18, pitch: 22 },
+    motion: [
+      {
+        ...stand({ footX: 0.15 }),
+        rightArm: HANDS_ON_HIPS,
+        leftArm: { flexion: 4, abduction: 5, rotation: -52, elbow: 87 },
+      },
+      { leftArm: { rotation: 58 } },
+    ],
+    highlight: { side: 'left' },
+    equipment: (skeleton, start) =>
+      createCableStation(skeleton, start, {
+        pulley: [-0.65, 1.13, 0.3],
+        base: [-0.83, 0, 0.3],
+        attach: attachLeftHandle,
+      }),
+  },
+};
