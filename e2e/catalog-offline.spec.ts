@@ -9,10 +9,11 @@ const OFFLINE_CAPTION = 'Connect to see the animation';
 
 /** Resolves when the app has fetched `path` for its media store, which an <img> does not do. */
 function waitForDownload({ page }: AppPage, path: string | null) {
-  return page.waitForEvent(
-    'requestfinished',
-    (request) => request.url() === API_URL + path && request.resourceType() === 'fetch',
-  );
+  return page.waitForEvent('requestfinished', {
+    predicate: (request) => request.url() === API_URL + path && request.resourceType() === 'fetch',
+    // The wait includes the app's start and its first sync, so only the test's timeout applies.
+    timeout: 0,
+  });
 }
 
 async function expectLoadedAnimation(app: AppPage) {

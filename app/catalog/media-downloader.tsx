@@ -19,7 +19,7 @@ export function MediaDownloader() {
     read: listWorkoutExerciseIds,
   });
 
-  // Each completed sync retries the failed downloads, and the first one has priority over them.
+  // Runs after each completed sync, so it retries failed downloads and never delays the first sync.
   useEffect(() => {
     if (isOffline || lastSyncedAt === null || !workoutExerciseIds) return;
     const abortController = new AbortController();

@@ -29,7 +29,6 @@ export function OptionChips<Value extends string>({
           label={getLabel(value)}
           isSelected={selected.includes(value)}
           onPress={() => onPress(value)}
-          className="grow"
         />
       ))}
     </View>

@@ -46,7 +46,7 @@ export function WorkedMuscles({ exercise }: { exercise: ExerciseInfo }) {
     <View className="gap-2">
       <SectionLabel title={t('catalog.detail.muscles')} />
       <Card className="gap-3">
-        <MuscleDiagram intensities={intensities} />
+        <MuscleDiagram intensities={intensities} height={280} />
         <View className="flex-row gap-3 border-t border-border pt-3">
           <LegendEntry involvement="primary" muscles={[primaryMuscle]} />
           {secondaryMuscles.length > 0 && (
