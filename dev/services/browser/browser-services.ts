@@ -26,6 +26,7 @@ import { BrowserAnimatedImage } from './browser-animated-image';
 import { browserFilePicker, browserFileSharer, downloadToMemory } from './browser-files';
 import { browserTokenStore } from './browser-token-store';
 import type { HeftwellDev } from './dev-globals';
+import { ignoreSvgPropWarnings } from './svg-prop-warnings';
 
 const browserLayoutDirection: LayoutDirection = {
   async apply(direction) {
@@ -60,6 +61,7 @@ function createControllableServices(): HeftwellDev {
 
 export function createBrowserServices(): Services {
   const baseUrl = globalThis.heftwellApiUrl ?? getDevApiUrl(location.hostname);
+  ignoreSvgPropWarnings();
   globalThis.heftwellDev = createControllableServices();
   return {
     ...globalThis.heftwellDev,
