@@ -36,6 +36,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e', testIgnore: '**/screenshots/**', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.spec.ts' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',

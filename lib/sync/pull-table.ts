@@ -1,4 +1,4 @@
-import { applyPulledPage } from '@/lib/db/replication-repository';
+import { applyPulledPage, type RemoteRow } from '@/lib/db/replication-repository';
 import { getSyncProgress } from '@/lib/db/sync-progress-repository';
 import type { SyncedTable } from '@/lib/db/synced-tables';
 
@@ -15,14 +15,20 @@ export async function pullTable(
   table: SyncedTable,
   latestRevision: number,
 ): Promise<void> {
+  const { revisions } = await database.read(getSyncProgress);
+  const cursor = revisions[table.name] ?? 0;
+  if (cursor >= latestRevision) return;
+
   const limit = table.name === 'set-logs' ? SET_LOG_PAGE_SIZE : DEFAULT_PAGE_SIZE;
-  while (true) {
-    const { revisions } = await database.read(getSyncProgress);
-    const afterRevision = revisions[table.name] ?? 0;
-    if (afterRevision >= latestRevision) return;
-    const query = { afterRevision, limit };
-    const { data } = await tableEndpoints[table.name].pull({ client, query });
-    await database.write((tx) => applyPulledPage(tx, table, data.rows));
-    if (!data.hasMore) return;
+  const fetchPage = async (afterRevision: number) =>
+    (await tableEndpoints[table.name].pull({ client, query: { afterRevision, limit } })).data;
+  const storeRows = (rows: RemoteRow[]) => database.write((tx) => applyPulledPage(tx, table, rows));
+
+  let page = await fetchPage(cursor);
+  while (page.hasMore) {
+    const lastRevision = page.rows.at(-1)?.revision ?? latestRevision;
+    // The next page downloads while this one is stored.
+    [page] = await Promise.all([fetchPage(lastRevision), storeRows(page.rows)]);
   }
+  await storeRows(page.rows);
 }
