@@ -1,21 +1,12 @@
-import { Client } from 'pg';
+import { execFileSync } from 'node:child_process';
 
-import { getDevDatabaseUrl } from '../server/dev/database-setup';
-
-import { DATABASE_NAME } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openProfile } from './support/profile-steps';
 
-async function listStoredFeedback(userId: string) {
-  const client = new Client(getDevDatabaseUrl(DATABASE_NAME));
-  await client.connect();
-  try {
-    const statement =
-      'select category, body, app_version from feedback_messages where user_id = $1';
-    return (await client.query(statement, [userId])).rows;
-  } finally {
-    await client.end();
-  }
+function listStoredFeedback(userId: string): unknown {
+  const statement = 'select category, body, app_version from feedback_messages where user_id = $1';
+  const nodeArguments = ['--import', 'tsx', 'e2e/support/query-database.ts', statement, userId];
+  return JSON.parse(execFileSync(process.execPath, nodeArguments, { encoding: 'utf8' }));
 }
 
 test.beforeEach(async ({ app, account, t }) => {
@@ -46,7 +37,7 @@ test('a message written offline is sent once after reconnecting', async ({
   await expect(app.getText('Up to date')).toBeVisible();
 
   expect(responseCount).toBe(1);
-  expect(await listStoredFeedback(account.userId)).toEqual([
+  expect(listStoredFeedback(account.userId)).toEqual([
     { category: 'idea', body: 'Add a watch app', app_version: expect.stringMatching(/^\d+\.\d+/) },
   ]);
 });

@@ -1,5 +1,4 @@
 import type { User } from '@/lib/api/generated/types.gen';
-import { getDatabaseFileName } from '@/lib/db/database';
 
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
@@ -31,15 +30,15 @@ async function requestAccountDeletion(app: AppPage) {
 
 /** In a browser, expo-sqlite keeps a pool of files, each starting with its database's name. */
 function hasLocalDatabase(app: AppPage, userId: string) {
-  return app.page.evaluate(async (fileName) => {
+  return app.page.evaluate(async (fileNameSuffix) => {
     const root = await navigator.storage.getDirectory();
     const directory = await root.getDirectoryHandle('expo-sqlite');
     for await (const handle of directory.values()) {
       const file = await (handle as FileSystemFileHandle).getFile();
-      if ((await file.slice(0, 512).text()).includes(fileName)) return true;
+      if ((await file.slice(0, 512).text()).includes(fileNameSuffix)) return true;
     }
     return false;
-  }, getDatabaseFileName(userId));
+  }, `${userId}.db`);
 }
 
 test.beforeEach(({ app, account, t }) => openProfile(app, account, t));

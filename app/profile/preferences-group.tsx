@@ -42,7 +42,7 @@ export function PreferencesGroup() {
     <ListGroup title={t('profile.sections.preferences')}>
       <LanguageRow />
       <ChoiceRow
-        icon="scale"
+        icon="weight"
         title={t('profile.weightUnit')}
         options={zWeightUnit.options.map((value) => ({ value, label: t(`common.units.${value}`) }))}
         value={user.weightUnit}

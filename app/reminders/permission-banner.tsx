@@ -8,10 +8,10 @@ import { useSystemSettings } from './use-system-settings';
 /** Reminders that were enabled on another device can exist before this one has asked. */
 export function PermissionBanner({ hasEnabledReminder }: { hasEnabledReminder: boolean }) {
   const { t } = useTranslation();
-  const { permission, requestPermission } = useNotificationPermission();
+  const { permission, isPrompting, requestPermission } = useNotificationPermission();
   const { openAppSettings } = useSystemSettings();
   const isDenied = permission === 'denied';
-  const needsPrompt = permission === 'undetermined' && hasEnabledReminder;
+  const needsPrompt = permission === 'undetermined' && hasEnabledReminder && !isPrompting;
   if (!isDenied && !needsPrompt) return null;
   return (
     <Banner

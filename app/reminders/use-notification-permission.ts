@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-services';
@@ -15,12 +15,14 @@ export function useNotificationPermission() {
     staleTime: 0,
   });
   const { mutate: requestPermission } = useMutation({
+    mutationKey: QUERY_KEY,
     mutationFn: () => notifier.requestPermission(),
     onSuccess: (answer) => queryClient.setQueryData(QUERY_KEY, answer),
     onError: (error) => crashReporter.captureError(error),
   });
+  const isPrompting = useIsMutating({ mutationKey: QUERY_KEY }) > 0;
 
   useEffect(() => appLifecycle.subscribe(() => void refetch()), [appLifecycle, refetch]);
 
-  return { permission, requestPermission, refreshPermission: refetch };
+  return { permission, isPrompting, requestPermission, refreshPermission: refetch };
 }
