@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getActiveSession } from '@/lib/db/active-session-repository';
 import type { TableName, UserDatabase } from '@/lib/db/database';
 import { createTaskQueue } from '@/lib/db/task-queue';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
@@ -17,6 +16,7 @@ import { loadInsertion, loadStartInput, type StartRequest } from './session-sour
 import {
   CLOSING_CHANGE,
   getExternalChange,
+  loadActiveState,
   saveChange,
   type SessionChange,
 } from './session-storage';
@@ -130,8 +130,7 @@ export function createSessionRunner(options: SessionRunnerOptions) {
 
   async function restore(): Promise<void> {
     await runStep(async () => {
-      const activeSession = await database.read(getActiveSession<SessionState>);
-      store.setState(activeSession?.state ?? null, true);
+      store.setState(await database.read(loadActiveState), true);
       return null;
     });
     await closeSummary();

@@ -1,4 +1,8 @@
-import { clearActiveSession, saveActiveSession } from '@/lib/db/active-session-repository';
+import {
+  clearActiveSession,
+  getActiveSession,
+  saveActiveSession,
+} from '@/lib/db/active-session-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
 import { deleteSession, getSession, saveSession } from '@/lib/db/session-repository';
 import { deleteSetLog, listSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
@@ -9,7 +13,7 @@ import type { SessionState } from '@/lib/domain/session/session-state';
 import { getLastSetMs, isInProgress } from '@/lib/domain/session/session-time';
 import { mergeStoredRows } from '@/lib/domain/session/stored-rows';
 
-import { loadExerciseHistory } from './exercise-history';
+import { addHistories } from './exercise-history';
 
 /** A step of the runner. A null `state` leaves the device without a session. */
 export interface SessionChange {
@@ -19,6 +23,24 @@ export interface SessionChange {
 
 export const CLOSING_CHANGE: SessionChange = { state: null, effects: [{ type: 'cancel_alert' }] };
 
+/** Histories are most of a state's size. They are read again on restore, not written at each step. */
+function omitHistories(state: SessionState) {
+  const exercises = Object.values(state.exercises).map(({ history, ...exercise }) => exercise);
+  return { ...state, exercises };
+}
+
+type StoredState = ReturnType<typeof omitHistories>;
+
+async function loadHistories(db: DatabaseReader, state: StoredState): Promise<SessionState> {
+  const exercises = await addHistories(db, state.exercises, { excludeSessionId: state.session.id });
+  return { ...state, exercises: Object.fromEntries(exercises.map((it) => [it.id, it])) };
+}
+
+export async function loadActiveState(db: DatabaseReader): Promise<SessionState | null> {
+  const activeSession = await getActiveSession<StoredState>(db);
+  return activeSession && loadHistories(db, activeSession.state);
+}
+
 export async function saveChange(tx: WriteTransaction, { state, effects }: SessionChange) {
   for (const effect of effects) {
     if (effect.type === 'save_session') await saveSession(tx, effect.session);
@@ -26,19 +48,9 @@ export async function saveChange(tx: WriteTransaction, { state, effects }: Sessi
     if (effect.type === 'save_set_log') await saveSetLog(tx, effect.setLog);
     if (effect.type === 'delete_set_log') await deleteSetLog(tx, effect.setLogId);
   }
-  if (state) await saveActiveSession(tx, { sessionId: state.session.id, state });
+  if (state)
+    await saveActiveSession(tx, { sessionId: state.session.id, state: omitHistories(state) });
   else await clearActiveSession(tx);
-}
-
-/** History can arrive after the start, as when a session begins during a device's first sync. */
-async function reloadHistories(db: DatabaseReader, state: SessionState): Promise<SessionState> {
-  const exercises = { ...state.exercises };
-  const options = { excludeSessionId: state.session.id };
-  for (const exercise of Object.values(exercises)) {
-    const history = await loadExerciseHistory(db, exercise.id, options);
-    exercises[exercise.id] = { ...exercise, history };
-  }
-  return { ...state, exercises };
 }
 
 /**
@@ -53,7 +65,11 @@ export async function getExternalChange(
   const storedSession = await getSession(db, session.id);
   if (storedSession && (storedSession.status === 'in_progress' || !isInProgress(state))) {
     const storedLogs = await listSetLogs(db, session.id);
-    const merged = await reloadHistories(db, mergeStoredRows(state, storedSession, storedLogs));
+    // History can arrive after the start, as when a session begins during a device's first sync.
+    const merged = await loadHistories(
+      db,
+      omitHistories(mergeStoredRows(state, storedSession, storedLogs)),
+    );
     return JSON.stringify(merged) === JSON.stringify(state) ? null : { state: merged, effects: [] };
   }
   const changedAt = (await getRowVersions(db, sessionTable, [session.id])).get(session.id);
