@@ -152,9 +152,14 @@ test('rows that are unsynced at sign-out upload at the next sign-in', async ({
   await app.reconnect();
   await app.getField('Email').fill(account.email);
   await app.getField('Password').fill(account.password);
+  // Sign-out can revoke the token that `account` shares with the device, so it cannot pull rows.
+  const pushResponse = app.page.waitForResponse(
+    (response) =>
+      response.request().method() === 'PUT' && response.url().endsWith('/v1/sync/reminders'),
+  );
   await app.getButton('Sign in').tap();
 
-  await expect.poll(() => account.pullRows('reminders')).toMatchObject([{ weekday: 1 }]);
+  expect(await (await pushResponse).json()).toMatchObject({ results: [{ status: 'applied' }] });
 });
 
 test('deleting the account revokes its token and deletes the local database', async ({
