@@ -13,12 +13,13 @@ async function startSession() {
   const exercises = [squat, press].map(({ id }, position) =>
     buildWorkoutExercise({ exerciseId: id, position, sets: 1 }),
   );
-  await renderApp({
+  const app = await renderApp({
     catalog: { exercises: [squat, press] },
     prepare: ({ api }) => api.addRows('workouts', [buildWorkout({ weekdays: [1], exercises })]),
   });
   await userEvent.press(await screen.findByRole('button', { name: 'Start workout' }));
   await screen.findByRole('heading', { name: 'Squat' });
+  return app;
 }
 
 /** A footer ignores touches for a moment after it appears. */
@@ -56,4 +57,26 @@ it('reorders exercises with the screen reader action of the drag handle', async 
   await userEvent.press(screen.getByLabelText('Done', options));
 
   expect(await screen.findByRole('heading', { name: 'Press' })).toBeVisible();
+});
+
+it('renders only the clocks again when a second of rest passes', async () => {
+  const { device } = await startSession();
+  await pressFooterButton('Set done');
+  await screen.findByText('of 1:30');
+  const listTexts = () => screen.getAllByText(/./, { includeHiddenElements: true });
+  // A text that renders again gets a new props object.
+  const previousProps = listTexts().map(({ props }) => props);
+
+  device.clock.advanceBy(1000);
+  await screen.findByText('1:29');
+
+  const renderedTexts = listTexts().filter(({ props }) => !previousProps.includes(props));
+  // The first two are the elapsed time, on Today behind the session and in the header.
+  expect(renderedTexts.map(({ props }) => props.children)).toEqual([
+    '0:01',
+    '0:01',
+    'Rest',
+    '1:29',
+    'of 1:30',
+  ]);
 });
