@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { DayPlan } from '@/lib/domain/day-plan';
 import { getWeekday, parseLocalDate } from '@/lib/domain/local-date';
 
@@ -92,6 +93,11 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ days, today, selectedDate, onSelect }: WeekStripProps) {
+  const isShortScreen = useIsShortScreen();
+  const isEmpty = days.every((day) => day.pendingWorkouts.length + day.doneSessions.length === 0);
+  // An empty week gives its room to the buttons of the empty state.
+  if (isShortScreen && isEmpty && selectedDate === today) return null;
+
   return (
     <Card role="radiogroup" className="flex-row px-1.5 py-0">
       {days.map((day) => (

@@ -116,3 +116,20 @@ test('editor', async ({ app, page, account, catalog, appLocale, t, capture }) =>
     .tap();
   await capture('programs-editor-cell');
 });
+
+test('stopped and deleted', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  const { program } = await addActiveProgram({ account, catalog, appLocale });
+  await page.clock.install({ time: '2027-01-06T09:00:00Z' });
+  await app.open(account);
+  await getButtonStartingWith(app, program.name).tap();
+  await app.getButton(t('programs.stop.action')).tap();
+  await getDialogButton(app, t('programs.stop.action')).tap();
+  await expect(app.getButton(t('programs.restartProgram'))).toBeVisible();
+  await capture('programs-stopped');
+
+  const deletedAt = '2027-01-06T09:00:00.000Z';
+  await account.pushRows('programs', [{ ...program, updatedAt: deletedAt, deletedAt }]);
+  await app.requestSync();
+  await expect(app.getText(t('programs.missingTitle'))).toBeVisible();
+  await capture('programs-not-found');
+});
