@@ -1,9 +1,8 @@
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { roundToDecimals } from '@/lib/domain/units';
-import { getVolumeKg, isWorkingSet } from '@/lib/domain/volume';
+import { getPlanVolumeKg, isWorkingSet } from '@/lib/domain/volume';
 import { parseLog } from '@/lib/import/csv/parse-log';
 import { decodeFileText } from '@/lib/import/file-text';
-import type { SessionWithSets } from '@/lib/import/import-rows';
 import { buildLogRows } from '@/lib/import/log-rows';
 import { matchExercises } from '@/lib/import/matching/exercise-matches';
 import { isJsonText, parseBackup } from '@/lib/import/parse-backup';
@@ -13,15 +12,6 @@ const catalog = loadCatalogContent().exercises;
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
-}
-
-function getSessionVolumeKg({ session, setLogs }: SessionWithSets): number {
-  return sum(
-    session.plan.map(({ position, trackingType }) => {
-      const sets = setLogs.filter(({ exercisePosition }) => exercisePosition === position);
-      return getVolumeKg(sets, trackingType);
-    }),
-  );
 }
 
 async function readRows(text: string, unit?: WeightUnit) {
@@ -38,6 +28,9 @@ export async function createImportReport(bytes: Uint8Array, unit?: WeightUnit) {
   const catalogIds = new Set(catalog.map(({ id }) => id));
   const sets = rows.sessions.flatMap(({ setLogs }) => setLogs);
   const dates = rows.sessions.map(({ session }) => session.localDate).sort();
+  const volumesKg = rows.sessions.map(({ session, setLogs }) =>
+    getPlanVolumeKg(session.plan, setLogs),
+  );
   const report = {
     source: rows.source,
     sessionCount: rows.sessions.length,
@@ -46,7 +39,7 @@ export async function createImportReport(bytes: Uint8Array, unit?: WeightUnit) {
     warmupSetCount: sets.filter((set) => !isWorkingSet(set)).length,
     matchedSetCount: sets.filter(({ exerciseId }) => catalogIds.has(exerciseId)).length,
     skippedRowCount: skippedRows.length,
-    totalVolumeKg: roundToDecimals(sum(rows.sessions.map(getSessionVolumeKg)), 2),
+    totalVolumeKg: roundToDecimals(sum(volumesKg), 2),
     firstDate: dates.at(0) ?? null,
     lastDate: dates.at(-1) ?? null,
   };

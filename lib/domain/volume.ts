@@ -21,7 +21,7 @@ export function getVolumeKg(sets: readonly VolumeSet[], trackingType: TrackingTy
 /** Returns the volume of a session, whose `plan` gives the tracking type of each set. */
 export function getPlanVolumeKg(
   plan: readonly SessionPlanEntry[],
-  sets: readonly SetLog[],
+  sets: readonly (VolumeSet & Pick<SetLog, 'exercisePosition'>)[],
 ): number {
   return plan.reduce((total, { position, trackingType }) => {
     const entrySets = sets.filter(({ exercisePosition }) => exercisePosition === position);

@@ -21,8 +21,9 @@ type MatchedEntry = ImportedEntry & MatchTarget;
 /** Sets that are all timed, or all counted, show as logged whatever the exercise's usual type. */
 function getEntryTrackingType({ sets, trackingType }: MatchedEntry): TrackingType {
   if (sets.every(({ actualReps }) => actualReps === null)) return 'duration';
-  const hasOnlyReps = sets.every(({ actualReps, actualSec }) => actualReps && actualSec === null);
-  return trackingType === 'duration' && hasOnlyReps ? 'bodyweight_reps' : trackingType;
+  const hasTimedSets = sets.some(({ actualSec }) => actualSec !== null);
+  const hasReps = sets.some(({ actualReps }) => Boolean(actualReps));
+  return trackingType === 'duration' && hasReps && !hasTimedSets ? 'bodyweight_reps' : trackingType;
 }
 
 function buildPlanEntry(entry: MatchedEntry, position: number): SessionPlanEntry {
@@ -81,19 +82,22 @@ function buildSessionRows(imported: ImportedSession, entries: MatchedEntry[]): S
 }
 
 function buildCustomExercises(matches: readonly ExerciseMatch[], createdAt: Date) {
-  const exercises = matches
-    .filter(({ exerciseId }) => exerciseId === null)
-    .map(({ name, loggedTrackingType }): ImportRows['customExercises'][number] => ({
-      id: getCustomExerciseId(name),
+  const exercisesById = new Map<string, ImportRows['customExercises'][number]>();
+  for (const { name, exerciseId, loggedTrackingType } of matches) {
+    const id = getCustomExerciseId(name);
+    // Spellings of one name share an id. The most used one is first in `matches`, and is kept.
+    if (exerciseId !== null || exercisesById.has(id)) continue;
+    exercisesById.set(id, {
+      id,
       name,
       primaryMuscle: null,
       equipment: getNameKey(name).equipment,
       trackingType: loggedTrackingType,
       archivedAt: null,
       createdAt: createdAt.toISOString(),
-    }));
-  // Spellings of one name share an id. The most used one is first in `matches`, and is kept.
-  return [...new Map(exercises.reverse().map((exercise) => [exercise.id, exercise])).values()];
+    });
+  }
+  return [...exercisesById.values()];
 }
 
 function getTargetsByName(matches: readonly ExerciseMatch[], { catalog, custom }: KnownExercises) {

@@ -19,6 +19,8 @@ const COLUMN_NAMES = {
   isWarmup: ['is warmup'],
   status: ['status'],
   weight: ['weight', 'kg', 'kgs', 'lb', 'lbs'],
+  /** Assigned by the layout, to the pound column of a file that also has one for kilograms. */
+  weightLb: [],
   weightUnit: ['weight unit'],
   reps: ['reps'],
   distance: ['distance', 'km', 'mi'],
@@ -49,6 +51,8 @@ const DISTANCE_UNITS: [pattern: RegExp, meters: number][] = [
   [/^(m|meters?|metres?)\.?$/, 1],
   [/^(km|kilomet(er|re)s?|км)\.?$/, METERS_PER_KM],
   [/^(mi|miles?)\.?$/, METERS_PER_MILE],
+  [/^cm\.?$/, 0.01],
+  [/^(in|inch(es)?)\.?$/, 0.0254],
   [/^(ft|feet)\.?$/, 0.3048],
   [/^(yds?|yards?)\.?$/, 0.9144],
 ];

@@ -94,7 +94,19 @@ function findTranslatedHeader(rows: string[][]): Header | undefined {
   return undefined;
 }
 
-function createLayout({ source, line, cells, columns }: Header, delimiter: string): Layout {
+/** FitNotes for iOS has a weight column per unit, and its `Notes` belong to one set. */
+function resolveColumns({ source, cells, columns }: Header): Header['columns'] {
+  const hasTwoWeights = columns.indexOf('weight') !== columns.lastIndexOf('weight');
+  return columns.map((column, index) => {
+    const unit = findWeightUnit(readHeaderCell(cells[index] ?? '').lastWord);
+    if (column === 'weight' && hasTwoWeights && unit === 'lb') return 'weightLb';
+    return column === 'exerciseNote' && source === 'fitnotes' ? 'setNote' : column;
+  });
+}
+
+function createLayout(header: Header, delimiter: string): Layout {
+  const { source, line, cells } = header;
+  const columns = resolveColumns(header);
   const getUnitWord = (column: ColumnName) =>
     readHeaderCell(cells[columns.indexOf(column)] ?? '').lastWord;
   return {

@@ -1,4 +1,5 @@
 import type { SetType } from '@/lib/api/generated/types.gen';
+import type { LogSource } from '../imported-log';
 import { statesEquipment } from '../matching/name-key';
 import { parseSignedNumber } from './cell-numbers';
 import { cleanName, cleanText, foldText } from './cell-text';
@@ -13,6 +14,8 @@ const SET_TYPE_PATTERNS: [pattern: RegExp, setType: SetType][] = [
   [/^(d|drop([ _-]?set)?)\.?$/, 'drop'],
   [/^(f|fail(ure|ed))\.?$/, 'failure'],
 ];
+/** A spreadsheet saves `true` in its own language. */
+const TRUE_VALUE = /^(true|1|yes|wahr|vrai|verdadero|verdadeiro)$/;
 const IMPLICIT_EQUIPMENT = /^(|none|other|body ?weight)$/;
 
 /** One row of the file, in the same shape for the three apps. */
@@ -29,7 +32,7 @@ export interface LogRow {
   supersetId: string;
   setNumber: number | null;
   setType: SetType;
-  /** Strong's set order when it is a word in another language or names a row that is not a set. */
+  /** Strong's set order when it is empty, a translated set type or a word such as `Rest Timer`. */
   label: string | null;
   measurements: Measurements;
   setNote: string;
@@ -43,14 +46,17 @@ function findSetType(text: string): SetType | undefined {
   return SET_TYPE_PATTERNS.find(([pattern]) => pattern.test(text))?.[1];
 }
 
-function readSetKind(readCell: CellReader): Pick<LogRow, 'setNumber' | 'setType' | 'label'> {
+function readSetKind(
+  readCell: CellReader,
+  source: LogSource,
+): Pick<LogRow, 'setNumber' | 'setType' | 'label'> {
   const order = foldText(readCell('setOrder') || readCell('setIndex'));
   const setNumber = parseSignedNumber(order);
-  const isWarmup = /^(true|1|yes|wahr|vrai|verdade[ir]*ro)$/.test(foldText(readCell('isWarmup')));
+  const isWarmup = TRUE_VALUE.test(foldText(readCell('isWarmup')));
   const statedType = isWarmup
     ? 'warmup'
     : findSetType(foldText(readCell('setType') || readCell('status')) || order);
-  const isLabel = order !== '' && setNumber === null && statedType === undefined;
+  const isLabel = source === 'strong' && setNumber === null && statedType === undefined;
   return { setNumber, setType: statedType ?? 'normal', label: isLabel ? order : null };
 }
 
@@ -83,7 +89,7 @@ export function readLogRow({ line, cells }: CsvRecord, context: RowContext): Log
     exerciseName: readExerciseName(readCell),
     exerciseNote: readNote(readCell('exerciseNote')),
     supersetId: foldText(readCell('supersetId')),
-    ...readSetKind(readCell),
+    ...readSetKind(readCell, context.layout.source),
     measurements: readMeasurements(readCell, context),
     setNote: readNote(readCell('setNote')),
   };

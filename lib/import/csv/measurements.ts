@@ -4,6 +4,7 @@ import { zSetLog } from '@/lib/api/generated/zod.gen';
 import { roundToDecimals, toLoadKg } from '@/lib/domain/units';
 import { ImportError } from '../import-error';
 import type { ImportedSet } from '../imported-log';
+import { isAssistedName } from '../matching/name-key';
 import { readNumber, readSeconds } from './cell-numbers';
 import { foldText } from './cell-text';
 import { findMetersPerUnit, findWeightUnit, METERS_PER_KM, METERS_PER_MILE } from './columns';
@@ -39,11 +40,23 @@ function getWeightUnit(readCell: CellReader, { layout, chosenUnit }: UnitContext
   return unit;
 }
 
+/** Of two weight columns, the lifter typed the shorter number; the other is a rounded conversion. */
+function selectWeightColumn(readCell: CellReader): 'weight' | 'weightLb' {
+  const pounds = readNumber(readCell('weightLb'));
+  if (!pounds) return 'weight';
+  const kilograms = readNumber(readCell('weight'));
+  return kilograms && String(kilograms).length <= String(pounds).length ? 'weight' : 'weightLb';
+}
+
 function readLoadKg(readCell: CellReader, context: UnitContext): number | null {
-  const cell = readCell('weight');
+  const column = selectWeightColumn(readCell);
+  const cell = readCell(column);
   const weight = readNumber(cell);
   if (weight === null || weight === 0) return null;
-  return checkRange(zSetLog.shape.loadKg, toLoadKg(weight, getWeightUnit(readCell, context)), cell);
+  const unit = column === 'weightLb' ? 'lb' : getWeightUnit(readCell, context);
+  // FitNotes has no assisted type, so lifters log the assistance as a negative weight.
+  const isAssistance = weight < 0 && isAssistedName(readCell('exerciseName'));
+  return checkRange(zSetLog.shape.loadKg, toLoadKg(isAssistance ? -weight : weight, unit), cell);
 }
 
 function readDistanceM(readCell: CellReader, context: UnitContext): number | null {

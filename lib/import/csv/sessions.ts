@@ -26,7 +26,9 @@ async function groupRowsBySession(rows: readonly LogRow[]): Promise<SessionRows[
     if (group) group.push(row);
     else groups.set(key, [row]);
   });
-  return [...groups].sort(([first], [second]) => (first < second ? -1 : 1)).map(([, all]) => all);
+  return [...groups]
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([, group]) => group);
 }
 
 function readDurationSec({ line, start, durationCell, endCell }: LogRow, context: Context): number {
@@ -75,7 +77,7 @@ export async function buildSessions(
     const indexInMinute = sessionCountByMinute.get(start.minuteKey) ?? 0;
     sessionCountByMinute.set(start.minuteKey, indexInMinute + 1);
     sessions.push({
-      // Without seconds and name: a spreadsheet drops the first, and the lifter can edit the second.
+      // Omits the seconds, which a spreadsheet drops, and the name, which the lifter can edit.
       key: `${start.minuteKey}#${indexInMinute}`,
       name: fitText({ text: sessionName, line }, MAX_NAME_LENGTH, context),
       startedAt: start.date,

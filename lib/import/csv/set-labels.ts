@@ -13,6 +13,11 @@ function hasEffort({ measurements }: LogRow): boolean {
   return measurements.loadKg !== null || (measurements.actualReps ?? 0) > 0;
 }
 
+function hasMeasurements(row: LogRow): boolean {
+  const { actualSec, distanceM } = row.measurements;
+  return hasEffort(row) || actualSec !== null || distanceM !== null;
+}
+
 /** A label of one letter is a set type, even on a timed set that has no load and no reps. */
 function canBeRestRow(row: LogRow): boolean {
   return row.label !== null && row.label.length > 1 && !hasEffort(row);
@@ -54,6 +59,8 @@ export async function createRowClassifier(
     [...countsByLabel].map(([label, counts]) => [label, findMostFrequent(counts)]),
   );
   return (row) => {
+    // Strong writes some rows with neither a set order nor values.
+    if (row.label === '') return hasMeasurements(row) ? 'normal' : 'none';
     const kind = row.label === null ? row.setType : (kindsByLabel.get(row.label) ?? 'normal');
     return kind === 'none' && hasEffort(row) ? 'normal' : kind;
   };

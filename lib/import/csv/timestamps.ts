@@ -62,14 +62,14 @@ function readClockTime(text: string): [hour: number, minute: number, second: num
   return [AM_MARKER.test(text) ? hour % 12 : hour, minute, second];
 }
 
+function isSupportedYear(year: number): boolean {
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
 function parseZonedTimestamp(text: string): Timestamp | null {
   const date = parseISO(text.toUpperCase());
   if (!isValid(date) || !isSupportedYear(date.getUTCFullYear())) return null;
   return { date, minuteKey: `${date.toISOString().slice(0, 'yyyy-MM-ddTHH:mm'.length)}Z` };
-}
-
-function isSupportedYear(year: number): boolean {
-  return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
 /** Reads a date with an optional time. Without an offset, the time is the device's local time. */

@@ -1,10 +1,8 @@
 import type { CustomExercise, TrackingType } from '@/lib/api/generated/types.gen';
 import type { ImportedLog, ImportedSet } from '../imported-log';
 import { forEachInSlices } from '@/lib/slices';
-import { getNameKey, normalizeName } from './name-key';
+import { getNameKey, isAssistedName, normalizeName } from './name-key';
 import { createNameMatcher, type MatchableExercise } from './name-matcher';
-
-const ASSISTED_NAME = /assist|asistid|unterstutz|مساعد/;
 
 /** One exercise name of the file. */
 export interface ExerciseMatch {
@@ -24,7 +22,7 @@ export interface KnownExercises {
 function inferTrackingType(name: string, sets: readonly ImportedSet[]): TrackingType {
   const timedSetCount = sets.filter(({ actualReps }) => actualReps === null).length;
   if (timedSetCount > sets.length / 2) return 'duration';
-  if (ASSISTED_NAME.test(normalizeName(name))) return 'assisted_reps';
+  if (isAssistedName(name)) return 'assisted_reps';
   const loadedSetCount = sets.filter(({ loadKg }) => loadKg !== null).length;
   const isBodyweight = getNameKey(name).equipment.includes('bodyweight');
   return loadedSetCount > sets.length / 2 && !isBodyweight ? 'weight_reps' : 'bodyweight_reps';

@@ -23,6 +23,13 @@ const exercises: MatchableExercise[] = [
   createExercise('Pull-Up', 'pull_up_bar'),
   createExercise('Low-to-High Cable Fly', 'cable'),
   createExercise('EZ-Bar Preacher Curl', 'ez_bar', ['Preacher Curl (Barbell)', 'Scott Curl']),
+  createExercise('Hanging Knee Raise', 'pull_up_bar', ['Rodillas en barra']),
+  createExercise('One-Arm Cable Fly', 'cable'),
+  { ...createExercise('Back Extension', 'machine'), trackingType: 'bodyweight_reps' },
+  {
+    ...createExercise('Cable Pushdown', 'cable'),
+    names: { en: 'Cable Pushdown', es: 'Extensión de tríceps en polea' },
+  },
 ];
 
 it.each([
@@ -34,6 +41,12 @@ it.each([
   ['Goblet Squat (Dumbbell)', 'Goblet Squat'],
   ['Pull Ups (Weighted)', 'Pull-Up'],
   ['Scott curls', 'EZ-Bar Preacher Curl'],
+  ['Pullups', 'Pull-Up'],
+  ['Push Downs (Cable)', 'Cable Pushdown'],
+  ['Single Arm Cable Flyes', 'One-Arm Cable Fly'],
+  ['Rodillas en Barra', 'Hanging Knee Raise'],
+  ['Back Extension (Weighted)', 'Back Extension'],
+  ['Extensión de tríceps en polea', 'Cable Pushdown'],
 ])('matches "%s" to "%s"', async (name, expectedId) => {
   const findExercise = await createNameMatcher(exercises);
 
@@ -50,6 +63,9 @@ it.each([
   ['Pull Up (Assisted)', 'is assisted'],
   ['High to Low Cable Fly', 'has the opposite direction'],
   ['Chest Press', 'is an alias of two exercises'],
+  ['Press (Plate Loaded)', 'has no weight stack'],
+  ['Back Extension (Machine)', 'is not the bodyweight exercise'],
+  ['Triceps Extension (Cable)', 'is a pushdown only in Spanish'],
 ])('does not match "%s", which %s', async (name) => {
   const findExercise = await createNameMatcher(exercises);
 
