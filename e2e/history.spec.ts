@@ -1,5 +1,6 @@
 import { buildLoggedSession } from '@/dev/testing/logged-sessions';
 
+import { pickExercises } from './support/catalog-picker';
 import { expect, test as base } from './support/fixtures';
 import {
   chooseSessionAction,
@@ -129,6 +130,14 @@ test.describe('a session', () => {
     await app.getButton('Save').tap();
 
     await expect(app.getButton('Edit Set 3: 90 kg × 10')).toBeVisible();
+  });
+
+  test('gains a missed exercise', async ({ app, t }) => {
+    await app.getButton('Add exercise').tap();
+    await pickExercises(app, t, ['Pull-Up']);
+    await app.getButton('Save').tap();
+
+    await expect(app.getButton('Show progress of Pull-Up')).toBeVisible();
   });
 
   test('moves to another date', async ({ app, page, t }) => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLoggedSession } from '@/dev/testing/logged-sessions';
+import { buildLoggedSession, getHistoryRows } from '@/dev/testing/logged-sessions';
 import { renderApp } from '@/dev/testing/render-app';
 import { buildExercise } from '@/dev/testing/row-builders';
 import { toLocalDate } from '@/lib/domain/local-date';
@@ -12,21 +12,30 @@ async function pressByRole(role: 'button' | 'tab', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }, FIND_OPTIONS));
 }
 
-async function openProgress() {
+/** Logs one session for each of `loadsKg`, an hour apart on the current date. */
+async function openProgress(loadsKg: number[]) {
   await renderApp({
     catalog: { exercises: [exercise], programs: [] },
     prepare: ({ api, device }) => {
       const today = toLocalDate(device.clock.getNow());
-      const { session, sets } = buildLoggedSession(today, { [exercise.id]: [{}] });
-      api.addRows('sessions', [session]);
-      api.addRows('set-logs', sets);
+      const { sessions, setLogs } = getHistoryRows(
+        loadsKg.map((loadKg, hour) =>
+          buildLoggedSession(
+            today,
+            { [exercise.id]: [{ loadKg }] },
+            { startedAt: `${today}T0${hour}:00:00.000Z` },
+          ),
+        ),
+      );
+      api.addRows('sessions', sessions);
+      api.addRows('set-logs', setLogs);
     },
   });
   await pressByRole('button', '1-week streak. Show progress');
 }
 
 it('draws a chart of one point with its text alternative', async () => {
-  await openProgress();
+  await openProgress([60]);
   const chart = await screen.findByLabelText(/^Estimated 1RM: 80 kg on/, {}, FIND_OPTIONS);
 
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
@@ -34,11 +43,13 @@ it('draws a chart of one point with its text alternative', async () => {
   expect(screen.getByText('90', { includeHiddenElements: true })).toBeTruthy();
 });
 
-it('opens a session from the list', async () => {
-  await openProgress();
+it('marks the record in a session opened from the list', async () => {
+  await openProgress([60, 70]);
   await pressByRole('tab', 'Sessions');
 
-  await pressByRole('button', /^Push, /);
+  await pressByRole('button', /^Push, .*700 kg$/);
 
-  expect(await screen.findByText('60 kg × 10', {}, FIND_OPTIONS)).toBeTruthy();
+  expect(
+    await screen.findByLabelText('Edit Set 1: 70 kg × 10 · Record', {}, FIND_OPTIONS),
+  ).toBeTruthy();
 });

@@ -32,23 +32,23 @@ function SessionTiles({ session: { status, totalSec }, entries }: SessionHeading
     0,
   );
   return (
-    <View className="flex-row gap-2">
-      <View className="flex-[5] flex-row">
-        <StatTile
-          label={t('history.detail.duration')}
-          value={totalSec > 0 && status !== 'in_progress' ? formatClock(totalSec) : NO_VALUE}
-        />
-      </View>
-      <View className="flex-[4] flex-row">
-        <StatTile label={t('history.detail.sets')} value={formatNumber(setCount)} />
-      </View>
-      <View className="flex-[6] flex-row">
-        <StatTile
-          label={t('history.detail.volume')}
-          value={formatVolumeValue(volumeKg)}
-          unit={unitLabel}
-        />
-      </View>
+    <View className="flex-row flex-wrap gap-2">
+      <StatTile
+        label={t('history.detail.duration')}
+        value={totalSec > 0 && status !== 'in_progress' ? formatClock(totalSec) : NO_VALUE}
+        className="flex-auto"
+      />
+      <StatTile
+        label={t('history.detail.sets')}
+        value={formatNumber(setCount)}
+        className="flex-auto"
+      />
+      <StatTile
+        label={t('history.detail.volume')}
+        value={formatVolumeValue(volumeKg)}
+        unit={unitLabel}
+        className="flex-auto"
+      />
     </View>
   );
 }

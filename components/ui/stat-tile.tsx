@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from './card';
+import { mergeClassNames } from './class-names';
 import { Text } from './text';
 import type { ColorName } from './theme';
 
@@ -10,12 +11,20 @@ interface StatTileProps {
   unit?: string;
   note?: string;
   noteColor?: ColorName;
+  className?: string;
 }
 
 /** Shares a `flex-row` equally with its siblings. */
-export function StatTile({ label, value, unit, note, noteColor = 'muted' }: StatTileProps) {
+export function StatTile({
+  label,
+  value,
+  unit,
+  note,
+  noteColor = 'muted',
+  className,
+}: StatTileProps) {
   return (
-    <Card accessible className="flex-1 gap-0.5 p-3.5">
+    <Card accessible className={mergeClassNames('flex-1 gap-0.5 p-3.5', className)}>
       <Text variant="label" color="muted">
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { buildLoggedSession } from '@/dev/testing/logged-sessions';
 import { buildPlanEntry } from '@/dev/testing/row-builders';
 
 import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import {
   chooseSessionAction,
   getPastDate,
@@ -13,7 +13,11 @@ import {
   pushHistory,
   selectHistoryTab,
 } from '../support/history-steps';
+import { test } from '../support/session-steps';
 import type { TestCatalog } from '../support/test-catalog';
+
+/** The sample history's sets arrive over several pages of the first sync. */
+const SAMPLE_SYNC_OPTIONS = { timeout: 45_000 };
 
 const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -92,7 +96,10 @@ test('sessions', async ({ app, page, account, catalog, t, capture }) => {
   await pushHistory(account, buildVariedSessions(catalog));
   await app.open(account);
   await openHistory(app, t);
-  await expect(getSessionCards(app, 'Hotel Gym')).toBeVisible();
+  await expect(getSessionCards(app, 'Full Body')).toContainText(
+    t('common.setCount', { count: 6 }),
+    SAMPLE_SYNC_OPTIONS,
+  );
   await capture('history-sessions');
   await scrollToTop(getSessionCards(app, 'Full Body'));
   await capture('history-sessions-list');
@@ -153,11 +160,23 @@ test('session detail', async ({ app, page, account, catalog, t, capture }) => {
   await capture('history-detail-deleted');
 });
 
+test('the session running on this device', async ({ app, session, t, capture }) => {
+  const workout = await session.openAndStart({ 'barbell-back-squat': { restSec: 0 } });
+  await app.getButton(t('session.setDone')).tap();
+  await session.chooseEnd(t('session.end.leave'));
+  await openHistory(app, t);
+  await getSessionCards(app, workout.name).tap();
+  await expect(app.getText(t('history.detail.runningHere'))).toBeVisible();
+  await capture('history-detail-running');
+});
+
 test('progress and records', async ({ app, page, account, t, capture }) => {
   await account.copySampleHistory();
   await app.open(account);
   await openHistory(app, t, 'progress');
-  await expect(page.getByRole('img', { name: t('common.muscles.quads') })).toBeVisible();
+  await expect(page.getByRole('img', { name: t('common.muscles.quads') })).toBeVisible(
+    SAMPLE_SYNC_OPTIONS,
+  );
   await capture('history-progress');
   await scrollToTop(app.getText(t('progress.weekly.title')));
   await capture('history-progress-weekly');
