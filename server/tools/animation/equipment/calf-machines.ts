@@ -3,11 +3,12 @@ import { toWorldPoint } from '../math/frame.ts';
 import { add, getDirection, moveAlong, projectToFloor, type Vector } from '../math/vector.ts';
 import { TOE_HEIGHT } from '../rig/dimensions.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
-import { createBox, createSeat } from './benches.ts';
-import { createWeightStack } from './cables.ts';
+import { createSeat } from './benches.ts';
 import { createPlate } from './free-weights.ts';
+import { createShoulderPads } from './machine-parts.ts';
 import { createLever, createPair, createRod, createRoller, createTube } from './parts.ts';
-import { createShoulderPads } from './squat-machines.ts';
+import { createBox } from './surfaces.ts';
+import { createWeightStack } from './weight-stack.ts';
 
 /** A step whose rear edge lies just behind the balls of the feet. */
 export function createCalfStep({ center: { toe } }: Skeleton): Parts {

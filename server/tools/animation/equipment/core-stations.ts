@@ -3,7 +3,7 @@ import { toWorldPoint } from '../math/frame.ts';
 import { add, projectToFloor, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createBackPad, createSeatWithBack } from './benches.ts';
-import { createWeightStack } from './cables.ts';
+import { createFloorRail } from './machine-parts.ts';
 import {
   createLever,
   createPad,
@@ -13,7 +13,7 @@ import {
   createRoller,
   createTube,
 } from './parts.ts';
-import { createFloorRail, getStackLift } from './pull-machines.ts';
+import { createWeightStack, getStackLift } from './weight-stack.ts';
 
 const CRUNCH_LEVER_X = -0.36;
 

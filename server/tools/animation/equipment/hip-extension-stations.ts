@@ -1,9 +1,10 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { add, projectToFloor, type Vector } from '../math/vector.ts';
+import { add, projectToFloor, scale, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
-import { createBackPad, createBox, createMat } from './benches.ts';
+import { createBackPad } from './benches.ts';
 import { createPlate } from './free-weights.ts';
+import { createFloorRail, createFootPlate } from './machine-parts.ts';
 import {
   createLever,
   createPad,
@@ -13,6 +14,7 @@ import {
   createRoller,
   createTube,
 } from './parts.ts';
+import { createBox, createMat } from './surfaces.ts';
 
 /** The back pad, the hip roller and the loaded arm turn about `pivot`. The hands hold the roller's axle. */
 export function createHipThrustMachine(
@@ -88,5 +90,28 @@ export function createGluteHamDeveloper({ center: { ankle } }: Skeleton): Parts 
     [0.026, 0.5].map((height) =>
       createTube([projectToFloor(plateMount, height), projectToFloor(thighPad, height)]),
     ),
+  ];
+}
+
+/** A 45 degree bench, fitted to straight legs. */
+export function createBackExtensionBench(start: Skeleton): Parts {
+  const { thigh } = start.left.bones;
+  const getPoint = (y: number, z: number) => toWorldPoint(thigh, [-thigh.origin[0], y, z]);
+  const [beamTop, beamBottom] = [getPoint(-0.2, 0.18), getPoint(-0.98, 0.18)];
+  const ankleRoller = getPoint(-0.76, -0.085);
+  const frontFoot = add(projectToFloor(beamTop, 0.026), [0, 0, 0.12]);
+  return [
+    createPad(getPoint(-0.33, 0.088), getPoint(-0.07, 0.088), {
+      normal: scale(thigh.z, -1),
+      width: 0.44,
+      thickness: 0.08,
+    }),
+    createTube([frontFoot, beamTop, beamBottom]),
+    createTube([add(frontFoot, [-0.3, 0, 0]), add(frontFoot, [0.3, 0, 0])]),
+    createPost(beamBottom),
+    createFloorRail(beamBottom[2], frontFoot[2]),
+    createRoller(ankleRoller, { radius: 0.05 }),
+    createTube([ankleRoller, getPoint(-0.76, 0.18)], 0.018),
+    createFootPlate(start, { width: 0.42, length: 0.32 }),
   ];
 }

@@ -1,9 +1,9 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { add, getDistance, type Vector } from '../math/vector.ts';
+import { add, getDistance, withX, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
-import { createBox, createSeatWithBack } from './benches.ts';
-import { createWeightStack } from './cables.ts';
+import { createSeatWithBack } from './benches.ts';
+import { createSideHandles } from './machine-parts.ts';
 import {
   createLever,
   createPad,
@@ -12,15 +12,14 @@ import {
   createRoller,
   createTube,
 } from './parts.ts';
-import { createSideHandles } from './seated-leg-machines.ts';
+import { createBox } from './surfaces.ts';
+import { createWeightStack } from './weight-stack.ts';
 
 const POST_X = -0.27;
 const LEVER_X = -0.23;
 /** Roller centres in the shin's frame. */
 const ROLLER_IN_FRONT: Vector = [0, -0.34, 0.085];
 const ROLLER_BEHIND: Vector = [0, -0.35, -0.085];
-
-const withX = ([, y, z]: Vector, x: number): Vector => [x, y, z];
 
 /** The lever pivots on the knees' axis, and its roller rides on both lower legs. */
 function createKneeLever({ left }: Skeleton, start: Skeleton, rollerInShin: Vector): Parts {

@@ -11,10 +11,10 @@ import {
 import { TOE_HEIGHT } from '../rig/dimensions.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createBackPad, createSeatWithBack } from './benches.ts';
-import { createWeightStack } from './cables.ts';
 import { createPlate } from './free-weights.ts';
+import { createSideHandles } from './machine-parts.ts';
 import { createDisc, createPad, createPair, createPost, createRod, createTube } from './parts.ts';
-import { createSideHandles } from './seated-leg-machines.ts';
+import { createWeightStack } from './weight-stack.ts';
 
 export const SLED_DIRECTION = normalize([0, 1, 1]);
 /** The `surfaceTilt` of each machine's foot plate. */

@@ -1,8 +1,10 @@
 import type { Material, Parts, Primitive } from '../body/primitive.ts';
 import { mirrorX, moveAlong, normalize, projectToFloor, type Vector } from '../math/vector.ts';
+import type { BodySide } from '../rig/skeleton.ts';
 
 export const X_AXIS: Vector = [1, 0, 0];
 const TUBE_RADIUS = 0.026;
+const CABLE_RADIUS = 0.005;
 
 export function createRod(
   start: Vector,
@@ -102,4 +104,14 @@ export function createLever(pivot: Vector, points: readonly Vector[], axis = X_A
 /** Builds the left copy and the right copy; `mirror` takes a point given for the left side. */
 export function createPair(createSide: (mirror: (point: Vector) => Vector) => Parts): Parts {
   return [1, -1].map((sign) => createSide((point) => mirrorX(point, sign)));
+}
+
+export const createCable = (points: readonly Vector[]) => createTube(points, CABLE_RADIUS, 'cable');
+
+/** The ends of a handle that runs through the fist and turns with it. */
+export function getHandleEnds(
+  { grip, bones }: BodySide,
+  halfLength: number,
+): [thumbEnd: Vector, heelEnd: Vector] {
+  return [moveAlong(grip, bones.hand.z, halfLength), moveAlong(grip, bones.hand.z, -halfLength)];
 }

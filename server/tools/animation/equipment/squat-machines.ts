@@ -1,57 +1,15 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import {
-  add,
-  getDirection,
-  moveAlong,
-  projectToFloor,
-  scale,
-  type Vector,
-} from '../math/vector.ts';
-import type { ArmPose } from '../rig/pose.ts';
+import { add, getDirection, moveAlong, projectToFloor, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createBackPad } from './benches.ts';
 import { createPlate } from './free-weights.ts';
-import {
-  createDisc,
-  createLever,
-  createPad,
-  createPair,
-  createPost,
-  createRod,
-  createTube,
-} from './parts.ts';
-import { createFootPlate } from './stations.ts';
+import { createFootPlate, createShoulderPads } from './machine-parts.ts';
+import { createDisc, createLever, createPair, createPost, createRod, createTube } from './parts.ts';
 
 export const PENDULUM_PIVOT: Vector = [0, 0.7, 1];
 const RAIL_X = 0.2;
 const PENDULUM_ARM_X = -0.42;
-
-/** Holds the handles of `createShoulderPads`. */
-export const HANDS_ON_SHOULDER_PADS: ArmPose = {
-  space: 'chest',
-  hand: [0.23, 0.33, 0.2],
-  elbowDirection: [0.3, -1, 0.2],
-  thumb: [0, 0, -1],
-};
-
-export function createShoulderPads({ chest }: Skeleton): Parts {
-  return createPair((mirror) => {
-    const getPoint = (x: number, y: number, z: number) => toWorldPoint(chest, mirror([x, y, z]));
-    return [
-      createPad(getPoint(0.155, 0.28, -0.13), getPoint(0.155, 0.28, 0.1), {
-        normal: scale(chest.y, -1),
-        width: 0.11,
-        thickness: 0.08,
-      }),
-      createTube(
-        [getPoint(0.17, 0.33, 0.08), getPoint(0.23, 0.33, 0.13), getPoint(0.23, 0.33, 0.27)],
-        0.015,
-        'steel',
-      ),
-    ];
-  });
-}
 
 /** The back pad, shoulder pads and frame that move with the torso. */
 function createCarriage(skeleton: Skeleton): Parts {

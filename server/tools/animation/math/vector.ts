@@ -21,6 +21,7 @@ export const getDirection = (from: Vector, to: Vector) => normalize(subtract(to,
 export const moveAlong = (point: Vector, direction: Vector, distance: number) =>
   add(point, scale(direction, distance));
 export const mirrorX = (a: Vector, sign: number): Vector => [a[0] * sign, a[1], a[2]];
+export const withX = ([, y, z]: Vector, x: number): Vector => [x, y, z];
 export const projectToFloor = (a: Vector, height = 0): Vector => [a[0], height, a[2]];
 
 export const mix = (from: number, to: number, fraction: number) => from + (to - from) * fraction;

@@ -1,5 +1,5 @@
-import { createBackExtensionBench } from '../equipment/back-stations.ts';
-import { createMat } from '../equipment/benches.ts';
+import { createBackExtensionBench } from '../equipment/hip-extension-stations.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { lieOnFront } from '../rig/stances.ts';
 

@@ -8,7 +8,8 @@ import { getDirection } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';
-import { FRONT_RACK, HANDS_TOGETHER, SQUAT_STANCE } from './shared/leg-training.ts';
+import { FRONT_RACK, HANDS_TOGETHER } from './shared/arm-positions.ts';
+import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
 const CLEAN_STANCE = { footX: 0.14, toeOut: 12 };
 /** Three frames, so that every keyframe is shown. */

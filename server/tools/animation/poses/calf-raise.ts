@@ -4,15 +4,15 @@ import {
   createStandingCalfMachine,
 } from '../equipment/calf-machines.ts';
 import { holdDumbbells } from '../equipment/free-weights.ts';
-import { HANDS_ON_SHOULDER_PADS } from '../equipment/squat-machines.ts';
-import { createSmithMachine } from '../equipment/stations.ts';
-import { createWall } from '../equipment/wall.ts';
+import { HANDS_ON_SHOULDER_PADS } from '../equipment/machine-parts.ts';
+import { createSmithMachine } from '../equipment/racks.ts';
+import { createWall } from '../equipment/surfaces.ts';
 import { mix, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { HIP_IN_PELVIS } from '../rig/dimensions.ts';
 import type { Pose } from '../rig/pose.ts';
 import { BACK_RACK, HANDS_ON_HIPS, sit } from '../rig/stances.ts';
-import { DUMBBELLS_AT_SIDES } from './shared/leg-training.ts';
+import { DUMBBELLS_AT_SIDES } from './shared/arm-positions.ts';
 import { getPlantedAnkle, getStraightLegTravel } from './shared/placement.ts';
 
 const STEP_HEIGHT = 0.13;

@@ -1,12 +1,12 @@
 import { createBench } from '../equipment/benches.ts';
-import { createDualCables } from '../equipment/dual-cables.ts';
+import { createDualCables } from '../equipment/cable-stations.ts';
+import { createPecDeck } from '../equipment/fly-machines.ts';
 import { holdDumbbells } from '../equipment/free-weights.ts';
-import { createPecDeck } from '../equipment/chest-shoulder-stations.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose } from '../rig/pose.ts';
 import { lieOnBench, sit } from '../rig/stances.ts';
 import { createHorizontalSweep } from './shared/hand-path.ts';
-import { STAGGERED_STANCE } from './shared/supported-stances.ts';
+import { STAGGERED_STANCE } from './shared/standing-stances.ts';
 
 const FLY_HIGHLIGHT = { secondary: ['front_deltoid'] } as const;
 /** Soft elbows that point outward, and palms that face each other at `abduction` 0. */

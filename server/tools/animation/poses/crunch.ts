@@ -1,10 +1,12 @@
-import { createBench, createMat } from '../equipment/benches.ts';
-import { attachRope, createCableStation } from '../equipment/cables.ts';
+import { createBench } from '../equipment/benches.ts';
+import { attachRope } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import { createCrunchMachine } from '../equipment/core-stations.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, LegPose, Pose } from '../rig/pose.ts';
 import { kneel, lieOnBack, lieOnBench, sit } from '../rig/stances.ts';
-import { createSupineMat, SUPINE_WITH_BENT_KNEES } from './shared/core-training.ts';
+import { createSupineMat, SUPINE_WITH_BENT_KNEES } from './shared/supported-stances.ts';
 
 const SUPINE_CAMERA = { yaw: 60, pitch: 28 };
 const HANDS_BEHIND_EARS: ArmPose = {

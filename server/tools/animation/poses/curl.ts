@@ -1,18 +1,17 @@
+import { createBandUnderFeet } from '../equipment/bands.ts';
 import {
   attachBar,
   attachLeftHandle,
   attachRope,
-  createBand,
-  createCableStation,
   type CreateAttachment,
-} from '../equipment/cables.ts';
+} from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import { createBarbell, createEzBar, holdDumbbells } from '../equipment/free-weights.ts';
-import { add, projectToFloor } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { HANDS_ON_HIPS, OVERHAND, stand, UNDERHAND } from '../rig/stances.ts';
 import { createArmArc, type ArmArc } from './shared/arm-path.ts';
-import { STAGGERED_STANCE } from './shared/supported-stances.ts';
+import { STAGGERED_STANCE } from './shared/standing-stances.ts';
 
 const UNDERHAND_CURL: ArmArc = {
   gripX: 0.23,
@@ -45,14 +44,6 @@ function createCableCurl(arc: ArmArc, attach: CreateAttachment): Animation {
 
 const holdBarbell = ({ center }: Skeleton) => createBarbell(center.grip, 0.14);
 
-/** The band passes under both arches and comes up outside the feet. */
-function createBandUnderFeet({ left, right }: Skeleton) {
-  const arches = [left, right].map(({ ankle, sign }) =>
-    add(projectToFloor(ankle, 0.008), [0.065 * sign, 0, 0.07]),
-  );
-  return createBand([left.grip, ...arches, right.grip]);
-}
-
 export const animations: AnimationSet = {
   'dumbbell-curl': {
     camera: { yaw: 34 },
@@ -72,7 +63,6 @@ export const animations: AnimationSet = {
     thumbnailProgress: 0.7,
     equipment: holdDumbbells,
   },
-
   'cross-body-hammer-curl': {
     camera: { yaw: 14 },
     motion: [

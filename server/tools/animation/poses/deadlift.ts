@@ -4,9 +4,11 @@ import {
   createTrapBar,
   FULL_PLATE_RADIUS,
 } from '../equipment/free-weights.ts';
+import { createSafetyPins } from '../equipment/racks.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';
-import { HANDS_TOGETHER } from './shared/leg-training.ts';
+import { HANDS_TOGETHER } from './shared/arm-positions.ts';
+import { LOCKOUT } from './shared/standing-stances.ts';
 
 const SUMO_STANCE = stand({ footX: 0.43, toeOut: 40 });
 const TRAP_BAR_STANCE = stand({ footX: 0.14, toeOut: 8 });
@@ -14,6 +16,25 @@ const KETTLEBELL_STANCE = stand({ footX: 0.24, toeOut: 18 });
 const KETTLEBELL_HANDLE_HEIGHT = 0.26;
 
 export const animations: AnimationSet = {
+  // Anchoring the grip sets the bar path directly; the hips follow from the torso's pitch.
+  'barbell-deadlift': {
+    camera: { yaw: 132, pitch: 14 },
+    motion: [
+      {
+        ...LOCKOUT,
+        anchor: 'grip',
+        position: [0, FULL_PLATE_RADIUS, 0.1],
+        pitch: 70,
+        neckFlexion: -18,
+        arms: { ...LOCKOUT.arms, flexion: -5 },
+      },
+      { position: [0, 0.53, 0.095], pitch: 57, neckFlexion: -12, arms: { flexion: -6 } },
+      LOCKOUT,
+    ],
+    durationMs: 1100,
+    thumbnailProgress: 0.35,
+    equipment: ({ center }) => createBarbell(center.grip),
+  },
   'sumo-deadlift': {
     camera: { yaw: 32, pitch: 10 },
     motion: [
@@ -67,5 +88,22 @@ export const animations: AnimationSet = {
     durationMs: 1100,
     thumbnailProgress: 0.2,
     equipment: ({ center }) => createKettlebell(center.grip),
+  },
+  'rack-pull': {
+    camera: { yaw: 128, pitch: 16 },
+    motion: [
+      {
+        ...LOCKOUT,
+        anchor: 'grip',
+        position: [0, 0.52, 0.1],
+        pitch: 57,
+        neckFlexion: -12,
+        arms: { ...LOCKOUT.arms, flexion: -6 },
+      },
+      { position: [0, 0.715, 0.1], pitch: 32, neckFlexion: -6, arms: { flexion: -1 } },
+      LOCKOUT,
+    ],
+    thumbnailProgress: 0.15,
+    equipment: ({ center }, start) => [createBarbell(center.grip), createSafetyPins(start)],
   },
 };

@@ -1,18 +1,17 @@
-import { createSeatedDipMachine, DIP_MACHINE_PIVOT } from '../equipment/arm-machines.ts';
+import { createAssistMachine } from '../equipment/assist-machine.ts';
 import { createFlatBench } from '../equipment/benches.ts';
-import { createAssistMachine } from '../equipment/pull-machines.ts';
-import { createDipBars } from '../equipment/stations.ts';
+import { createSeatedDipMachine, DIP_MACHINE_PIVOT } from '../equipment/dip-machine.ts';
+import { createDipBars } from '../equipment/racks.ts';
 import { add, getArcPoint, mix, type Vector } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { ArmPose } from '../rig/pose.ts';
 import { BENCH_HEIGHT, sit } from '../rig/stances.ts';
+import { PRESS_HIGHLIGHT, TRICEPS_PRESS_HIGHLIGHT } from './shared/highlights.ts';
 import { KNEELING_ON_PAD } from './shared/supported-stances.ts';
 
 const BAR_GRIP: Vector = [0.28, 1.15, 0];
 /** Height of the shoulders above the hands when the arms are straight. */
 const LOCKOUT_HEIGHT = 0.612;
-const DIP_HIGHLIGHT = { secondary: ['chest', 'front_deltoid'] } as const;
-const CHEST_DIP_HIGHLIGHT = { secondary: ['triceps', 'front_deltoid'] } as const;
 
 const holdHandles = (hand: Vector, elbowFlare: number): ArmPose => ({
   hand,
@@ -35,7 +34,7 @@ export const animations: AnimationSet = {
       { position: getShouldersAboveBars(0.385, 0.14), pitch: 14 },
     ],
     thumbnailProgress: 0.8,
-    highlight: DIP_HIGHLIGHT,
+    highlight: TRICEPS_PRESS_HIGHLIGHT,
     equipment: () => createDipBars(BAR_GRIP),
   },
   'chest-dip': {
@@ -52,7 +51,7 @@ export const animations: AnimationSet = {
       { position: getShouldersAboveBars(0.31, 0.2), pitch: 38, neckFlexion: -16 },
     ],
     thumbnailProgress: 0.7,
-    highlight: CHEST_DIP_HIGHLIGHT,
+    highlight: PRESS_HIGHLIGHT,
     equipment: () => createDipBars(BAR_GRIP),
   },
   'assisted-dip': {
@@ -67,7 +66,7 @@ export const animations: AnimationSet = {
       { position: [0, 0.75, -0.04], pitch: 30, neckFlexion: -12 },
     ],
     thumbnailProgress: 0.7,
-    highlight: CHEST_DIP_HIGHLIGHT,
+    highlight: PRESS_HIGHLIGHT,
     equipment: (skeleton, start) => createAssistMachine(skeleton, start, [0, 0, 1]),
   },
   'bench-dip': {
@@ -84,7 +83,7 @@ export const animations: AnimationSet = {
       { position: [0, 0.82, 0.12], pitch: -2, neckFlexion: 0 },
     ],
     thumbnailProgress: 0.8,
-    highlight: DIP_HIGHLIGHT,
+    highlight: TRICEPS_PRESS_HIGHLIGHT,
     equipment: () => createFlatBench([-0.52, 0, -0.135], [0.52, 0, -0.135]),
   },
   'seated-dip-machine': {
@@ -99,7 +98,7 @@ export const animations: AnimationSet = {
       ),
     }),
     thumbnailProgress: 0.3,
-    highlight: DIP_HIGHLIGHT,
+    highlight: TRICEPS_PRESS_HIGHLIGHT,
     equipment: createSeatedDipMachine,
   },
 };

@@ -1,5 +1,5 @@
 import { createCaptainsChair } from '../equipment/core-stations.ts';
-import { createPullUpBar } from '../equipment/stations.ts';
+import { createPullUpBar } from '../equipment/racks.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { hang, PULL_UP_BAR_HEIGHT } from '../rig/stances.ts';

@@ -1,36 +1,14 @@
-import { attachRope, createCableStation } from '../equipment/cables.ts';
-import {
-  createBarbell,
-  FULL_PLATE_RADIUS,
-  holdDumbbell,
-  holdDumbbells,
-} from '../equipment/free-weights.ts';
+import { attachRope } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
+import { createBarbell, holdDumbbell, holdDumbbells } from '../equipment/free-weights.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { ARMS_HANGING, BACK_RACK, HANDS_ON_HIPS, hinge, OVERHAND, stand } from '../rig/stances.ts';
-import { HANDS_TOGETHER, LOCKOUT } from './shared/leg-training.ts';
+import { HANDS_TOGETHER } from './shared/arm-positions.ts';
+import { LOCKOUT } from './shared/standing-stances.ts';
 
 const PULL_THROUGH_STANCE = { footX: 0.27, toeOut: 16 };
 
 export const animations: AnimationSet = {
-  // Anchoring the grip sets the bar path directly; the hips follow from the torso's pitch.
-  'barbell-deadlift': {
-    camera: { yaw: 132, pitch: 14 },
-    motion: [
-      {
-        ...LOCKOUT,
-        anchor: 'grip',
-        position: [0, FULL_PLATE_RADIUS, 0.1],
-        pitch: 70,
-        neckFlexion: -18,
-        arms: { ...LOCKOUT.arms, flexion: -5 },
-      },
-      { position: [0, 0.53, 0.095], pitch: 57, neckFlexion: -12, arms: { flexion: -6 } },
-      LOCKOUT,
-    ],
-    durationMs: 1100,
-    thumbnailProgress: 0.35,
-    equipment: ({ center }) => createBarbell(center.grip),
-  },
   'barbell-romanian-deadlift': {
     camera: { yaw: 128, pitch: 12 },
     motion: [

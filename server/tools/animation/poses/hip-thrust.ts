@@ -1,7 +1,8 @@
-import { createFlatBench, createMat } from '../equipment/benches.ts';
+import { createFlatBench } from '../equipment/benches.ts';
 import { createBarbell } from '../equipment/free-weights.ts';
 import { createHipThrustMachine } from '../equipment/hip-extension-stations.ts';
 import { createRoller } from '../equipment/parts.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import { mix, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';

@@ -1,11 +1,11 @@
-import { createAnchoredBand } from '../equipment/back-stations.ts';
+import { createAnchoredBand } from '../equipment/bands.ts';
 import {
   attachBar,
   attachDoubleHandle,
   attachLeftHandle,
   type CreateAttachment,
-} from '../equipment/cables.ts';
-import { createCableRowStation, createRowMachine, ROW_PIVOT } from '../equipment/pull-machines.ts';
+} from '../equipment/cable-attachments.ts';
+import { createCableRowStation, createRowMachine, ROW_PIVOT } from '../equipment/row-machines.ts';
 import { add, getArcPoint, mix, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';

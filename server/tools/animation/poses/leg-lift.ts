@@ -1,5 +1,6 @@
-import { createMat } from '../equipment/benches.ts';
-import { attachLeftAnkleCuff, createCableStation } from '../equipment/cables.ts';
+import { attachLeftAnkleCuff } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { HANDS_ON_HIPS, kneel, lieOnSide } from '../rig/stances.ts';
 

@@ -1,10 +1,10 @@
+import { createHipMachine } from '../equipment/hip-machine.ts';
 import {
   createLegExtensionMachine,
   createLyingLegCurlMachine,
   createSeatedLegCurlMachine,
   createStandingLegCurlMachine,
 } from '../equipment/knee-machines.ts';
-import { createHipMachine } from '../equipment/seated-leg-machines.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { sit } from '../rig/stances.ts';

@@ -1,12 +1,12 @@
 import type { Parts } from '../body/primitive.ts';
-import { createMat } from '../equipment/benches.ts';
 import { createBarbell, holdDumbbells } from '../equipment/free-weights.ts';
 import { createRod } from '../equipment/parts.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, LegPose, Pose, Side } from '../rig/pose.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { BACK_RACK, HANDS_AT_CHEST, HANDS_ON_HIPS, stand } from '../rig/stances.ts';
-import { DUMBBELLS_AT_SIDES } from './shared/leg-training.ts';
+import { DUMBBELLS_AT_SIDES } from './shared/arm-positions.ts';
 
 const FOOT_X = 0.11;
 const STRIDE = 0.88;

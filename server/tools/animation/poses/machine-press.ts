@@ -1,9 +1,10 @@
-import { createPressMachine } from '../equipment/chest-shoulder-stations.ts';
+import { createPressMachine } from '../equipment/press-machine.ts';
 import type { Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { lieOnBench } from '../rig/stances.ts';
+import { createLeverPress, type PressPath } from './shared/hand-path.ts';
 import { OVERHEAD_PRESS_HIGHLIGHT, PRESS_HIGHLIGHT } from './shared/highlights.ts';
-import { createLeverPress, getChestPoint, type PressPath } from './shared/hand-path.ts';
+import { getChestPoint } from './shared/placement.ts';
 
 const LEVER_LENGTH = 0.8;
 

@@ -1,7 +1,7 @@
+import { HANDS_ON_SHOULDER_PADS } from '../equipment/machine-parts.ts';
 import {
   createHackSquatMachine,
   createPendulumSquatMachine,
-  HANDS_ON_SHOULDER_PADS,
   PENDULUM_PIVOT,
 } from '../equipment/squat-machines.ts';
 import { pitchFrame, toWorldPoint, translateFrame, WORLD } from '../math/frame.ts';

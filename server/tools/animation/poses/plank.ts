@@ -1,10 +1,10 @@
-import { createMat } from '../equipment/benches.ts';
 import { createAbWheel } from '../equipment/free-weights.ts';
+import { createMat } from '../equipment/surfaces.ts';
 import { mix } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { HANDS_ON_HIPS, kneel, OVERHAND } from '../rig/stances.ts';
-import { solvePose, STRAIGHT_ARM_LENGTH } from './shared/hand-path.ts';
+import { solvePose, STRAIGHT_ARM_LENGTH } from './shared/placement.ts';
 
 const HOLD_MS = 2500;
 const ELBOW_HEIGHT = 0.042;

@@ -1,7 +1,6 @@
-import { createParallelHandles } from '../equipment/back-stations.ts';
+import { createAssistMachine } from '../equipment/assist-machine.ts';
 import { X_AXIS } from '../equipment/parts.ts';
-import { createAssistMachine } from '../equipment/pull-machines.ts';
-import { createPullUpBar } from '../equipment/stations.ts';
+import { createParallelHandles, createPullUpBar } from '../equipment/racks.ts';
 import { WORLD } from '../math/frame.ts';
 import type { Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';

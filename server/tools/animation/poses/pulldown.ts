@@ -2,14 +2,14 @@ import {
   attachBar,
   attachDoubleHandle,
   attachLeftHandle,
-  createCableStation,
   type CreateAttachment,
-} from '../equipment/cables.ts';
+} from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import {
   createPulldownMachine,
   createPulldownStation,
   PULLDOWN_PIVOT,
-} from '../equipment/pull-machines.ts';
+} from '../equipment/pulldown-machines.ts';
 import { add, getArcPoint, mix, mixVectors, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';

@@ -1,11 +1,11 @@
-import { createAnchoredBand } from '../equipment/back-stations.ts';
+import { createAnchoredBand } from '../equipment/bands.ts';
 import {
   attachBar,
   attachLeftHandle,
   attachRope,
-  createCableStation,
   type CreateAttachment,
-} from '../equipment/cables.ts';
+} from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
 import { HANDS_ON_HIPS, hinge, OVERHAND } from '../rig/stances.ts';

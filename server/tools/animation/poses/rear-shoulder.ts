@@ -1,12 +1,8 @@
-import {
-  attachLeftHandle,
-  attachRope,
-  createBand,
-  createCableStation,
-} from '../equipment/cables.ts';
-import { createDualCables } from '../equipment/dual-cables.ts';
+import { createBand } from '../equipment/bands.ts';
+import { attachLeftHandle, attachRope } from '../equipment/cable-attachments.ts';
+import { createCableStation, createDualCables } from '../equipment/cable-stations.ts';
+import { createReverseFlyMachine } from '../equipment/fly-machines.ts';
 import { holdDumbbells } from '../equipment/free-weights.ts';
-import { createReverseFlyMachine } from '../equipment/chest-shoulder-stations.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { HANDS_ON_HIPS, hinge, OVERHAND, sit, stand } from '../rig/stances.ts';
 import { createHorizontalSweep } from './shared/hand-path.ts';

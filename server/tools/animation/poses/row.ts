@@ -1,6 +1,7 @@
-import { createLandmineRow, createProneInclineBench } from '../equipment/back-stations.ts';
+import { createProneInclineBench } from '../equipment/benches.ts';
 import { createBarbell, createDumbbell, FULL_PLATE_RADIUS } from '../equipment/free-weights.ts';
-import { createPullUpBar } from '../equipment/stations.ts';
+import { createLandmineRow } from '../equipment/landmine.ts';
+import { createPullUpBar } from '../equipment/racks.ts';
 import { add, getArcPoint, mix, type Vector } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';

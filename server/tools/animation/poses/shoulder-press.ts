@@ -1,14 +1,14 @@
 import { createBench } from '../equipment/benches.ts';
 import { createBarbell, holdDumbbells } from '../equipment/free-weights.ts';
-import { createPressRack } from '../equipment/chest-shoulder-stations.ts';
-import { createSmithMachine } from '../equipment/stations.ts';
+import { createPressRack, createSmithMachine } from '../equipment/racks.ts';
 import { cosDegrees, mix, mixVectors, sinDegrees, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { lieOnBench, stand } from '../rig/stances.ts';
+import { createPressMotion } from './shared/hand-path.ts';
 import { OVERHEAD_PRESS_HIGHLIGHT } from './shared/highlights.ts';
-import { createPressMotion, getChestPoint, getLockoutHand } from './shared/hand-path.ts';
+import { getChestPoint, getLockoutHand } from './shared/placement.ts';
 
 const UPRIGHT_INCLINE = 85;
 const SEATED = lieOnBench(UPRIGHT_INCLINE);

@@ -1,7 +1,8 @@
 import { createFlatBench } from '../equipment/benches.ts';
-import { attachBar, attachLeftHandle, createCableStation } from '../equipment/cables.ts';
+import { attachBar, attachLeftHandle } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import { createPlate, holdDumbbells } from '../equipment/free-weights.ts';
-import { createLateralRaiseMachine } from '../equipment/chest-shoulder-stations.ts';
+import { createLateralRaiseMachine } from '../equipment/lateral-raise-machine.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';
 import { HANDS_ON_HIPS, OVERHAND, sit, stand } from '../rig/stances.ts';

@@ -1,5 +1,5 @@
 import { createBarbell, holdDumbbells } from '../equipment/free-weights.ts';
-import { createSmithMachine } from '../equipment/stations.ts';
+import { createSmithMachine } from '../equipment/racks.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose } from '../rig/pose.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';

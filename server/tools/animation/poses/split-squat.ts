@@ -1,8 +1,9 @@
-import { createBox, createFlatBench } from '../equipment/benches.ts';
+import { createFlatBench } from '../equipment/benches.ts';
 import { holdDumbbells } from '../equipment/free-weights.ts';
+import { createBox } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { HANDS_ON_HIPS } from '../rig/stances.ts';
-import { DUMBBELLS_AT_SIDES } from './shared/leg-training.ts';
+import { DUMBBELLS_AT_SIDES } from './shared/arm-positions.ts';
 
 const BOX_HEIGHT = 0.42;
 

@@ -1,6 +1,6 @@
-import { createBox } from '../equipment/benches.ts';
 import { createBarbell, createDumbbell, holdDumbbells } from '../equipment/free-weights.ts';
-import { createSmithMachine } from '../equipment/stations.ts';
+import { createSmithMachine } from '../equipment/racks.ts';
+import { createBox } from '../equipment/surfaces.ts';
 import { toWorldPoint } from '../math/frame.ts';
 import { add, mix } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
@@ -11,9 +11,9 @@ import {
   DUMBBELLS_AT_SIDES,
   FRONT_RACK,
   HANDS_TOGETHER,
-  SQUAT_STANCE,
-} from './shared/leg-training.ts';
+} from './shared/arm-positions.ts';
 import { anchorChestPoint } from './shared/placement.ts';
+import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
 const NARROW_STANCE = { footX: 0.14, toeOut: 8 };
 const BOX_STANCE = { footX: 0.26, toeOut: 24 };

@@ -1,9 +1,10 @@
-import { createDualCables, createRearAnchoredBand } from '../equipment/dual-cables.ts';
+import { createRearAnchoredBand } from '../equipment/bands.ts';
+import { createDualCables } from '../equipment/cable-stations.ts';
 import type { Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { OVERHAND } from '../rig/stances.ts';
 import { PRESS_HIGHLIGHT } from './shared/highlights.ts';
-import { STAGGERED_STANCE } from './shared/supported-stances.ts';
+import { STAGGERED_STANCE } from './shared/standing-stances.ts';
 
 /** `startHand` is in the chest frame. */
 function createStandingPress(startHand: Vector, equipment: Animation['equipment']): Animation {

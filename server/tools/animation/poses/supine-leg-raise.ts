@@ -2,7 +2,7 @@ import { cosDegrees } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { lieOnBack } from '../rig/stances.ts';
-import { createSupineMat } from './shared/core-training.ts';
+import { createSupineMat } from './shared/supported-stances.ts';
 
 const ON_MAT = { camera: { yaw: 74, pitch: 28 }, equipment: createSupineMat };
 const PALMS_BESIDE_HIPS: Pose = {

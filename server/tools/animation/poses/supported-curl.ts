@@ -1,7 +1,6 @@
-import { createElbowMachine, createPreacherBench } from '../equipment/arm-machines.ts';
-import { createProneInclineBench } from '../equipment/back-stations.ts';
-import { createBench, createFlatBench } from '../equipment/benches.ts';
+import { createBench, createFlatBench, createProneInclineBench } from '../equipment/benches.ts';
 import { createEzBar, holdDumbbell, holdDumbbells } from '../equipment/free-weights.ts';
+import { createElbowMachine, createPreacherBench } from '../equipment/preacher-stations.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
 import { lieOnBench, sit, UNDERHAND } from '../rig/stances.ts';

@@ -1,22 +1,23 @@
-import { createElbowMachine } from '../equipment/arm-machines.ts';
 import { createBench, createFlatBench } from '../equipment/benches.ts';
-import { attachRope, createCableStation } from '../equipment/cables.ts';
+import { attachRope } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import {
   createBarbell,
   createDumbbell,
   holdDumbbell,
   holdDumbbells,
 } from '../equipment/free-weights.ts';
+import { createElbowMachine } from '../equipment/preacher-stations.ts';
 import { moveAlong, normalize, type Vector } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { lieOnBench, OVERHAND, sit } from '../rig/stances.ts';
 import { createArmArc } from './shared/arm-path.ts';
+import { STAGGERED_STANCE } from './shared/standing-stances.ts';
 import {
   AT_PREACHER_BENCH,
   createSupportBench,
   HAND_AND_KNEE_ON_BENCH,
-  STAGGERED_STANCE,
 } from './shared/supported-stances.ts';
 
 /** Both palms are under the top end, so the dumbbell hangs from them and tilts a little with the forearms. */

@@ -1,4 +1,5 @@
-import { attachBar, createCableStation } from '../equipment/cables.ts';
+import { attachBar } from '../equipment/cable-attachments.ts';
+import { createCableStation } from '../equipment/cable-stations.ts';
 import { createBarbell } from '../equipment/free-weights.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { OVERHAND, stand } from '../rig/stances.ts';

@@ -1,4 +1,4 @@
-import { createWall } from '../equipment/wall.ts';
+import { createWall } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 
 export const animations: AnimationSet = {

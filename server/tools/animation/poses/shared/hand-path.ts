@@ -1,4 +1,3 @@
-import { toWorldPoint } from '../../math/frame.ts';
 import {
   cosDegrees,
   cross,
@@ -11,30 +10,9 @@ import {
   sinDegrees,
   type Vector,
 } from '../../math/vector.ts';
-import { FOREARM_LENGTH, GRIP_OFFSET, UPPER_ARM_LENGTH } from '../../rig/dimensions.ts';
-import { resolvePose } from '../../rig/keyframes.ts';
 import type { ArmPose, Pose } from '../../rig/pose.ts';
-import { solveSkeleton, type Skeleton } from '../../rig/skeleton.ts';
 import { OVERHAND } from '../../rig/stances.ts';
-
-/** 1 mm short of full reach, so that the elbow is straight but not locked. */
-export const STRAIGHT_ARM_LENGTH = UPPER_ARM_LENGTH + FOREARM_LENGTH + GRIP_OFFSET - 0.001;
-
-export function solvePose(pose: Pose): Skeleton {
-  const resolved = resolvePose(pose);
-  return solveSkeleton({ from: resolved, to: resolved, fraction: 0 });
-}
-
-/** Converts `chestPoint` from the chest frame of `stance` to the world. */
-export const getChestPoint = (stance: Pose, chestPoint: Vector) =>
-  toWorldPoint(solvePose(stance).chest, chestPoint);
-
-/** The hand target of a straight arm that points up, at the world coordinates `x` and `z`. */
-export function getLockoutHand(stance: Pose, x: number, z: number): Vector {
-  const { shoulder } = solvePose(stance).left;
-  const horizontalOffset = getDistance(shoulder, [x, shoulder[1], z]);
-  return [x, shoulder[1] + Math.sqrt(STRAIGHT_ARM_LENGTH ** 2 - horizontalOffset ** 2), z];
-}
+import { solvePose } from './placement.ts';
 
 export interface PressPath {
   startHand: Vector;

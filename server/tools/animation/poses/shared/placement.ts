@@ -1,9 +1,21 @@
 import { pitchFrame, toWorldPoint, translateFrame, WORLD } from '../../math/frame.ts';
-import { add, dot, scale, subtract, type Vector } from '../../math/vector.ts';
-import { ANKLE_HEIGHT, SHIN_LENGTH, THIGH_LENGTH, TOE_IN_FOOT } from '../../rig/dimensions.ts';
+import { add, dot, getDistance, scale, subtract, type Vector } from '../../math/vector.ts';
+import {
+  ANKLE_HEIGHT,
+  FOREARM_LENGTH,
+  GRIP_OFFSET,
+  SHIN_LENGTH,
+  THIGH_LENGTH,
+  TOE_IN_FOOT,
+  UPPER_ARM_LENGTH,
+} from '../../rig/dimensions.ts';
+import { resolvePose } from '../../rig/keyframes.ts';
 import type { Pose } from '../../rig/pose.ts';
+import { solveSkeleton, type Skeleton } from '../../rig/skeleton.ts';
 import { solveTorso } from '../../rig/torso.ts';
 
+/** 1 mm short of full reach, so that the elbow is straight but not locked. */
+export const STRAIGHT_ARM_LENGTH = UPPER_ARM_LENGTH + FOREARM_LENGTH + GRIP_OFFSET - 0.001;
 /** 1 mm short of full reach, so that the knee is straight but not locked. */
 const STRAIGHT_LEG_LENGTH = THIGH_LENGTH + SHIN_LENGTH - 0.001;
 
@@ -29,4 +41,20 @@ export function getStraightLegTravel(
   const offset = subtract(movingJoint, fixedJoint);
   const axialOffset = dot(offset, direction);
   return Math.sqrt(axialOffset ** 2 - dot(offset, offset) + STRAIGHT_LEG_LENGTH ** 2) - axialOffset;
+}
+
+export function solvePose(pose: Pose): Skeleton {
+  const resolved = resolvePose(pose);
+  return solveSkeleton({ from: resolved, to: resolved, fraction: 0 });
+}
+
+/** Converts `chestPoint` from the chest frame of `stance` to the world. */
+export const getChestPoint = (stance: Pose, chestPoint: Vector) =>
+  toWorldPoint(solvePose(stance).chest, chestPoint);
+
+/** The hand target of a straight arm that points up, at the world coordinates `x` and `z`. */
+export function getLockoutHand(stance: Pose, x: number, z: number): Vector {
+  const { shoulder } = solvePose(stance).left;
+  const horizontalOffset = getDistance(shoulder, [x, shoulder[1], z]);
+  return [x, shoulder[1] + Math.sqrt(STRAIGHT_ARM_LENGTH ** 2 - horizontalOffset ** 2), z];
 }

@@ -1,6 +1,7 @@
 import { createFlatBench } from '../../equipment/benches.ts';
+import { createMat } from '../../equipment/surfaces.ts';
 import type { Pose } from '../../rig/pose.ts';
-import { BENCH_HEIGHT, sit } from '../../rig/stances.ts';
+import { BENCH_HEIGHT, lieOnBack, sit } from '../../rig/stances.ts';
 
 /** The right hand and knee rest on `createSupportBench()`; the left arm is free. */
 export const HAND_AND_KNEE_ON_BENCH: Pose = {
@@ -21,13 +22,6 @@ export const PRONE_ON_INCLINE: Pose = {
   legs: { foot: [0.3, 0, -0.555], toeOut: 8, heelRaise: 38 },
 };
 
-/** The right foot is in front and the left heel is raised. */
-export const STAGGERED_STANCE: Pose = {
-  position: [0, 0.895, 0],
-  leftLeg: { foot: [0.12, 0, -0.36], toeOut: 6, heelRaise: 20 },
-  rightLeg: { foot: [0.12, 0, 0.22], toeOut: 6 },
-};
-
 /** On the pad of `createAssistMachine`; `position` places the knees. */
 export const KNEELING_ON_PAD: Pose = {
   anchor: 'knee',
@@ -39,3 +33,11 @@ export const AT_PREACHER_BENCH: Pose = {
   pitch: 12,
   legs: { foot: [0.22, 0, 0.36], toeOut: 14 },
 };
+
+export const SUPINE_WITH_BENT_KNEES: Pose = {
+  ...lieOnBack(),
+  legs: { foot: [0.14, 0, 0.54], toeOut: 6 },
+};
+
+/** The mat under `lieOnBack()`. */
+export const createSupineMat = () => createMat([0, 0, -0.95], [0, 0, 0.9], 0.9);

@@ -9,16 +9,10 @@ import {
   type Vector,
 } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
-import { createBackPad, createSeat } from './benches.ts';
-import { createWeightStack } from './cables.ts';
-import { createPad, createPost, createTube } from './parts.ts';
-import {
-  createAxle,
-  createFloorRail,
-  createLeverHandles,
-  createThighRoller,
-  getStackLift,
-} from './pull-machines.ts';
+import { createSeat } from './benches.ts';
+import { createAxle, createFloorRail, createLeverHandles } from './machine-parts.ts';
+import { createPad, createTube } from './parts.ts';
+import { createWeightStack, getStackLift } from './weight-stack.ts';
 
 /** A seat and a sloped pad, fitted under the left upper arm. */
 export function createPreacherBench({ left, pelvis }: Skeleton): Parts {
@@ -54,24 +48,5 @@ export function createElbowMachine(skeleton: Skeleton, start: Skeleton): Parts {
       height: 1.3,
       yaw: 90,
     }),
-  ];
-}
-
-export const DIP_MACHINE_PIVOT: Vector = [0, 0.57, -0.62];
-
-export function createSeatedDipMachine(skeleton: Skeleton, start: Skeleton): Parts {
-  const padMount = toWorldPoint(start.pelvis, [0, 0.2, -0.2]);
-  return [
-    createSeat(start.pelvis),
-    createBackPad(start.pelvis, { to: 0.42 }),
-    createPost(padMount),
-    createThighRoller(),
-    createAxle(DIP_MACHINE_PIVOT, 0.28),
-    createLeverHandles(skeleton, DIP_MACHINE_PIVOT, 0.28),
-    createWeightStack(add(DIP_MACHINE_PIVOT, [0, 0, -0.09]), {
-      lift: getStackLift(skeleton, start),
-      height: 1.25,
-    }),
-    createFloorRail(DIP_MACHINE_PIVOT[2] - 0.09, 0.4),
   ];
 }

@@ -1,18 +1,11 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { add, getDistance, projectToFloor, scale } from '../math/vector.ts';
+import { getDistance, projectToFloor, scale } from '../math/vector.ts';
 import type { BodySide, Skeleton } from '../rig/skeleton.ts';
 import { createSeatWithBack } from './benches.ts';
-import { createWeightStack } from './cables.ts';
-import { createDisc, createPad, createPair, createTube } from './parts.ts';
-
-/** A handle through each fist, mounted under the seat. */
-export function createSideHandles({ left, pelvis }: Skeleton): Parts {
-  const getHandlePoint = (offset: number) =>
-    toWorldPoint({ ...left.bones.hand, origin: left.grip }, [0, 0, offset]);
-  const path = [add(pelvis.origin, [0.08, -0.17, 0]), getHandlePoint(-0.08), getHandlePoint(0.08)];
-  return createPair((mirror) => createTube(path.map(mirror), 0.015, 'steel'));
-}
+import { createSideHandles } from './machine-parts.ts';
+import { createDisc, createPad, createTube } from './parts.ts';
+import { createWeightStack } from './weight-stack.ts';
 
 /** A swing arm under one thigh, with a knee pad and a foot peg. `padSign` is 1 outside the knee, -1 inside. */
 function createThighArm({ bones, hip, knee }: BodySide, padSign: number): Parts {

@@ -1,8 +1,6 @@
 import type { Vector } from '../../math/vector.ts';
-import type { ArmPose, Pose } from '../../rig/pose.ts';
-import { ARMS_HANGING, OVERHAND, stand } from '../../rig/stances.ts';
-
-export const SQUAT_STANCE = { footX: 0.2, toeOut: 22 };
+import type { ArmPose } from '../../rig/pose.ts';
+import { ARMS_HANGING, OVERHAND } from '../../rig/stances.ts';
 
 /** The centre of the bar that `BACK_RACK` holds, in the chest frame. */
 export const BACK_RACK_BAR: Vector = [0, 0.285, -0.095];
@@ -26,11 +24,4 @@ export const HANDS_TOGETHER: ArmPose = {
   abduction: -14,
   protraction: 0.04,
   thumb: OVERHAND,
-};
-
-/** Standing with a bar against the thighs. */
-export const LOCKOUT: Pose = {
-  ...stand(),
-  neckFlexion: 0,
-  arms: { ...ARMS_HANGING, flexion: 11, thumb: OVERHAND },
 };
