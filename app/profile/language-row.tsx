@@ -18,7 +18,7 @@ export function LanguageRow() {
       <ListRow
         icon="translate"
         title={t('profile.language')}
-        value={LANGUAGE_NAMES[user.locale]}
+        subtitle={LANGUAGE_NAMES[user.locale]}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={t('profile.language')}>

@@ -13,7 +13,7 @@ export function SyncRow() {
     <ListRow
       icon={SYNC_STATE_STYLES[state].icon}
       title={t('profile.sync.title')}
-      value={t(`profile.sync.states.${state}`)}
+      subtitle={t(`profile.sync.states.${state}`)}
       isDestructive={state === 'failed'}
       onPress={() => navigation.navigate('SyncStatus')}
     />

@@ -55,7 +55,7 @@ function SyncFigures() {
       <ListRow
         icon="clock-outline"
         title={t('profile.sync.lastSync')}
-        value={lastSyncedAt ? formatDateTime(new Date(lastSyncedAt)) : t('profile.sync.never')}
+        subtitle={lastSyncedAt ? formatDateTime(new Date(lastSyncedAt)) : t('profile.sync.never')}
       />
       <ListRow
         icon="cloud-upload-outline"
