@@ -95,7 +95,7 @@ export async function getRecentPerformances(
   options: RecentOptions,
 ): Promise<Map<string, ExercisePerformance[]>> {
   const recentIds = await getRecentSessionIds(db, exerciseIds, options);
-  const allSessionIds = recentIds.flatMap(([, sessionIds]) => sessionIds);
+  const allSessionIds = [...new Set(recentIds.flatMap(([, sessionIds]) => sessionIds))];
   const sessions = await listSessionsByIds(db, allSessionIds);
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   // The unary plus keeps SQLite off the exercise's index, which holds its whole history.
