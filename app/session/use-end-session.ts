@@ -14,7 +14,7 @@ import { useSessionRunner } from './use-session';
 export function useEndSession(state: SessionState): () => Promise<void> {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { dispatch } = useSessionRunner();
+  const { dispatch, store } = useSessionRunner();
   const leaveSession = useLeaveSession();
   const cancelLabel = t('session.end.keepGoing');
 
@@ -29,7 +29,8 @@ export function useEndSession(state: SessionState): () => Promise<void> {
   }
 
   async function finishSession() {
-    const command = getFinishCommand(state, clock.getNow().getTime());
+    // A set that was being saved when the dialog opened is in the store, but not in `state`.
+    const command = getFinishCommand(store.getState() ?? state, clock.getNow().getTime());
     if (command.type !== 'discard' || (await confirmDiscard())) await dispatch(command);
   }
 

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { useFormatters } from '@/hooks/use-formatters';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { WEEKDAYS } from '@/lib/domain/local-date';
 
 interface WeekdayChipsProps {
   weekdays: readonly number[];

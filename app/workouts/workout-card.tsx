@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useStartSession } from '@/app/session/use-start-session';
 import { ExerciseThumbnail } from '@/components/exercise-thumbnail';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -39,14 +38,14 @@ function ThumbnailStrip({ workout }: { workout: Workout }) {
 
 interface WorkoutCardProps {
   workout: Workout;
+  onStart: () => void;
   onShowOptions: () => void;
   onDelete: () => void;
 }
 
-export function WorkoutCard({ workout, onShowOptions, onDelete }: WorkoutCardProps) {
+export function WorkoutCard({ workout, onStart, onShowOptions, onDelete }: WorkoutCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startSession = useStartSession();
   const { formatWeekday, formatList } = useFormatters();
   const { id: workoutId, name, weekdays } = workout;
   const weekdayNames = formatList(weekdays.map((weekday) => formatWeekday(weekday, 'short')));
@@ -93,7 +92,7 @@ export function WorkoutCard({ workout, onShowOptions, onDelete }: WorkoutCardPro
         accessibilityLabel={t('workouts.startNamed', { name })}
         size="small"
         className="absolute bottom-4 end-4"
-        onPress={() => startSession({ workoutId })}
+        onPress={onStart}
       />
     </Card>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useStartWorkout } from '@/app/programs/use-start-workout';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
@@ -22,6 +23,7 @@ interface WorkoutListProps {
 export function WorkoutList({ workouts, programs }: WorkoutListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startWorkout = useStartWorkout();
   const refreshControl = useSyncRefreshControl();
   const { confirmAndDelete, duplicateWorkout } = useWorkoutActions(programs);
   const [menuWorkout, setMenuWorkout] = useState<Workout | null>(null);
@@ -67,6 +69,7 @@ export function WorkoutList({ workouts, programs }: WorkoutListProps) {
             <SwipeToDelete key={workout.id} onDelete={() => confirmAndDelete(workout)}>
               <WorkoutCard
                 workout={workout}
+                onStart={() => startWorkout(workout.id)}
                 onShowOptions={() => setMenuWorkout(workout)}
                 onDelete={() => confirmAndDelete(workout)}
               />

@@ -4,7 +4,7 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,15 +50,23 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
+  // The library calls the `onDismiss` that it had when the sheet started to slide out.
+  const [isDismissed, setIsDismissed] = useState(false);
+  const reportDismissal = useEffectEvent(() => isOpen && onClose());
+
   useEffect(() => {
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
+  useEffect(() => {
+    if (isDismissed) reportDismissal();
+  }, [isDismissed]);
+
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={() => setIsDismissed(true)}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
