@@ -8,12 +8,25 @@ import type { Locale } from '@/lib/api/generated/types.gen';
 import ar from './locales/ar.json';
 import de from './locales/de.json';
 import { en } from './locales/en';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ptBR from './locales/pt-BR.json';
+
+// The translations are model-written. The type requires every locale to have every English key.
+const resources: Record<Locale, { translation: typeof en }> = {
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  de: { translation: de },
+  'pt-BR': { translation: ptBR },
+  ar: { translation: ar },
+};
 
 export function createI18n(locale: Locale): i18n {
   const instance = createInstance({
     lng: locale,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, de: { translation: de }, ar: { translation: ar } },
+    resources,
     initAsync: false,
     // React renders strings as text, so HTML escaping would show as entities.
     interpolation: { escapeValue: false },
