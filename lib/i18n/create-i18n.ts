@@ -7,7 +7,7 @@ import type { Locale } from '@/lib/api/generated/types.gen';
 
 import ar from './locales/ar.json';
 import de from './locales/de.json';
-import { en } from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import ptBR from './locales/pt-BR.json';

@@ -22,10 +22,10 @@ const textsByLocale: Record<Locale, ResetEmailText> = {
       'El código caduca en {minutes} minutos. Si no lo has pedido, ignora este correo y tu contraseña no cambiará.',
   },
   fr: {
-    subject: 'Ton code de réinitialisation Heftwell',
-    instruction: 'Saisis ce code dans Heftwell pour choisir un nouveau mot de passe :',
+    subject: 'Votre code de réinitialisation Heftwell',
+    instruction: 'Saisissez ce code dans Heftwell pour choisir un nouveau mot de passe :',
     notice:
-      'Le code expire dans {minutes} minutes. Si tu ne l’as pas demandé, ignore cet e-mail : ton mot de passe reste le même.',
+      'Le code expire dans {minutes} minutes. Si vous ne l’avez pas demandé, ignorez cet e-mail : votre mot de passe reste le même.',
   },
   de: {
     subject: 'Dein Code zum Zurücksetzen des Heftwell-Passworts',
