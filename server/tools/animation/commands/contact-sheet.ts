@@ -59,7 +59,7 @@ function createStrip(exercise: Exercise, index: number): OverlayOptions[] {
         storyboard.scenes.flatMap(({ primitives }) => primitives),
         SIDE_VIEW,
       )
-    : storyboard.camera;
+    : (storyboard.closeUpCamera ?? storyboard.camera);
   const left = (index % columnCount) * stripWidth;
   const top = Math.floor(index / columnCount) * stripHeight;
   const intervalCount = exercise.animation.playback === 'cycle' ? stillCount : stillCount - 1;

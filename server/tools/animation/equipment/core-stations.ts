@@ -15,7 +15,7 @@ import {
 } from './parts.ts';
 import { createWeightStack, getStackLift } from './weight-stack.ts';
 
-const CRUNCH_LEVER_X = -0.36;
+const CRUNCH_LEVER_X = -0.43;
 
 /** A lever that pivots beside the waist and carries a chest roller with two handles. */
 export function createCrunchMachine(skeleton: Skeleton, start: Skeleton): Parts {

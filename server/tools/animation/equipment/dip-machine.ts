@@ -1,6 +1,6 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { add, type Vector } from '../math/vector.ts';
+import { add, getDirection, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createBackPad, createSeat } from './benches.ts';
 import {
@@ -22,7 +22,12 @@ export function createSeatedDipMachine(skeleton: Skeleton, start: Skeleton): Par
     createPost(padMount),
     createThighRoller(),
     createAxle(DIP_MACHINE_PIVOT, 0.28),
-    createLeverHandles(skeleton, DIP_MACHINE_PIVOT, 0.28),
+    createLeverHandles(
+      skeleton,
+      DIP_MACHINE_PIVOT,
+      0.28,
+      getDirection(DIP_MACHINE_PIVOT, skeleton.center.grip),
+    ),
     createWeightStack(add(DIP_MACHINE_PIVOT, [0, 0, -0.09]), {
       lift: getStackLift(skeleton, start),
       height: 1.25,

@@ -23,7 +23,7 @@ export function createHipThrustMachine(
   pivot: Vector,
 ): Parts {
   const getPoint = (x: number, y: number, z: number) => toWorldPoint(pelvis, [x, y, z]);
-  const armX = -0.4;
+  const armX = -0.53;
   const armCorner = add(center.grip, [armX, 0, 0]);
   const horn = getPoint(armX, -0.2, 0.17);
   const { ankle, toe } = start.left;

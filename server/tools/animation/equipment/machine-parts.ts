@@ -23,10 +23,19 @@ export const createFloorRail = (startZ: number, endZ: number) =>
 export const createAxle = (pivot: Vector, halfLength: number) =>
   createTube([add(pivot, [-halfLength, 0, 0]), add(pivot, [halfLength, 0, 0])], 0.02);
 
-/** A handle in each fist, on levers `leverX` from the midline that share the axle `pivot`. */
-export function createLeverHandles({ left }: Skeleton, pivot: Vector, leverX: number): Parts {
-  const [handleTip, handleBase] = getHandleEnds(left, 0.075);
-  const isThumbOutward = left.bones.hand.z[0] > 0.5;
+/**
+ * A handle in each fist, on levers `leverX` from the midline that share the axle `pivot`.
+ * `handleAxis` points to the left handle's thumb end; by default the handle turns with the fist.
+ */
+export function createLeverHandles(
+  { left }: Skeleton,
+  pivot: Vector,
+  leverX: number,
+  handleAxis = left.bones.hand.z,
+): Parts {
+  const handleTip = moveAlong(left.grip, handleAxis, 0.075);
+  const handleBase = moveAlong(left.grip, handleAxis, -0.075);
+  const isThumbOutward = handleAxis[0] > 0.5;
   const mount = isThumbOutward ? handleTip : handleBase;
   return createPair((mirror) => [
     createLever(mirror(withX(pivot, leverX)), [mirror(withX(mount, leverX)), mirror(mount)]),

@@ -1,6 +1,6 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { add, projectToFloor, scale, type Vector } from '../math/vector.ts';
+import { add, getDirection, projectToFloor, scale, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createFlatBench, createSeat } from './benches.ts';
 import type { CreateAttachment } from './cable-attachments.ts';
@@ -48,7 +48,7 @@ export function createRowMachine(skeleton: Skeleton, start: Skeleton): Parts {
       projectToFloor(ROW_PIVOT, 0.026),
     ]),
     createAxle(ROW_PIVOT, 0.32),
-    createLeverHandles(skeleton, ROW_PIVOT, 0.32),
+    createLeverHandles(skeleton, ROW_PIVOT, 0.32, getDirection(ROW_PIVOT, skeleton.center.grip)),
     createWeightStack(stackBase, { lift: getStackLift(skeleton, start), height: 1.35 }),
     createFloorRail(0.05, stackBase[2]),
   ];

@@ -14,7 +14,7 @@ export const cross = (a: Vector, b: Vector): Vector => [
   a[2] * b[0] - a[0] * b[2],
   a[0] * b[1] - a[1] * b[0],
 ];
-export const getLength = (a: Vector) => Math.sqrt(dot(a, a));
+const getLength = (a: Vector) => Math.sqrt(dot(a, a));
 export const getDistance = (a: Vector, b: Vector) => getLength(subtract(a, b));
 export const normalize = (a: Vector) => scale(a, 1 / getLength(a));
 export const getDirection = (from: Vector, to: Vector) => normalize(subtract(to, from));
@@ -30,7 +30,7 @@ export const mixVectors = (from: Vector, to: Vector, fraction: number) =>
 export const getMidpoint = (a: Vector, b: Vector) => mixVectors(a, b, 0.5);
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
-export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 export const sinDegrees = (degrees: number) => Math.sin(toRadians(degrees));
 export const cosDegrees = (degrees: number) => Math.cos(toRadians(degrees));

@@ -9,6 +9,7 @@ import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';
 import { FRONT_RACK, HANDS_TOGETHER } from './shared/arm-positions.ts';
+import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
 const CLEAN_STANCE = { footX: 0.14, toeOut: 12 };
@@ -86,6 +87,7 @@ function createClean(motion: Pose[], plateRadius: number): Animation {
     easing: 'none',
     durationMs: motion.length * CLEAN_KEYFRAME_MS,
     motion,
+    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) => createBarbell(center.grip, plateRadius),
   };
 }
@@ -120,7 +122,7 @@ export const animations: AnimationSet = {
     thumbnailProgress: 5 / 14,
   },
   'kettlebell-swing': {
-    camera: { yaw: 80 },
+    camera: { yaw: 108, pitch: 10 },
     motion: [
       {
         ...stand({ ...SWING_STANCE, shinLean: 10, thighLean: 36, pitch: 68 }),
@@ -137,6 +139,7 @@ export const animations: AnimationSet = {
     ],
     durationMs: 850,
     holdMs: 100,
+    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) =>
       createKettlebell(center.grip, getDirection(center.shoulder, center.grip)),
   },

@@ -16,8 +16,11 @@ function createDumbbellFly(incline: number): Animation {
   return {
     camera: { yaw: 26, pitch: 34 - incline / 2 },
     motion: [
-      { ...lieOnBench(incline), arms: { ...FLY_ARMS, flexion: 86 + incline, abduction: 0 } },
-      { arms: { abduction: 98 } },
+      {
+        ...lieOnBench(incline),
+        arms: { ...FLY_ARMS, elbow: 32, flexion: 86 + incline, abduction: 7 },
+      },
+      { arms: { abduction: 100 } },
     ],
     durationMs: 1200,
     thumbnailProgress: 0.75,

@@ -93,7 +93,7 @@ export const animations: AnimationSet = {
     attachRope,
   ),
   'behind-the-body-cable-curl': {
-    camera: { yaw: 64 },
+    camera: { yaw: 52, pitch: 10 },
     motion: [
       {
         ...STAGGERED_STANCE,
@@ -101,14 +101,14 @@ export const animations: AnimationSet = {
         rightArm: HANDS_ON_HIPS,
         leftArm: { flexion: -28, abduction: 9, rotation: 10, elbow: 6, pronation: -85 },
       },
-      { leftArm: { flexion: -14, elbow: 138 } },
+      { leftArm: { flexion: -14, elbow: 128 } },
     ],
     thumbnailProgress: 0.7,
     highlight: { side: 'left' },
     equipment: (skeleton, start) =>
       createCableStation(skeleton, start, {
-        pulley: [0.34, 0.16, -0.88],
-        base: [0.34, 0, -1.06],
+        pulley: [0.42, 0.16, -0.78],
+        base: [0.42, 0, -0.96],
         attach: attachLeftHandle,
         height: 1.7,
       }),

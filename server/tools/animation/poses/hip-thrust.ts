@@ -7,6 +7,7 @@ import { mix, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
 import { OVERHAND } from '../rig/stances.ts';
+import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { anchorChestPoint } from './shared/placement.ts';
 
 /** Points in the chest frame on which the torso pivots. */
@@ -16,12 +17,17 @@ const BEHIND_BACK_PAD: Vector = [0, 0.15, -0.19];
 
 const BENCH_EDGE: Vector = [0, 0.4, 0];
 const MACHINE_PIVOT: Vector = [0, 0.42, 0];
-const TIMING = { durationMs: 900, holdMs: 600, thumbnailProgress: 0.7 };
+const HIP_THRUST = {
+  durationMs: 900,
+  holdMs: 600,
+  thumbnailProgress: 0.9,
+  highlight: GLUTE_HIGHLIGHT,
+};
 
 function createGluteBridge(legs: Pose): Animation {
   return {
-    ...TIMING,
-    camera: { yaw: 72, pitch: 9 },
+    ...HIP_THRUST,
+    camera: { yaw: 80, pitch: 8 },
     motion: (progress) => ({
       ...anchorChestPoint(UPPER_BACK, [0, 0.005, -0.46], mix(-90, -116, progress)),
       neckFlexion: mix(-4, 44, progress),
@@ -40,8 +46,8 @@ function createGluteBridge(legs: Pose): Animation {
 
 export const animations: AnimationSet = {
   'barbell-hip-thrust': {
-    ...TIMING,
-    camera: { yaw: 76, pitch: 11 },
+    ...HIP_THRUST,
+    camera: { yaw: 58, pitch: 26 },
     motion: (progress) => ({
       ...anchorChestPoint(SHOULDER_BLADES, BENCH_EDGE, mix(-48, -90, progress)),
       neckFlexion: mix(8, 36, progress),
@@ -60,7 +66,7 @@ export const animations: AnimationSet = {
     ],
   },
   'machine-hip-thrust': {
-    ...TIMING,
+    ...HIP_THRUST,
     camera: { yaw: 76, pitch: 8 },
     motion: (progress) => ({
       ...anchorChestPoint(BEHIND_BACK_PAD, MACHINE_PIVOT, mix(-52, -90, progress)),
@@ -78,6 +84,6 @@ export const animations: AnimationSet = {
   'glute-bridge': createGluteBridge({}),
   'single-leg-glute-bridge': {
     ...createGluteBridge({ rightLeg: { space: 'world', flexion: 136, knee: 4, pointToes: 10 } }),
-    highlight: { side: 'left' },
+    highlight: { ...GLUTE_HIGHLIGHT, side: 'left' },
   },
 };

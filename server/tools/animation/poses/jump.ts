@@ -92,6 +92,6 @@ export const animations: AnimationSet = {
       leap(0, swingArms(120, 25)),
       { ...crouch(22, 36, 16), arms: swingArms(50, 30) },
     ],
-    thumbnailProgress: 3 / 14,
+    thumbnailProgress: 2 / 14,
   },
 };

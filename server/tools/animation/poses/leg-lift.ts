@@ -3,6 +3,7 @@ import { createCableStation } from '../equipment/cable-stations.ts';
 import { createMat } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { HANDS_ON_HIPS, kneel, lieOnSide } from '../rig/stances.ts';
+import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 
 const TOWER_Z = 0.72;
 
@@ -57,7 +58,7 @@ export const animations: AnimationSet = {
       },
       { leftLeg: { abduction: 48 } },
     ],
-    highlight: { primary: ['glutes', 'gluteus_medius'], side: 'left' },
+    highlight: { ...GLUTE_HIGHLIGHT, side: 'left' },
     equipment: () => createMat([-0.85, 0, 0], [0.95, 0, 0]),
   },
 };

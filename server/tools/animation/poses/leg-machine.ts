@@ -8,6 +8,7 @@ import {
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { sit } from '../rig/stances.ts';
+import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 
 const STEP_HEIGHT = 0.08;
 
@@ -63,9 +64,9 @@ export const animations: AnimationSet = {
     equipment: (skeleton, start) => createStandingLegCurlMachine(skeleton, start, STEP_HEIGHT),
   },
   'hip-abduction-machine': {
-    camera: { yaw: 27, pitch: 24 },
+    camera: { yaw: 33, pitch: 26 },
     motion: [sitInMachine({ knee: 88 }), { legs: { abduction: 42 } }],
-    highlight: { primary: ['glutes', 'gluteus_medius'] },
+    highlight: GLUTE_HIGHLIGHT,
     equipment: (skeleton, start) => createHipMachine(skeleton, start, 1),
   },
   'hip-adduction-machine': {

@@ -58,7 +58,8 @@ export const animations: AnimationSet = {
   },
   'leg-press-calf-raise': {
     ...createSledPress(pressWithCalves, -0.215),
-    camera: { yaw: 104, pitch: 8 },
+    camera: { yaw: 112, pitch: 12 },
+    closeUp: { joints: ['knee', 'toe'], radius: 0.34 },
     durationMs: 850,
   },
   'seated-leg-press': {

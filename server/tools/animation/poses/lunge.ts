@@ -72,7 +72,8 @@ export const animations: AnimationSet = {
   },
   'dumbbell-reverse-lunge': {
     ...ALTERNATING,
-    camera: { yaw: 62 },
+    camera: { yaw: 74 },
+    thumbnailProgress: 0.6,
     motion: [
       { ...STANDING, arms: DUMBBELLS_AT_SIDES },
       {

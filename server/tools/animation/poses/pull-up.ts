@@ -29,7 +29,6 @@ function createPullUp({ gripX, ...arm }: Grip, yaw: number): Animation {
       { position: [0, 1.42, -0.07], pitch: -8 },
       { position: [0, 1.71, -0.045], pitch: -13, neckFlexion: -6, arms: { shrug: -0.01 } },
     ],
-    thumbnailProgress: 0.7,
     equipment: () => createPullUpBar(),
   };
 }
@@ -49,7 +48,6 @@ function createAssistedPullUp({ gripX, ...arm }: Grip, yaw: number): Animation {
       { position: getKnees(0.98), pitch: -10 },
       { position: getKnees(1.27), pitch: -13, neckFlexion: -6, arms: { shrug: -0.01 } },
     ],
-    thumbnailProgress: 0.7,
     equipment: (skeleton, start) => createAssistMachine(skeleton, start, X_AXIS),
   };
 }

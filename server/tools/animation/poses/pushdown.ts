@@ -15,7 +15,12 @@ const STANCE = hinge(12);
 const PUSHDOWN: ArmArc = { gripX: 0.15, flexion: [13, 18], elbow: [112, 5], elbowFlare: 11 };
 
 function createPushdown(arc: ArmArc, yaw: number, stance: Pose = STANCE): Animation {
-  return { camera: { yaw }, motion: createArmArc(stance, arc), thumbnailProgress: 0.6 };
+  return {
+    camera: { yaw },
+    closeUp: { joints: ['shoulder', 'grip'], radius: 0.5 },
+    motion: createArmArc(stance, arc),
+    thumbnailProgress: 0.6,
+  };
 }
 
 function createHighPulley(attach: CreateAttachment, x = 0): Animation['equipment'] {
@@ -25,11 +30,11 @@ function createHighPulley(attach: CreateAttachment, x = 0): Animation['equipment
 
 export const animations: AnimationSet = {
   'cable-triceps-pushdown': {
-    ...createPushdown({ ...PUSHDOWN, thumb: OVERHAND }, 108),
+    ...createPushdown({ ...PUSHDOWN, thumb: OVERHAND }, 64),
     equipment: createHighPulley(attachBar),
   },
   'rope-triceps-pushdown': {
-    ...createPushdown({ ...PUSHDOWN, gripX: [0.06, 0.25], flexion: 14, elbowFlare: 16 }, 74),
+    ...createPushdown({ ...PUSHDOWN, gripX: [0.06, 0.25], flexion: 14, elbowFlare: 16 }, 64),
     equipment: createHighPulley(attachRope),
   },
   'single-arm-triceps-pushdown': {

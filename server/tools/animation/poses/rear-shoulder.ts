@@ -47,13 +47,13 @@ export const animations: AnimationSet = {
     equipment: createDualCables([-0.62, 1.43, 0.9], [-0.62, 0, 1.08]),
   },
   'band-pull-apart': {
-    camera: { yaw: 132, pitch: 32 },
+    camera: { yaw: 30, pitch: 16 },
     motion: createHorizontalSweep(
       { ...stand(), arms: { pronation: 0, elbowDirection: [1, 0, -1] } },
       { radius: 0.615, drop: 0.04, degrees: [2, 77] },
     ),
-    thumbnailProgress: 0.4,
-    highlight: REAR_HIGHLIGHT,
+    thumbnailProgress: 0.7,
+    highlight: { primary: ['rear_deltoid', 'side_deltoid'] },
     equipment: ({ left, right }) => createBand([left.grip, right.grip]),
   },
   'cable-face-pull': {

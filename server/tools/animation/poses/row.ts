@@ -37,7 +37,7 @@ function createRow(stance: Pose, topHand: Vector, arm: ArmPose = {}): Pose[] {
 export const animations: AnimationSet = {
   'barbell-bent-over-row': {
     camera: { yaw: 134, pitch: 22 },
-    motion: createRow(stand({ shinLean: 7, thighLean: 36, pitch: 60 }), [0.27, -0.03, 0.148], {
+    motion: createRow(stand({ shinLean: 7, thighLean: 42, pitch: 63 }), [0.27, -0.03, 0.148], {
       thumb: OVERHAND,
       elbowFlare: 20,
     }),

@@ -9,6 +9,7 @@ const BAR_AT_THIGHS: ArmPose = { ...ARMS_HANGING, flexion: 12, abduction: 4, thu
 function createShrug(arms: ArmPose, yaw: number, equipment: Animation['equipment']): Animation {
   return {
     camera: { yaw },
+    closeUp: { joints: ['shoulder', 'grip'], radius: 0.33 },
     motion: [{ ...stand(), arms: { ...arms, shrug: -0.025 } }, { arms: { shrug: 0.07 } }],
     durationMs: 700,
     holdMs: 500,
@@ -18,10 +19,10 @@ function createShrug(arms: ArmPose, yaw: number, equipment: Animation['equipment
 
 export const animations: AnimationSet = {
   'dumbbell-shrug': createShrug({ ...ARMS_HANGING, abduction: 8, elbow: 3 }, 156, holdDumbbells),
-  'barbell-shrug': createShrug(BAR_AT_THIGHS, 150, ({ center }) =>
+  'barbell-shrug': createShrug(BAR_AT_THIGHS, 138, ({ center }) =>
     createBarbell(center.grip, 0.19),
   ),
-  'smith-machine-shrug': createShrug(BAR_AT_THIGHS, 158, (skeleton, start) =>
+  'smith-machine-shrug': createShrug(BAR_AT_THIGHS, 140, (skeleton, start) =>
     createSmithMachine(skeleton, start, 1.95),
   ),
 };

@@ -9,7 +9,8 @@ const BOX_HEIGHT = 0.42;
 
 export const animations: AnimationSet = {
   'split-squat': {
-    camera: { yaw: 64 },
+    camera: { yaw: 80 },
+    thumbnailProgress: 0.4,
     motion: [
       {
         position: [0, 0.84, -0.38],

@@ -12,6 +12,7 @@ import {
   FRONT_RACK,
   HANDS_TOGETHER,
 } from './shared/arm-positions.ts';
+import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { anchorChestPoint } from './shared/placement.ts';
 import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
@@ -116,7 +117,7 @@ export const animations: AnimationSet = {
     equipment: holdDumbbells,
   },
   'dumbbell-sumo-squat': {
-    camera: { yaw: 28 },
+    camera: { yaw: 44, pitch: 10 },
     motion: [
       {
         ...stand({ ...SUMO_STANCE, pitch: 4 }),
@@ -124,6 +125,7 @@ export const animations: AnimationSet = {
       },
       { position: [0, 0.53, -0.13], pitch: 24, neckFlexion: -14, arms: { flexion: 6 } },
     ],
+    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) => createDumbbell(add(center.grip, [0, -0.13, 0]), [0, 1, 0]),
   },
   'pistol-squat': {

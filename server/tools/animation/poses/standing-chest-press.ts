@@ -27,7 +27,7 @@ function createStandingPress(startHand: Vector, equipment: Animation['equipment'
 export const animations: AnimationSet = {
   'standing-cable-chest-press': createStandingPress(
     [0.33, 0.14, 0.17],
-    createDualCables([0.55, 1.28, -0.7], [0.55, 0, -0.9]),
+    createDualCables([0.55, 1.15, -0.7], [0.55, 0, -0.9]),
   ),
   'band-chest-press': createStandingPress([0.27, 0.11, 0.17], (skeleton) =>
     createRearAnchoredBand(skeleton, [0, 1.25, -0.95]),

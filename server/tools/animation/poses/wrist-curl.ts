@@ -24,6 +24,7 @@ function createWristCurl(
 ): Animation {
   return {
     camera: { yaw, pitch: 14 },
+    closeUp: { joints: ['elbow', 'grip'], radius: 0.17 },
     motion: [
       {
         ...sit(),
@@ -51,6 +52,6 @@ function createWristCurl(
 }
 
 export const animations: AnimationSet = {
-  'dumbbell-wrist-curl': createWristCurl(-90, [-60, 70], 42),
-  'reverse-wrist-curl': createWristCurl(90, [65, -60], -50),
+  'dumbbell-wrist-curl': createWristCurl(-90, [-60, 70], 60),
+  'reverse-wrist-curl': createWristCurl(90, [65, -60], -60),
 };

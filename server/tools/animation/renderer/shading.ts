@@ -24,7 +24,7 @@ export function createPaint({ material, clothing }: Primitive, camera: Frame) {
   };
 }
 
-export type Paint = ReturnType<typeof createPaint>;
+type Paint = ReturnType<typeof createPaint>;
 
 function selectFinish(paint: Paint, x: number, y: number, z: number): Finish {
   const inset = paint.offset - (x * paint.normalX + y * paint.normalY + z * paint.normalZ);

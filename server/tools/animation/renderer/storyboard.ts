@@ -3,6 +3,7 @@ import type { Primitive } from '../body/primitive.ts';
 import { createScene, createStill, type Exercise, type Scene } from '../body/scene.ts';
 import { createTimeline, type Timeline } from '../rig/timeline.ts';
 import { fitCamera, type Camera } from './camera.ts';
+import { fadeEdges, fitCloseUpCamera } from './close-up.ts';
 import { encodeAnimation, encodeThumbnail } from './encoder.ts';
 import { RENDERER_VERSION, renderPicture } from './render-picture.ts';
 
@@ -13,7 +14,10 @@ const THUMBNAIL_SIZE = 240;
 export interface Storyboard {
   scenes: Scene[];
   frames: Timeline['frames'];
+  /** Frames the whole scene. */
   camera: Camera;
+  /** Replaces `camera` in the animation. */
+  closeUpCamera?: Camera;
   thumbnail: { primitives: Primitive[]; camera: Camera };
 }
 
@@ -22,7 +26,7 @@ export interface Media {
   thumbnail: Uint8Array;
 }
 
-function createThumbnail(exercise: Exercise): Storyboard['thumbnail'] {
+function createThumbnail(exercise: Exercise, closeUpCamera?: Camera): Storyboard['thumbnail'] {
   const { thumbnailProgress, playback, camera } = exercise.animation;
   const { primitives } = createStill(
     exercise,
@@ -30,7 +34,7 @@ function createThumbnail(exercise: Exercise): Storyboard['thumbnail'] {
   );
   // Free weights belong to the figure's silhouette; frames and weight stacks may be cropped.
   const subject = primitives.filter(({ isBody, material }) => isBody ?? material === 'plate');
-  return { primitives, camera: fitCamera(subject, camera) };
+  return { primitives, camera: closeUpCamera ?? fitCamera(subject, camera) };
 }
 
 export function createStoryboard(exercise: Exercise): Storyboard {
@@ -40,11 +44,20 @@ export function createStoryboard(exercise: Exercise): Storyboard {
     scenes.flatMap(({ primitives }) => primitives),
     exercise.animation.camera,
   );
-  return { scenes, frames, camera, thumbnail: createThumbnail(exercise) };
+  const { closeUp } = exercise.animation;
+  const closeUpCamera = closeUp && fitCloseUpCamera(scenes, exercise.animation.camera, closeUp);
+  return {
+    scenes,
+    frames,
+    camera,
+    closeUpCamera,
+    thumbnail: createThumbnail(exercise, closeUpCamera),
+  };
 }
 
 /** Lengths are rounded to 0.1 mm, so the hash is the same on every processor. */
-export function hashStoryboard({ scenes, frames, camera, thumbnail }: Storyboard): string {
+export function hashStoryboard(storyboard: Storyboard): string {
+  const { scenes, frames, camera, closeUpCamera, thumbnail } = storyboard;
   const hash = createHash('sha256');
   const addNumbers = (numbers: number[]) =>
     hash.update(Int32Array.from(numbers, (value) => Math.floor(value * 1e4 + 0.37)));
@@ -65,6 +78,7 @@ export function hashStoryboard({ scenes, frames, camera, thumbnail }: Storyboard
     );
   }
   addNumbers([RENDERER_VERSION, ...camera.frame.z, camera.span, thumbnail.camera.span]);
+  if (closeUpCamera) addNumbers([...closeUpCamera.frame.origin, closeUpCamera.span]);
   return hash.update(JSON.stringify(frames)).digest('hex').slice(0, 16);
 }
 
@@ -72,10 +86,13 @@ export async function renderMedia({
   scenes,
   frames,
   camera,
+  closeUpCamera,
   thumbnail,
 }: Storyboard): Promise<Media> {
   const pictures = scenes.map(({ primitives }) =>
-    renderPicture(primitives, camera, ANIMATION_SIZE),
+    closeUpCamera
+      ? fadeEdges(renderPicture(primitives, closeUpCamera, ANIMATION_SIZE))
+      : renderPicture(primitives, camera, ANIMATION_SIZE),
   );
   const sequence = frames.flatMap(({ sampleIndex, delayMs }) => {
     const picture = pictures[sampleIndex];

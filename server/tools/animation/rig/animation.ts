@@ -1,6 +1,6 @@
 import type { MuscleRegion } from '../body/anatomy.ts';
 import type { Parts } from '../body/primitive.ts';
-import type { Pose, Side } from './pose.ts';
+import type { JointName, Pose, Side } from './pose.ts';
 import type { Skeleton } from './skeleton.ts';
 
 /** Degrees. `yaw`: 0 looks from the front (+z), 90 from the figure's left, 180 from behind. */
@@ -8,6 +8,12 @@ export interface CameraAngles {
   yaw: number;
   /** Above the horizon. Default 10. */
   pitch?: number;
+}
+
+/** Frames a sphere of `radius` metres around each of `joints`, on both sides and in every frame. */
+export interface CloseUp {
+  joints: readonly JointName[];
+  radius: number;
 }
 
 export interface Highlight {
@@ -19,6 +25,8 @@ export interface Highlight {
 
 export interface Animation {
   camera: CameraAngles;
+  /** For a small movement. Default: the whole scene is framed. */
+  closeUp?: CloseUp;
   /** Two or more evenly spaced keyframes, or a function from progress (0 to 1) to a complete pose. */
   motion: readonly Pose[] | ((progress: number) => Pose);
   /** Called for every frame. `start` is the skeleton of the first frame, for parts that stand still. */

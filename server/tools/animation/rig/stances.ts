@@ -17,15 +17,9 @@ export const PULL_UP_BAR_HEIGHT = 2.25;
 export const OVERHAND: Vector = [-1, 0, 0];
 export const UNDERHAND: Vector = [1, 0, 0];
 
-export const ARMS_AT_SIDES: ArmPose = { flexion: 0, abduction: 9, elbow: 8 };
 /** Straight down whatever the torso does, with the hands 0.26 from the midline. */
 export const ARMS_HANGING: ArmPose = { space: 'world', flexion: 0, abduction: 6, elbow: 0 };
 export const HANDS_ON_HIPS: ArmPose = { space: 'pelvis', hand: [0.18, 0.1, 0.03], elbowFlare: 70 };
-export const HANDS_BEHIND_HEAD: ArmPose = {
-  space: 'head',
-  hand: [0.09, 0.12, -0.07],
-  elbowDirection: [1, 0.2, 0.6],
-};
 export const HANDS_AT_CHEST: ArmPose = {
   space: 'chest',
   hand: [0.04, 0.16, 0.27],

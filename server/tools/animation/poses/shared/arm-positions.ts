@@ -9,10 +9,10 @@ export const BACK_RACK_BAR: Vector = [0, 0.285, -0.095];
 export const FRONT_RACK: ArmPose = {
   space: 'chest',
   hand: [0.29, 0.288, 0.09],
-  elbowDirection: [0.1, 0.35, 1],
-  protraction: 0.04,
+  elbowDirection: [0, 0, 1],
+  protraction: 0.06,
   thumb: OVERHAND,
-  wristFlexion: -65,
+  wristFlexion: -85,
 };
 
 /** Hanging arms, abducted so that dumbbells clear the thighs. */
