@@ -1,6 +1,4 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
+import { runSql } from '@/dev/api/postgres';
 import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
 import {
@@ -10,17 +8,8 @@ import {
   openExerciseDetail,
 } from './support/catalog-actions';
 import { getExerciseSearchField } from './support/catalog-picker';
+import { DATABASE_NAME } from './support/environment';
 import { expect, test } from './support/fixtures';
-
-/** Runs `statement` as a content editor would in psql. */
-async function runSql(statement: string) {
-  await promisify(execFile)(process.execPath, [
-    '--import',
-    'tsx',
-    'e2e/support/run-sql.ts',
-    statement,
-  ]);
-}
 
 test('acceptance check 4: filters narrow the catalog, and a search narrows it further', async ({
   app,
@@ -98,7 +87,10 @@ test('the animation is still under reduced motion', async ({ app, page, account,
 
 test('an UPDATE in PostgreSQL reaches the app at the next sync', async ({ app, account, t }) => {
   const renameExercise = (name: string) =>
-    runSql(`UPDATE exercises SET names = names || '{"en": "${name}"}' WHERE name_key = 'band-row'`);
+    runSql(
+      DATABASE_NAME,
+      `UPDATE exercises SET names = names || '{"en": "${name}"}' WHERE name_key = 'band-row'`,
+    );
   await openCatalog(app, t, account);
   await getExerciseSearchField(app, t).fill('band row');
   await expect(getCatalogRow(app, t, 'Band Row')).toBeVisible();
@@ -118,7 +110,7 @@ test('a deactivated exercise leaves the catalog and stays in a workout', async (
 }) => {
   const { id, names } = catalog.getExercise('smith-machine-shrug');
   const setActive = (isActive: boolean) =>
-    runSql(`UPDATE exercises SET active = ${isActive} WHERE id = '${id}'`);
+    runSql(DATABASE_NAME, `UPDATE exercises SET active = ${isActive} WHERE id = '${id}'`);
   const exercises = [buildWorkoutExercise({ exerciseId: id })];
   await account.pushRows('workouts', [buildWorkout({ name: 'Traps', exercises })]);
   await openCatalog(app, t, account);

@@ -1,12 +1,12 @@
-import { execFileSync } from 'node:child_process';
+import { runSql } from '@/dev/api/postgres';
 
+import { DATABASE_NAME } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openProfile } from './support/profile-steps';
 
-function listStoredFeedback(userId: string): unknown {
+function listStoredFeedback(userId: string) {
   const statement = 'select category, body, app_version from feedback_messages where user_id = $1';
-  const nodeArguments = ['--import', 'tsx', 'e2e/support/query-database.ts', statement, userId];
-  return JSON.parse(execFileSync(process.execPath, nodeArguments, { encoding: 'utf8' }));
+  return runSql(DATABASE_NAME, statement, [userId]);
 }
 
 test.beforeEach(async ({ app, account, t }) => {
@@ -37,7 +37,7 @@ test('a message written offline is sent once after reconnecting', async ({
   await expect(app.getText('Up to date')).toBeVisible();
 
   expect(responseCount).toBe(1);
-  expect(listStoredFeedback(account.userId)).toEqual([
+  expect(await listStoredFeedback(account.userId)).toEqual([
     { category: 'idea', body: 'Add a watch app', app_version: expect.stringMatching(/^\d+\.\d+/) },
   ]);
 });

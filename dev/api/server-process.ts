@@ -1,39 +1,17 @@
 import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readFileSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
 
-import { Client } from 'pg';
+import { dropDatabase, getDatabaseUrl } from './postgres';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
-const ENV_FILE = path.join(SERVER_DIRECTORY, '.env');
 const BASE_URL_PATTERN = /listening on (http:\S+)\n/;
 
 export interface ServerProcess {
   baseUrl: string;
   /** Ends the process and drops its database. */
   stop(): Promise<void>;
-}
-
-/** Names a database on the PostgreSQL server that the development server would use. */
-function getDatabaseUrl(databaseName: string): string {
-  const fileVariables = existsSync(ENV_FILE) ? parseEnv(readFileSync(ENV_FILE, 'utf8')) : {};
-  const { DATABASE_URL, PGUSER }: NodeJS.Dict<string> = { ...fileVariables, ...process.env };
-  const url = new URL(DATABASE_URL || 'postgres://localhost:5432');
-  url.username ||= PGUSER ?? userInfo().username;
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function dropDatabase(databaseName: string): Promise<void> {
-  const client = new Client({ connectionString: getDatabaseUrl('postgres') });
-  await client.connect();
-  await client
-    .query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`)
-    .finally(() => client.end());
 }
 
 function waitForBaseUrl(child: ChildProcessWithoutNullStreams): Promise<string> {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import type { ApiClient } from '@/lib/api/api-client';
 import { getAccount } from '@/lib/api/generated/sdk.gen';
 import type { UserDatabase } from '@/lib/db/database';
-import { listAllSetLogs } from '@/lib/db/set-log-repository';
+import { listMatchingSetLogs } from '@/lib/db/set-log-repository';
 import { type SyncedRow, type SyncedTable, syncedTables } from '@/lib/db/synced-tables';
 import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
 import { getUser } from '@/lib/db/user-repository';
@@ -38,5 +38,5 @@ export async function assertConvergence(
     assert.deepEqual(rows, await fetchRows(client, table), `${table.name} differ from the server`);
     editLog.assertLatestVersions(table.name, rows);
   }
-  return editLog.assertSetsAreVisible(await database.read(listAllSetLogs));
+  return editLog.assertSetsAreVisible(await database.read(listMatchingSetLogs));
 }

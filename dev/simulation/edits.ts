@@ -3,10 +3,12 @@ import { saveCustomExercise } from '@/lib/db/custom-exercise-repository';
 import type { WriteTransaction } from '@/lib/db/database';
 import { startEnrollment } from '@/lib/db/enrollment-repository';
 import { deleteProgram, listPrograms, saveProgram } from '@/lib/db/program-repository';
-import { deleteReminder, saveReminder } from '@/lib/db/reminder-repository';
+import { getReminderId, saveReminder } from '@/lib/db/reminder-repository';
 import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
-import { deleteSetLog, listAllSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
+import { deleteSetLog, listMatchingSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
+import { deleteRows } from '@/lib/db/synced-rows';
 import * as tables from '@/lib/db/synced-tables';
+import { reminderTable } from '@/lib/db/synced-tables';
 import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
 
 import type { Random } from './random';
@@ -67,7 +69,7 @@ async function logSet(tx: WriteTransaction, random: Random) {
 }
 
 async function editSet(tx: WriteTransaction, random: Random) {
-  const existing = pickContestedRow(await listAllSetLogs(tx), random);
+  const existing = pickContestedRow(await listMatchingSetLogs(tx), random);
   if (!existing) return;
   if (random.hasChance(0.2)) return deleteSetLog(tx, existing.id);
   return saveSetLog(tx, { ...existing, actualReps: random.getInteger(0, 1000) });
@@ -75,7 +77,7 @@ async function editSet(tx: WriteTransaction, random: Random) {
 
 function editReminder(tx: WriteTransaction, random: Random) {
   const weekday = random.getInteger(1, 2);
-  if (random.hasChance(0.2)) return deleteReminder(tx, weekday);
+  if (random.hasChance(0.2)) return deleteRows(tx, reminderTable, [getReminderId(weekday)]);
   return saveReminder(tx, { weekday, time: `18:${random.getInteger(10, 59)}`, enabled: true });
 }
 

@@ -32,13 +32,6 @@ export function listCuratedPrograms(db: DatabaseReader): Promise<CuratedProgram[
     .all();
 }
 
-export async function getCuratedProgram(
-  db: DatabaseReader,
-  id: string,
-): Promise<CuratedProgram | null> {
-  return (await db.select().from(curatedPrograms).where(eq(curatedPrograms.id, id)).get()) ?? null;
-}
-
 export async function saveCatalog(
   tx: WriteTransaction,
   catalog: Pick<Catalog, 'exercises' | 'programs'>,

@@ -1,14 +1,7 @@
 import type { CustomExercise } from '@/lib/api/generated/types.gen';
 
 import type { DatabaseReader, WriteTransaction } from './database';
-import {
-  deleteRows,
-  type Draft,
-  getLiveRow,
-  listLiveRows,
-  saveRow,
-  sortByCreation,
-} from './synced-rows';
+import { type Draft, getLiveRow, listLiveRows, saveRow, sortByCreation } from './synced-rows';
 import { customExerciseTable } from './synced-tables';
 
 /** Returns the oldest first. Archived exercises are included, because history names them. */
@@ -25,8 +18,4 @@ export function saveCustomExercise(
   exercise: Draft<CustomExercise>,
 ): Promise<CustomExercise> {
   return saveRow(tx, customExerciseTable, exercise);
-}
-
-export function deleteCustomExercise(tx: WriteTransaction, id: string): Promise<void> {
-  return deleteRows(tx, customExerciseTable, [id]);
 }

@@ -9,11 +9,13 @@ import {
 import type { UserDatabase } from './database';
 import { getDeviceValue, setDeviceValue } from './device-value-repository';
 import {
-  deleteReminder,
+  getReminderId,
   listReminders,
   saveReminder,
   setReminderNotificationId,
 } from './reminder-repository';
+import { deleteRows } from './synced-rows';
+import { reminderTable } from './synced-tables';
 import { countUnsyncedRows } from './unsynced-row-repository';
 
 let database: UserDatabase;
@@ -77,7 +79,7 @@ describe("a reminder's notification id", () => {
   });
 
   it('does not keep a deleted reminder listed', async () => {
-    await database.write((tx) => deleteReminder(tx, reminder.weekday));
+    await database.write((tx) => deleteRows(tx, reminderTable, [getReminderId(reminder.weekday)]));
 
     expect(await database.read(listReminders)).toEqual([]);
   });

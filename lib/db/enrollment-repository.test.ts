@@ -3,13 +3,14 @@ import { createTestDatabase } from '@/dev/testing/test-database';
 
 import type { UserDatabase } from './database';
 import {
-  deleteEnrollment,
   getActiveEnrollment,
   listEnrollments,
   saveEnrollment,
   startEnrollment,
 } from './enrollment-repository';
 import { deleteProgram, saveProgram } from './program-repository';
+import { deleteRows } from './synced-rows';
+import { enrollmentTable } from './synced-tables';
 
 const program = buildProgram();
 const older = buildEnrollment({ programId: program.id, createdAt: '2027-01-01T00:00:00.000Z' });
@@ -47,7 +48,7 @@ it('reactivates no older enrollment when the newest stops', async () => {
 });
 
 it('reactivates no older enrollment when the newest is deleted', async () => {
-  await database.write((tx) => deleteEnrollment(tx, newer.id));
+  await database.write((tx) => deleteRows(tx, enrollmentTable, [newer.id]));
 
   expect(await database.read(listEnrollments)).toMatchObject([{ id: older.id, status: 'stopped' }]);
 });

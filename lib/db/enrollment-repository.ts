@@ -5,7 +5,7 @@ import type { ProgramEnrollment } from '@/lib/api/generated/types.gen';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { programEnrollments, programs } from './schema/training';
 import { getCorrectedTime, getNextTimestamp } from './sync-progress-repository';
-import { deleteRows, type Draft, saveRow } from './synced-rows';
+import { type Draft, saveRow } from './synced-rows';
 import { enrollmentTable } from './synced-tables';
 
 const newestFirst = [desc(programEnrollments.createdAt), desc(programEnrollments.id)];
@@ -78,8 +78,4 @@ export function saveEnrollment(
   enrollment: Draft<ProgramEnrollment>,
 ): Promise<ProgramEnrollment> {
   return saveRow(tx, enrollmentTable, enrollment);
-}
-
-export function deleteEnrollment(tx: WriteTransaction, id: string): Promise<void> {
-  return deleteRows(tx, enrollmentTable, [id]);
 }

@@ -13,7 +13,7 @@ import { getActiveSession } from './active-session-repository';
 import { listCuratedPrograms, listExercises } from './catalog-repository';
 import { type DatabaseReader, getDatabaseFileName, openUserDatabase } from './database';
 import { listFeedback } from './feedback-repository';
-import { listAllSetLogs } from './set-log-repository';
+import { listMatchingSetLogs } from './set-log-repository';
 import { getSyncProgress } from './sync-progress-repository';
 import { syncedTables } from './synced-tables';
 import { countUnsyncedRows } from './unsynced-row-repository';
@@ -58,7 +58,7 @@ describe.each(formatNames)('a file in the format %s', (formatName) => {
   });
 
   it.each<[string, (db: DatabaseReader) => Promise<unknown>, object]>([
-    ['set', listAllSetLogs, [{ loadKg: 13.75, actualReps: 10 }]],
+    ['set', listMatchingSetLogs, [{ loadKg: 13.75, actualReps: 10 }]],
     ['settings', getUser, { weightUnit: 'lb' }],
     ['exercises', listExercises, [{ names: { en: 'Bench Press' } }]],
     ['plans', listCuratedPrograms, [{ names: { en: 'Push Pull' } }]],
@@ -94,20 +94,20 @@ describe('a migration that fails halfway', () => {
     const sqlStorage = interceptStatements(createDirectorySqlStorage(directory), (sql) => {
       if (sql === STATEMENTS.at(-1)) throw new Error('database or disk is full');
     });
-    return readFile(listAllSetLogs, sqlStorage);
+    return readFile(listMatchingSetLogs, sqlStorage);
   }
 
   it('loses no row', async () => {
     await expect(openWithFailure()).rejects.toThrow();
     jest.restoreAllMocks();
 
-    expect(await readFile(listAllSetLogs)).toHaveLength(1);
+    expect(await readFile(listMatchingSetLogs)).toHaveLength(1);
   });
 
   it('runs from its start at the next attempt', async () => {
     await expect(openWithFailure()).rejects.toThrow();
 
-    expect(await readFile(listAllSetLogs)).toEqual([]);
+    expect(await readFile(listMatchingSetLogs)).toEqual([]);
   });
 });
 

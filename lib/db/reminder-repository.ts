@@ -6,7 +6,7 @@ import { upsertRows } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { reminderNotifications } from './schema/device';
 import { reminders } from './schema/training';
-import { deleteRows, saveRow } from './synced-rows';
+import { saveRow } from './synced-rows';
 import { reminderTable } from './synced-tables';
 
 export type LocalReminder = Reminder & { localNotificationId: string | null };
@@ -33,10 +33,6 @@ export function saveReminder(
   reminder: Pick<Reminder, 'weekday' | 'time' | 'enabled'>,
 ): Promise<Reminder> {
   return saveRow(tx, reminderTable, { ...reminder, id: getReminderId(reminder.weekday) });
-}
-
-export function deleteReminder(tx: WriteTransaction, weekday: number): Promise<void> {
-  return deleteRows(tx, reminderTable, [getReminderId(weekday)]);
 }
 
 export async function setReminderNotificationId(

@@ -9,7 +9,7 @@ import {
   saveSessions,
   type SessionFilter,
 } from './session-repository';
-import { listAllSetLogs, listSetLogs, saveSetLog, saveSetLogs } from './set-log-repository';
+import { listMatchingSetLogs, listSetLogs, saveSetLog, saveSetLogs } from './set-log-repository';
 import { getIds } from './synced-tables';
 
 const workoutId = createTestId();
@@ -78,12 +78,12 @@ describe('set logs', () => {
 
     await database.write((tx) => deleteSession(tx, first.id));
 
-    expect(await database.read(listAllSetLogs)).toEqual([]);
+    expect(await database.read(listMatchingSetLogs)).toEqual([]);
   });
 
   it('are hidden until their session arrives', async () => {
     await database.write((tx) => saveSetLog(tx, buildSetLog()));
 
-    expect(await database.read(listAllSetLogs)).toEqual([]);
+    expect(await database.read(listMatchingSetLogs)).toEqual([]);
   });
 });

@@ -17,7 +17,7 @@ export interface SessionFilter {
 }
 
 /** Selects the live sessions that match `condition`, with a null `workoutId` for a deleted workout. */
-export function selectSessions(db: DatabaseReader, condition?: SQL) {
+function selectSessions(db: DatabaseReader, condition?: SQL) {
   const workoutId = sql<
     string | null
   >`case when ${workouts.deletedAt} is null then ${sessions.workoutId} end`;

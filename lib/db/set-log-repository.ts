@@ -21,11 +21,6 @@ export async function listMatchingSetLogs(db: DatabaseReader, condition?: SQL): 
   return mapValuesToRows(setLogs, await query.orderBy(...planOrder).values());
 }
 
-export async function getSetLog(db: DatabaseReader, id: string): Promise<SetLog | null> {
-  const [setLog] = await listMatchingSetLogs(db, eq(setLogs.id, id));
-  return setLog ?? null;
-}
-
 export function listSetLogs(db: DatabaseReader, sessionId: string): Promise<SetLog[]> {
   return listMatchingSetLogs(db, eq(setLogs.sessionId, sessionId));
 }
@@ -35,10 +30,6 @@ export function listSetLogsOfSessions(
   sessionIds: readonly string[],
 ): Promise<SetLog[]> {
   return listMatchingSetLogs(db, isOneOf(setLogs.sessionId, sessionIds));
-}
-
-export function listAllSetLogs(db: DatabaseReader): Promise<SetLog[]> {
-  return listMatchingSetLogs(db);
 }
 
 export function saveSetLog(tx: WriteTransaction, setLog: Draft<SetLog>): Promise<SetLog> {

@@ -4,7 +4,7 @@ import type { ExerciseInfo } from './exercise-info';
 import { addLocalDays, DAYS_PER_WEEK, getMonday } from './local-date';
 import { hasVolume } from './volume';
 
-export const CHART_WEEK_COUNT = 12;
+const CHART_WEEK_COUNT = 12;
 const SECONDARY_MUSCLE_SHARE = 0.5;
 
 /** The working sets of one exercise in one session. */

@@ -13,7 +13,7 @@ import {
   createTestId,
 } from '@/dev/testing/row-builders';
 import { createTestDatabase } from '@/dev/testing/test-database';
-import { getCuratedProgram, saveCatalog } from '@/lib/db/catalog-repository';
+import { listCuratedPrograms, saveCatalog } from '@/lib/db/catalog-repository';
 import type { UserDatabase } from '@/lib/db/database';
 import { getActiveEnrollment } from '@/lib/db/enrollment-repository';
 import { listPrograms } from '@/lib/db/program-repository';
@@ -134,7 +134,7 @@ it('leaves the plan unchanged when its copy is edited', async () => {
     await saveWorkout(tx, { ...workouts[0], exercises: [buildWorkoutExercise({ sets: 9 })] });
   });
 
-  expect(await database.read((db) => getCuratedProgram(db, plan.id))).toEqual(plan);
+  expect(await database.read(listCuratedPrograms)).toEqual([plan]);
 });
 
 it('drops the slots after the last week of a shortened program', async () => {

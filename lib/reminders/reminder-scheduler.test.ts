@@ -3,7 +3,9 @@ import { setImmediate } from 'node:timers/promises';
 import { createFakeDevice } from '@/dev/services/fake-device';
 import { createTestDatabase } from '@/dev/testing/test-database';
 import type { UserDatabase } from '@/lib/db/database';
-import { deleteReminder, listReminders, saveReminder } from '@/lib/db/reminder-repository';
+import { getReminderId, listReminders, saveReminder } from '@/lib/db/reminder-repository';
+import { deleteRows } from '@/lib/db/synced-rows';
+import { reminderTable } from '@/lib/db/synced-tables';
 import { updateUser, type UserChanges } from '@/lib/db/user-repository';
 import { createI18n } from '@/lib/i18n/create-i18n';
 import type { LocalNotification } from '@/lib/services/notifier';
@@ -67,7 +69,7 @@ it('cancels only the weekday that is disabled', async () => {
 });
 
 it('cancels a deleted reminder', async () => {
-  await database.write((tx) => deleteReminder(tx, 3));
+  await database.write((tx) => deleteRows(tx, reminderTable, [getReminderId(3)]));
   await waitForScheduler();
 
   expect(getTriggers()).toEqual([]);

@@ -14,7 +14,7 @@ import { listCuratedPrograms, listExercises } from '@/lib/db/catalog-repository'
 import { listFeedback, queueFeedback } from '@/lib/db/feedback-repository';
 import { listReminders, saveReminder } from '@/lib/db/reminder-repository';
 import { listSessions, saveSession, saveSessions } from '@/lib/db/session-repository';
-import { listAllSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
+import { listMatchingSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
 import { getUser, updateUser } from '@/lib/db/user-repository';
 import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
 
@@ -89,8 +89,8 @@ describe('two devices', () => {
 
     await syncInTurn(phone, tablet, phone);
 
-    expect(await phone.database.read(listAllSetLogs)).toHaveLength(2);
-    expect(await tablet.database.read(listAllSetLogs)).toHaveLength(2);
+    expect(await phone.database.read(listMatchingSetLogs)).toHaveLength(2);
+    expect(await tablet.database.read(listMatchingSetLogs)).toHaveLength(2);
   });
 
   it('keep a workout deleted when one was offline and made no later edit', async () => {

@@ -47,4 +47,3 @@ export const userSchema = z
     createdAt: datetimeSchema,
   })
   .meta({ id: 'User' });
-export type User = z.infer<typeof userSchema>;
