@@ -25,6 +25,9 @@ function getPlateStyle(load: number, unit: WeightUnit, fullDiameter: number) {
   };
 }
 
+/** The drawings keep the order of "25 + 5 + 1.25", which no language mirrors. */
+const UNMIRRORED_STYLE = { direction: 'ltr' } as const;
+
 interface PlatesProps {
   /** The plates of one side, heaviest first, in `unit`. */
   plates: readonly number[];
@@ -36,7 +39,7 @@ interface PlatesProps {
 export function PlateStack({ plates, unit }: PlatesProps) {
   const lifterUnit = usePreference('weightUnit');
   return (
-    <View aria-hidden className="max-w-20 flex-row items-center gap-0.5 overflow-hidden">
+    <View aria-hidden className="max-w-20 flex-row items-center gap-0.5 overflow-hidden" style={UNMIRRORED_STYLE}>
       {plates.map((load, index) => (
         <View
           key={index}
@@ -56,6 +59,7 @@ export function LoadedBar({ plates, unit }: PlatesProps) {
     <View
       aria-hidden
       className="h-44 flex-row items-center overflow-hidden rounded-card border border-border bg-stage pe-6"
+      style={UNMIRRORED_STYLE}
     >
       <View className="absolute end-6 start-16 h-5 rounded-e-md bg-on-stage/50" />
       <View className="h-3 w-14 bg-on-stage/50" />

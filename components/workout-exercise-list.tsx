@@ -27,7 +27,7 @@ interface WorkoutExerciseListProps {
 }
 
 export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerciseListProps) {
-  const { formatTarget, formatTargetEffort } = useFormatters();
+  const { formatTarget, formatSetScheme } = useFormatters();
   return (
     <View className="gap-2">
       {exercises.map((exercise, index) => {
@@ -39,7 +39,7 @@ export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerc
             detail={
               entry
                 ? formatTarget(entry, entry.trackingType)
-                : `${exercise.sets} × ${formatTargetEffort(exercise)}`
+                : formatSetScheme(exercise)
             }
             endAccessory={suggestion && <SuggestionTag suggestion={suggestion} />}
           />

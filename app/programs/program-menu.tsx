@@ -12,6 +12,7 @@ import { limits } from '@/lib/api/limits';
 import { listExclusiveWorkouts } from '@/lib/domain/program/program-copy';
 import { truncateText } from '@/lib/domain/truncate-text';
 import { deleteProgramWithWorkouts, duplicateProgram } from '@/lib/programs/program-commands';
+import { STORED_TEXT_OPTIONS } from '@/lib/i18n/create-i18n';
 
 import type { Library } from './use-program-library';
 
@@ -29,7 +30,7 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
 
   function duplicate() {
     const name = truncateText(
-      t('programs.copyName', { name: program.name }),
+      t('programs.copyName', { name: program.name, ...STORED_TEXT_OPTIONS }),
       limits.program.nameLength.max,
     );
     duplication.mutate({ program, name }, { onSuccess: openCopy });

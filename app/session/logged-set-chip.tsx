@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsRightToLeft } from '@/hooks/use-preferences';
 import { getExercise, type SetSlot } from '@/lib/domain/session/session-plan';
 import { getSetRecords } from '@/lib/domain/session/session-records';
 import { joinDetails } from '@/lib/i18n/set-formatters';
@@ -17,6 +18,8 @@ import { formatSlot } from './set-labels';
 export function LoggedSetChip({ state, onOpenSheet, slot }: SessionViewProps & { slot: SetSlot }) {
   const { t } = useTranslation();
   const { formatSet, formatLoadValue, formatHold } = useFormatters();
+  // Between Arabic words, "10 × 8" could be read from either side, so the unit stays.
+  const keepsUnit = useIsRightToLeft();
   const { log } = slot;
   if (!log) return null;
 
@@ -39,7 +42,7 @@ export function LoggedSetChip({ state, onOpenSheet, slot }: SessionViewProps & {
     >
       <Icon name={isRecord ? 'trophy' : 'check'} size={16} color={color} />
       <Text variant="control" color={color}>
-        {log.loadKg ? `${formatLoadValue(log.loadKg)} × ${effort}` : fullText}
+        {log.loadKg && !keepsUnit ? `${formatLoadValue(log.loadKg)} × ${effort}` : fullText}
       </Text>
     </Pressable>
   );

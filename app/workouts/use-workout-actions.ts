@@ -9,6 +9,7 @@ import { limits } from '@/lib/api/limits';
 import { deleteWorkout, saveWorkout } from '@/lib/db/workout-repository';
 import { truncateText } from '@/lib/domain/truncate-text';
 import { findProgramsUsingWorkout } from '@/lib/domain/workout-groups';
+import { STORED_TEXT_OPTIONS } from '@/lib/i18n/create-i18n';
 
 export function useWorkoutActions(programs: readonly Program[]) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function useWorkoutActions(programs: readonly Program[]) {
     saveWorkout(tx, {
       id: tx.createId(),
       name: truncateText(
-        t('workouts.copyName', { name: workout.name }),
+        t('workouts.copyName', { name: workout.name, ...STORED_TEXT_OPTIONS }),
         limits.workout.nameLength.max,
       ),
       weekdays: [],

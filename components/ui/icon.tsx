@@ -11,6 +11,7 @@ const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set([
   'chevron-right',
   'arrow-left',
   'arrow-right',
+  'calendar-arrow-left',
   'skip-previous',
   'skip-next',
   'undo',

@@ -1,5 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useIsRightToLeft } from '@/hooks/use-preferences';
+import { setParagraphDirection } from '@/lib/i18n/bidi';
 import { textStyles } from '@/theme.config';
 
 import { mergeClassNames } from './class-names';
@@ -19,10 +21,12 @@ export function Text({
   weight,
   className,
   style,
+  children,
   ...props
 }: TextProps) {
   const textStyle = useTextStyle(variant, weight);
   const palette = usePalette();
+  const isRightToLeft = useIsRightToLeft();
   return (
     <NativeText
       // React Native mirrors "left" in a right-to-left layout; without it, iOS never does.
@@ -30,6 +34,8 @@ export function Text({
       style={[textStyle, { color: palette[color] }, style]}
       maxFontSizeMultiplier={textStyles[variant].maxScale}
       {...props}
-    />
+    >
+      {isRightToLeft && typeof children === 'string' ? setParagraphDirection(children) : children}
+    </NativeText>
   );
 }

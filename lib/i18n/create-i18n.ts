@@ -5,6 +5,8 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Locale } from '@/lib/api/generated/types.gen';
 
+import { isolateValue } from './bidi';
+import { isRightToLeft } from './languages';
 import ar from './locales/ar.json';
 import de from './locales/de.json';
 import en from './locales/en.json';
@@ -22,14 +24,17 @@ const resources: Record<Locale, { translation: typeof en }> = {
   ar: { translation: ar },
 };
 
+/** The options of `t` for a text that is stored, which must have no bidirectional isolates. */
+export const STORED_TEXT_OPTIONS = { interpolation: { escapeValue: false } };
+
 export function createI18n(locale: Locale): i18n {
   const instance = createInstance({
     lng: locale,
     fallbackLng: 'en',
     resources,
     initAsync: false,
-    // React renders strings as text, so HTML escaping would show as entities.
-    interpolation: { escapeValue: false },
+    // React needs no HTML escaping. The escape step isolates values in right-to-left sentences.
+    interpolation: { escapeValue: isRightToLeft(locale), escape: isolateValue },
   });
   void instance.init();
   return instance;

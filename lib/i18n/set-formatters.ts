@@ -58,11 +58,16 @@ export function createSetFormatters(t: TFunction, quantities: QuantityFormatters
     return repsMax !== null && repsMax > reps ? `${reps}–${repsMax}` : String(reps);
   }
 
+  /** Returns "3 × 8". Arabic names the sets, since bare numbers could be read from either side. */
+  function formatSetScheme(target: Omit<Target, 'loadKg'>): string {
+    return t('common.setScheme', { count: target.sets, effort: formatTargetEffort(target) });
+  }
+
   /** Returns "3 × 8 · 60 kg". */
   function formatTarget(target: Target, trackingType: TrackingType): string {
     const showsLoad = Boolean(target.loadKg) || trackingType !== 'duration';
     return joinDetails(
-      `${target.sets} × ${formatTargetEffort(target)}`,
+      formatSetScheme(target),
       showsLoad && formatTrackedLoad(target.loadKg, trackingType),
     );
   }
@@ -99,6 +104,7 @@ export function createSetFormatters(t: TFunction, quantities: QuantityFormatters
     formatHold,
     formatTrackedLoad,
     formatTargetEffort,
+    formatSetScheme,
     formatTarget,
     formatSets,
     formatEstimate,
