@@ -39,7 +39,11 @@ interface PlatesProps {
 export function PlateStack({ plates, unit }: PlatesProps) {
   const lifterUnit = usePreference('weightUnit');
   return (
-    <View aria-hidden className="max-w-20 flex-row items-center gap-0.5 overflow-hidden" style={UNMIRRORED_STYLE}>
+    <View
+      aria-hidden
+      className="max-w-20 flex-row items-center gap-0.5 overflow-hidden"
+      style={UNMIRRORED_STYLE}
+    >
       {plates.map((load, index) => (
         <View
           key={index}

@@ -36,11 +36,7 @@ export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerc
           <ExerciseLine
             key={exercise.id}
             exerciseId={exercise.exerciseId}
-            detail={
-              entry
-                ? formatTarget(entry, entry.trackingType)
-                : formatSetScheme(exercise)
-            }
+            detail={entry ? formatTarget(entry, entry.trackingType) : formatSetScheme(exercise)}
             endAccessory={suggestion && <SuggestionTag suggestion={suggestion} />}
           />
         );

@@ -23,7 +23,11 @@ export function useTextStyle(variant: TextVariant, weightOverride?: FontWeight):
   if (isArabic) {
     const arabicFontSize = Math.max(fontSize, ARABIC_MIN_FONT_SIZE);
     const minLineHeight = Math.round(arabicFontSize * ARABIC_MIN_LINE_HEIGHT_RATIO);
-    return { fontFamily, fontSize: arabicFontSize, lineHeight: Math.max(lineHeight, minLineHeight) };
+    return {
+      fontFamily,
+      fontSize: arabicFontSize,
+      lineHeight: Math.max(lineHeight, minLineHeight),
+    };
   }
   const textTransform = variant === 'label' ? 'uppercase' : 'none';
   return { fontFamily, fontSize, lineHeight, letterSpacing: tracking, textTransform };

@@ -39,7 +39,8 @@ function isolateParts(text: string): string {
  */
 export function setParagraphDirection(text: string): string {
   // A text without letters, such as "25 + 5", would take the platform's default direction.
-  if (!ARABIC_LETTER.test(text)) return LEFT_TO_RIGHT_CHARACTER.test(text) ? text : isolateValue(text);
+  if (!ARABIC_LETTER.test(text))
+    return LEFT_TO_RIGHT_CHARACTER.test(text) ? text : isolateValue(text);
   const paragraph = isolateParts(text);
   return STARTS_WITH_ARABIC_LETTER.test(paragraph) ? paragraph : RIGHT_TO_LEFT_MARK + paragraph;
 }
