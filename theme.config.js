@@ -58,7 +58,7 @@ const plateColors = ['#EF4444', '#3B82F6', '#FBBF24', '#22C55E', '#CBD5E1', '#8A
 
 const radii = { chip: 10, field: 12, button: 14, card: 16, sheet: 24 };
 
-const spacing = { screen: 16, gap: 12, touchTarget: 44 };
+const spacing = { screen: 16, gap: 12 };
 
 const durationsMs = { fast: 120, normal: 200, slow: 320 };
 

@@ -24,9 +24,3 @@ export async function forEachInSlices<Item>(
   }
   onProgress?.(1);
 }
-
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}

@@ -12,9 +12,9 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercises } from '@/hooks/use-exercises';
 import { useServices } from '@/hooks/use-services';
 import { zEquipment, zMuscle } from '@/lib/api/generated/zod.gen';
+import { toggleValue } from '@/lib/collections';
 import type { CustomExerciseEdit } from '@/lib/db/custom-exercise-edits';
 import { EXERCISE_USAGE_TABLES, isExerciseInUse } from '@/lib/db/exercise-usage-repository';
-import { toggleValue } from '@/lib/domain/exercise-filters';
 
 import { ArchiveButton } from './archive-button';
 import { OptionChips } from './option-chips';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { useFormatters } from '@/hooks/use-formatters';
-import { toggleValue } from '@/lib/domain/exercise-filters';
+import { toggleValue } from '@/lib/collections';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { OptionChips, type ChipOptions } from './option-chips';

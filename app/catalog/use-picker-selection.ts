@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/toast';
 import { useExercises } from '@/hooks/use-exercises';
 import { useServices } from '@/hooks/use-services';
-import { toggleValue } from '@/lib/domain/exercise-filters';
+import { toggleValue } from '@/lib/collections';
 
 export function usePickerSelection(maxCount: number) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
-import { canAddSet } from '@/lib/domain/session-corrections';
+import { canAddMissedSet } from '@/lib/domain/session-corrections';
 import { numberSets, type NumberedSet, type SessionEntry } from '@/lib/domain/session-entries';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
@@ -78,7 +78,7 @@ export function EntrySection({ entry, recordSetIds, actions }: EntrySectionProps
           />
         ))}
       </View>
-      {actions && canAddSet(entry) && (
+      {actions && canAddMissedSet(entry) && (
         <Button
           label={t('history.detail.addSet')}
           accessibilityLabel={t('history.detail.addSetTo', { name })}

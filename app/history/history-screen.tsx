@@ -22,7 +22,11 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
   const { t } = useTranslation();
   const tab = route.params?.tab ?? 'sessions';
   const TabContent = TAB_COMPONENTS[tab];
-  const query = useDatabaseQuery({ key: ['hasHistory'], tables: HISTORY_TABLES, read: hasHistory });
+  const query = useDatabaseQuery({
+    key: ['has-history'],
+    tables: HISTORY_TABLES,
+    read: hasHistory,
+  });
   return (
     <Screen>
       <Header title={t('history.title')} />

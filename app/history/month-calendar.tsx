@@ -75,7 +75,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
   const { month, onChangeMonth, selectedDate, onSelectDate } = props;
   const today = useToday();
   const { data: sessions = [] } = useDatabaseQuery({
-    key: ['calendarSessions', month],
+    key: ['calendar-sessions', month],
     tables: HISTORY_TABLES,
     read: (db) => listCalendarSessions(db, month),
   });

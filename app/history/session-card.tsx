@@ -40,7 +40,9 @@ export function SessionCard({ item }: { item: HistoryItem }) {
   const { status, totalSec, exerciseTotals } = item;
   const name = item.workoutName ?? t('common.freeWorkout');
   const volumeKg = sumVolumeKg(exerciseTotals, getExercise);
-  const exerciseNames = new Set(exerciseTotals.map((it) => getExercise(it.exerciseId).name));
+  const exerciseNames = new Set(
+    exerciseTotals.map((totals) => getExercise(totals.exerciseId).name),
+  );
   const summary = joinDetails(
     totalSec > 0 && status !== 'in_progress' && formatDuration(totalSec),
     t('common.setCount', { count: sumSetCounts(exerciseTotals) }),

@@ -17,7 +17,7 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<'SessionD
   const { t } = useTranslation();
   const { sessionId } = route.params;
   const query = useDatabaseQuery({
-    key: ['loggedSession', sessionId],
+    key: ['logged-session', sessionId],
     tables: HISTORY_TABLES,
     read: (db) => getLoggedSession(db, sessionId),
   });

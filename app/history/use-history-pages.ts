@@ -12,7 +12,7 @@ import {
 export function useHistoryPages(filter: HistoryFilter) {
   const { database } = useAccount();
   return useInfiniteQuery({
-    queryKey: ['historyPages', filter],
+    queryKey: ['history-pages', filter],
     queryFn: ({ pageParam }) => database.read((db) => listHistoryPage(db, filter, pageParam)),
     initialPageParam: null as HistoryCursor | null,
     getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],

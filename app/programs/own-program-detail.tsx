@@ -12,7 +12,7 @@ import { useExercises } from '@/hooks/use-exercises';
 import type { Program } from '@/lib/api/generated/types.gen';
 import { describeProgram, type WorkoutOutline } from '@/lib/domain/program/program-overview';
 import {
-  isActive,
+  isProgramActive,
   type ProgramProgress,
   type ScheduledSlot,
 } from '@/lib/domain/program/program-progress';
@@ -103,7 +103,7 @@ export function OwnProgramDetail({ program, library }: { program: Program; libra
         )}
       </ScreenBody>
       <ScreenFooter>
-        {progress && isActive(progress) ? (
+        {progress && isProgramActive(progress) ? (
           <ActiveProgramFooter progress={progress} today={today} />
         ) : (
           <InactiveProgramFooter program={program} library={library} />

@@ -28,7 +28,7 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
     showToast(t('programs.duplicated'));
   }
 
-  function duplicate() {
+  function saveCopy() {
     const name = truncateText(
       t('programs.copyName', { name: program.name, ...STORED_TEXT_OPTIONS }),
       limits.program.nameLength.max,
@@ -61,7 +61,7 @@ export function ProgramMenu({ program, library }: { program: Program; library: L
             icon: 'pencil-outline',
             onPress: () => navigation.navigate('ProgramEditor', { programId: program.id }),
           },
-          { label: t('programs.duplicate'), icon: 'content-copy', onPress: duplicate },
+          { label: t('programs.duplicate'), icon: 'content-copy', onPress: saveCopy },
           {
             label: t('programs.delete.action'),
             icon: 'trash-can-outline',

@@ -41,7 +41,10 @@ function WeekRow({ week, weeks, slots, library, onChange, onCellPress }: WeekRow
     const id = findSlot(slots, cell)?.workoutId;
     if (id === undefined) return null;
     return (
-      library.workouts.find((it) => it.id === id) ?? { id, name: t('programs.unknownWorkout') }
+      library.workouts.find((workout) => workout.id === id) ?? {
+        id,
+        name: t('programs.unknownWorkout'),
+      }
     );
   }
 

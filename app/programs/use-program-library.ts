@@ -2,10 +2,10 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
 import { listCuratedPrograms } from '@/lib/db/catalog-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getLatestProgress, PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import { getLatestProgress, PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
 import { listPrograms } from '@/lib/db/program-repository';
 import { listWorkouts } from '@/lib/db/workout-repository';
-import { isActive } from '@/lib/domain/program/program-progress';
+import { isProgramActive } from '@/lib/domain/program/program-progress';
 
 async function readLibrary(db: DatabaseReader, today: string, programId?: string) {
   const latestProgress = await getLatestProgress(db, today);
@@ -14,7 +14,7 @@ async function readLibrary(db: DatabaseReader, today: string, programId?: string
     plans: await listCuratedPrograms(db),
     programs: await listPrograms(db),
     workouts: await listWorkouts(db),
-    activeProgress: isActive(latestProgress) ? latestProgress : null,
+    activeProgress: isProgramActive(latestProgress) ? latestProgress : null,
     /** That of the newest enrollment in the program `programId`. */
     ownProgress: programId ? await getLatestProgress(db, today, programId) : null,
   };
@@ -26,7 +26,7 @@ export function useProgramLibrary(programId?: string) {
   const today = useToday();
   return useDatabaseQuery({
     key: ['program-library', today, programId],
-    tables: [...PROGRESS_TABLES, 'curated_programs'],
+    tables: [...PROGRAM_PROGRESS_TABLES, 'curated_programs'],
     keepsPreviousData: true,
     read: (db) => readLibrary(db, today, programId),
   });

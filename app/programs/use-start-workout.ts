@@ -1,7 +1,7 @@
 import { useStartSession } from '@/app/session/use-start-session';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
-import { getLatestProgress, PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import { getLatestProgress, PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
 import { listOpenSlots, type ScheduledSlot } from '@/lib/domain/program/program-progress';
 
 /**
@@ -13,12 +13,12 @@ export function useStartWorkout() {
   const today = useToday();
   const { data: openSlots } = useDatabaseQuery({
     key: ['open-slots', today],
-    tables: PROGRESS_TABLES,
+    tables: PROGRAM_PROGRESS_TABLES,
     read: async (db) => listOpenSlots(await getLatestProgress(db, today)),
   });
 
   return (workoutId: string, slot?: ScheduledSlot | null) => {
-    const programSlot = slot ?? openSlots?.find((it) => it.workoutId === workoutId);
+    const programSlot = slot ?? openSlots?.find((openSlot) => openSlot.workoutId === workoutId);
     return startSession({ workoutId, programSlot });
   };
 }

@@ -17,7 +17,7 @@ import { listDailyMetrics } from '@/lib/db/exercise-progress-repository';
 import {
   filterByRange,
   getDefaultRange,
-  getPoints,
+  getProgressPoints,
   listMetrics,
   PROGRESS_RANGES,
   type DailyMetrics,
@@ -38,7 +38,7 @@ function ChartWithControls({ exerciseId, days }: { exerciseId: string; days: Dai
   const metric = metrics.find((candidate) => candidate === chosenMetric) ?? metrics[0];
   if (!metric) return <EmptyChart message={t('progress.chart.empty')} />;
 
-  const points = getPoints(days, metric, unit);
+  const points = getProgressPoints(days, metric, unit);
   const range = chosenRange ?? getDefaultRange(points, today);
   return (
     <View className="gap-3">
@@ -74,7 +74,7 @@ function ChartWithControls({ exerciseId, days }: { exerciseId: string; days: Dai
 /** An exercise's chart with its metric and range controls; the caller supplies the card. */
 export function ExerciseChart({ exerciseId }: { exerciseId: string }) {
   const query = useDatabaseQuery({
-    key: ['dailyMetrics', exerciseId],
+    key: ['daily-metrics', exerciseId],
     tables: HISTORY_TABLES,
     read: (db) => listDailyMetrics(db, exerciseId),
   });

@@ -64,7 +64,7 @@ export function ExerciseHistory({ exerciseId }: ExerciseHistoryProps) {
   const { t } = useTranslation();
   const [sessionCount, setSessionCount] = useState(PAGE_SIZE);
   const query = useDatabaseQuery({
-    key: ['recentPerformances', exerciseId, sessionCount],
+    key: ['recent-performances', exerciseId, sessionCount],
     tables: HISTORY_TABLES,
     read: (db) => listRecentPerformances(db, exerciseId, { sessionCount }),
     keepsPreviousData: true,

@@ -63,7 +63,9 @@ export function MuscleCard({ sessions, today }: MuscleCardProps) {
         onChange={setPeriod}
         className="bg-background"
       />
-      <MuscleDiagram intensities={Object.fromEntries(rows.map((it) => [it.muscle, it.fraction]))} />
+      <MuscleDiagram
+        intensities={Object.fromEntries(rows.map((row) => [row.muscle, row.fraction]))}
+      />
       <View className="gap-1.5">
         {rows.map(({ muscle, ...row }) => (
           <MuscleRow key={muscle} name={t(`common.muscles.${muscle}`)} {...row} />

@@ -42,7 +42,7 @@ export function ProgressTab() {
   const { getExercise } = useExercises();
   const refreshControl = useSyncRefreshControl();
   const query = useDatabaseQuery({
-    key: ['progressOverview', today],
+    key: ['progress-overview', today],
     tables: HISTORY_TABLES,
     read: (db) => getProgressOverview(db, today),
   });

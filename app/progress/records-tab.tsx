@@ -30,7 +30,7 @@ export function RecordsTab() {
       <QueryView query={query}>
         {() => (
           <FlashList
-            data={exerciseBests.filter((it) => matchingIds?.includes(it.exerciseId) ?? true)}
+            data={exerciseBests.filter((item) => matchingIds?.includes(item.exerciseId) ?? true)}
             keyExtractor={({ exerciseId }) => exerciseId}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={{ disabled: true }}

@@ -14,7 +14,7 @@ export function StreakTag() {
   const navigation = useNavigation();
   const today = useToday();
   const { data: count } = useDatabaseQuery({
-    key: ['weekStreak', today],
+    key: ['week-streak', today],
     tables: ['sessions'],
     read: (db) => getWeekStreak(db, today),
   });

@@ -9,7 +9,7 @@ import { HISTORY_TABLES } from './history-tables';
 export function useExerciseBests(exerciseIds?: readonly string[]) {
   const { getExercise } = useExercises();
   const query = useDatabaseQuery({
-    key: ['recordCandidates', exerciseIds],
+    key: ['record-candidates', exerciseIds],
     tables: HISTORY_TABLES,
     read: (db) => getRecordCandidates(db, exerciseIds),
   });

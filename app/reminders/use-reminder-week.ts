@@ -17,7 +17,7 @@ async function readReminderWeek(db: DatabaseReader) {
   const workouts = await listWorkouts(db);
   return WEEKDAYS.map((weekday) => {
     const { time = DEFAULT_TIME, enabled = false } =
-      reminders.find((it) => it.weekday === weekday) ?? {};
+      reminders.find((reminder) => reminder.weekday === weekday) ?? {};
     const dayWorkouts = workouts.filter(({ weekdays }) => weekdays.includes(weekday));
     return {
       reminder: { weekday, time, enabled },

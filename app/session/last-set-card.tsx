@@ -7,7 +7,7 @@ import { mergeClassNames } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
-import { getExercise } from '@/lib/domain/session/session-plan';
+import { getSessionExercise } from '@/lib/domain/session/session-plan';
 import { getSetRecords } from '@/lib/domain/session/session-records';
 import { getLastLoggedSlot } from '@/lib/domain/session/session-selectors';
 
@@ -40,7 +40,7 @@ export function LastSetCard({ state, onOpenSheet, caption }: LastSetCardProps) {
       <Icon name={isRecord ? 'trophy' : 'check-circle'} color={isRecord ? 'warning' : 'success'} />
       <View accessible className="flex-1 ps-2.5">
         <Text variant="control">
-          {formatSet(slot.log, getExercise(state.exercises, exerciseId).trackingType)}
+          {formatSet(slot.log, getSessionExercise(state.exercises, exerciseId).trackingType)}
         </Text>
         <Text variant="caption" color={isRecord ? 'warning' : 'muted'}>
           {isRecord ? t('session.newRecord', { count: 1 }) : (caption ?? formatSlot(t, slot))}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsRightToLeft } from '@/hooks/use-preferences';
-import { getExercise, type SetSlot } from '@/lib/domain/session/session-plan';
+import { getSessionExercise, type SetSlot } from '@/lib/domain/session/session-plan';
 import { getSetRecords } from '@/lib/domain/session/session-records';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
@@ -26,7 +26,7 @@ export function LoggedSetChip({ state, onOpenSheet, slot }: SessionViewProps & {
   const isRecord = getSetRecords(state, log.id).length > 0;
   const doneTone = slot.isWarmup ? TONES.neutral : TONES.success;
   const { fill, border, color } = isRecord ? TONES.warning : doneTone;
-  const fullText = formatSet(log, getExercise(state.exercises, log.exerciseId).trackingType);
+  const fullText = formatSet(log, getSessionExercise(state.exercises, log.exerciseId).trackingType);
   const effort = log.actualReps ?? formatHold(log.actualSec ?? 0);
   const values = joinDetails(fullText, isRecord && t('session.newRecord', { count: 1 }));
   return (

@@ -7,8 +7,8 @@ import { limits } from '@/lib/api/limits';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import { isInRange } from '@/lib/domain/number-input';
 import type { SetAmounts } from '@/lib/domain/set-values';
+import { HOLD_STEP_SEC } from '@/lib/domain/set-values';
 
-const HOLD_STEP_SEC = 5;
 const HOLD_RANGE = { min: 1, max: limits.setLog.durationSec.max };
 
 interface AmountInputOptions {

@@ -33,7 +33,8 @@ export function DatabaseQueryProvider({ children }: { children: ReactNode }) {
     () =>
       database.subscribe(async (changedTables) => {
         const filters = {
-          predicate: ({ meta }: Query) => meta?.tables.some((it) => changedTables.has(it)) ?? false,
+          predicate: ({ meta }: Query) =>
+            meta?.tables.some((table) => changedTables.has(table)) ?? false,
         };
         // A first read that is under way would otherwise be kept, although it precedes the write.
         await queryClient.cancelQueries(filters);

@@ -13,7 +13,7 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 import { useToday } from '@/hooks/use-today';
-import { PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
 import { getSchedule } from '@/lib/db/schedule-repository';
 import { getWeekPlan } from '@/lib/domain/day-plan';
 
@@ -35,7 +35,7 @@ export function TodayScreen() {
   const [date, selectDate] = useSelectedDate(today);
   const query = useDatabaseQuery({
     key: ['schedule', today],
-    tables: PROGRESS_TABLES,
+    tables: PROGRAM_PROGRESS_TABLES,
     read: (db) => getSchedule(db, today),
   });
 

@@ -32,7 +32,7 @@ export function ExportScreen() {
   const { mutate: exportData, isPending, isError } = useExport();
   const hasSynced = useSyncStatus('lastSyncedAt') !== null;
   const countsQuery = useDatabaseQuery({
-    key: ['userDataCounts'],
+    key: ['user-data-counts'],
     tables: ['sessions', 'set_logs', 'workouts', 'programs'],
     read: countUserData,
   });

@@ -16,7 +16,7 @@ export function LastImportCard() {
   const getCountOptions = useCountOptions();
   const { confirmUndo, isUndoing } = useUndoImport();
   const { data: lastImport } = useDatabaseQuery({
-    key: ['lastImport'],
+    key: ['last-import'],
     tables: ['device_values'],
     read: getLastImport,
   });

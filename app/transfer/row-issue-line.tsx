@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { truncateText } from '@/lib/domain/truncate-text';
 import type { AdjustmentReason, SkipReason } from '@/lib/import/imported-log';
 
 /** A cell can be megabytes long, and two lines show no more than this. */
@@ -31,7 +32,7 @@ export function RowIssueLine({ line, reason, value, tag }: RowIssueLineProps) {
       {value ? (
         <View className="max-w-full self-start rounded-lg bg-raised px-2 py-1">
           <Text variant="secondary" numberOfLines={2}>
-            {value.slice(0, MAX_VALUE_LENGTH)}
+            {truncateText(value, MAX_VALUE_LENGTH)}
           </Text>
         </View>
       ) : null}

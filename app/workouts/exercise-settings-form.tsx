@@ -5,12 +5,12 @@ import { SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
+import { HOLD_STEP_SEC } from '@/lib/domain/set-values';
 import { isJoinedToPrevious, type ExerciseSettings } from '@/lib/domain/workout-editing';
 
 import { AdvancedExerciseSettings } from './advanced-exercise-settings';
 import { useExerciseSettingsForm } from './use-exercise-settings-form';
 
-const HOLD_STEP_SEC = 5;
 const REST_STEP_SEC = 15;
 
 export interface ExerciseSettingsFormProps {

@@ -1,7 +1,7 @@
 import { usePreference } from '@/hooks/use-preferences';
 import { useServices } from '@/hooks/use-services';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
-import { getExercise } from '@/lib/db/catalog-repository';
+import { getCatalogExercise } from '@/lib/db/catalog-repository';
 import { getCustomExercise } from '@/lib/db/custom-exercise-repository';
 import type { DatabaseReader } from '@/lib/db/database';
 import { getStartingLoadKg } from '@/lib/db/last-sets-repository';
@@ -15,7 +15,7 @@ export function useNewExerciseReader() {
 
   // From the database, since the picker can create an exercise after its caller last rendered.
   async function readExercise(db: DatabaseReader, exerciseId: string) {
-    const catalogExercise = await getExercise(db, exerciseId);
+    const catalogExercise = await getCatalogExercise(db, exerciseId);
     if (catalogExercise) return describeCatalogExercise(catalogExercise, locale);
     const customExercise = await getCustomExercise(db, exerciseId);
     if (customExercise) return describeCustomExercise(customExercise);

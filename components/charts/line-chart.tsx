@@ -80,7 +80,10 @@ export function LineChart({ points, selectedIndex, ...frameProps }: LineChartPro
     >
       {({ getX, getY }) => (
         <LineMarks
-          positions={points.map((it) => ({ x: getX(getFraction(it.date)), y: getY(it.value) }))}
+          positions={points.map((point) => ({
+            x: getX(getFraction(point.date)),
+            y: getY(point.value),
+          }))}
           selectedIndex={selectedIndex}
         />
       )}

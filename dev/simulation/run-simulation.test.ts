@@ -1,6 +1,6 @@
+import { getIds } from '@/lib/collections';
 import * as replication from '@/lib/db/replication-repository';
 import * as syncProgress from '@/lib/db/sync-progress-repository';
-import { getIds } from '@/lib/db/synced-tables';
 import * as transaction from '@/lib/db/transaction';
 import { markSynced } from '@/lib/db/unsynced-row-repository';
 

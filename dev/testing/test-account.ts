@@ -1,5 +1,6 @@
-import type { AuthController, OpenAccount } from '@/lib/auth/auth-controller';
+import type { AuthController } from '@/lib/auth/auth-controller';
 import { createAuthController } from '@/lib/auth/auth-controller';
+import type { OpenAccount } from '@/lib/auth/auth-state';
 import type { SqlStorage } from '@/lib/services/sql-storage';
 
 import { FIXED_LOGIN } from '../api/fixed-user';

@@ -34,7 +34,9 @@ export async function addCompletedSession(
   overrides: Partial<Session>,
 ) {
   const plan = workout.exercises.map(({ id, loadEditedAt, ...target }) => {
-    const { trackingType } = catalog.exercises.find((it) => it.id === target.exerciseId)!;
+    const { trackingType } = catalog.exercises.find(
+      (exercise) => exercise.id === target.exerciseId,
+    )!;
     return buildPlanEntry({ ...target, trackingType });
   });
   const fields = { workoutId: workout.id, workoutName: workout.name, totalSec: 2677, plan };

@@ -13,8 +13,6 @@ import { createAccountManager } from './account-manager';
 import type { AuthServices } from './account-session';
 import type { AuthState } from './auth-state';
 
-export type { AuthState, OpenAccount } from './auth-state';
-
 /** A failed request rejects with ApiRequestError. */
 export interface AuthController {
   store: StoreApi<AuthState>;

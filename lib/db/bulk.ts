@@ -63,14 +63,3 @@ export function mapValuesToRows<Table extends SQLiteTable>(
     return row;
   });
 }
-
-/** Groups `rows` by `getKey`, keeping their order. */
-export function groupRows<Row>(rows: readonly Row[], getKey: (row: Row) => string) {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(getKey(row));
-    if (group) group.push(row);
-    else groups.set(getKey(row), [row]);
-  }
-  return groups;
-}

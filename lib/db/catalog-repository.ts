@@ -18,7 +18,7 @@ export function listExercisesByIds(
   return db.select().from(exercises).where(isOneOf(exercises.id, ids)).all();
 }
 
-export async function getExercise(db: DatabaseReader, id: string): Promise<Exercise | null> {
+export async function getCatalogExercise(db: DatabaseReader, id: string): Promise<Exercise | null> {
   return (await db.select().from(exercises).where(eq(exercises.id, id)).get()) ?? null;
 }
 

@@ -7,7 +7,7 @@ import { getProgram } from './program-repository';
 import { listSessions } from './session-repository';
 
 /** The tables that a `ProgramProgress` is read from. */
-export const PROGRESS_TABLES: readonly TableName[] = [
+export const PROGRAM_PROGRESS_TABLES: readonly TableName[] = [
   'programs',
   'program_enrollments',
   'workouts',
@@ -33,6 +33,8 @@ export async function getLatestProgress(
   programId?: string,
 ): Promise<ProgramProgress | null> {
   const enrollments = await listEnrollments(db);
-  const latest = enrollments.find((it) => programId === undefined || it.programId === programId);
+  const latest = enrollments.find(
+    (enrollment) => programId === undefined || enrollment.programId === programId,
+  );
   return latest ? getEnrollmentProgress(db, latest, today) : null;
 }

@@ -1,8 +1,9 @@
 import { and, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Session, SessionPlanEntry, SetLog } from '@/lib/api/generated/types.gen';
+import { groupBy } from '@/lib/collections';
 
-import { groupRows, isOneOf, selectEach } from './bulk';
+import { isOneOf, selectEach } from './bulk';
 import type { DatabaseReader } from './database';
 import {
   estimateRank,
@@ -62,7 +63,7 @@ function matchExercise({ excludeSessionId }: HistoryOptions) {
 }
 
 function splitByPlanEntry(session: Session, sets: SetLog[]): ExercisePerformance[] {
-  const groups = groupRows(sets, ({ exercisePosition }) => String(exercisePosition));
+  const groups = groupBy(sets, ({ exercisePosition }) => String(exercisePosition));
   return [...groups].map(([position, entrySets]) => ({
     session,
     planEntry: session.plan.find((entry) => entry.position === Number(position)) ?? null,
@@ -103,7 +104,7 @@ export async function getRecentPerformances(
     db,
     sql`${isOneOf(setLogs.sessionId, allSessionIds)} and +${isOneOf(setLogs.exerciseId, exerciseIds)}`,
   );
-  const groups = groupRows(sets, ({ exerciseId, sessionId }) => exerciseId + sessionId);
+  const groups = groupBy(sets, ({ exerciseId, sessionId }) => exerciseId + sessionId);
 
   function listPerformances(exerciseId: string, sessionId: string): ExercisePerformance[] {
     const session = sessionsById.get(sessionId);

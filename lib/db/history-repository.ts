@@ -1,11 +1,12 @@
 import { and, between, desc, eq, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Session } from '@/lib/api/generated/types.gen';
+import { groupBy } from '@/lib/collections';
 import { getLastDateOfMonth } from '@/lib/domain/calendar-month';
 import type { LoggedSession } from '@/lib/domain/session-entries';
 import type { ExerciseTotals } from '@/lib/domain/training-totals';
 
-import { groupRows, isOneOf } from './bulk';
+import { isOneOf } from './bulk';
 import type { DatabaseReader } from './database';
 import { isWorkingSet, sessions, setLogs } from './schema/training';
 import { createSearchPattern } from './search-pattern';
@@ -63,7 +64,7 @@ export async function addExerciseTotals<Row extends { id: string }>(
     .where(and(isOneOf(setLogs.sessionId, sessionIds), isNull(setLogs.deletedAt), isWorkingSet))
     .groupBy(setLogs.sessionId, setLogs.exercisePosition, setLogs.exerciseId)
     .all();
-  const totalsBySession = groupRows(totals, ({ sessionId }) => sessionId);
+  const totalsBySession = groupBy(totals, ({ sessionId }) => sessionId);
   return rows.map((row) => ({ ...row, exerciseTotals: totalsBySession.get(row.id) ?? [] }));
 }
 

@@ -1,13 +1,14 @@
 import { and, isNull, sql } from 'drizzle-orm';
 
 import type { Session, SetLog } from '@/lib/api/generated/types.gen';
+import { getIds } from '@/lib/collections';
 
 import { isOneOf } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { sessions, setLogs } from './schema/training';
 import { isVisibleSetLog } from './set-log-repository';
 import { deleteRows, type Draft, saveRows } from './synced-rows';
-import { getIds, sessionTable, setLogTable, type SyncedTable } from './synced-tables';
+import { sessionTable, setLogTable, type SyncedTable } from './synced-tables';
 import { listWorkouts } from './workout-repository';
 
 export async function getLiveIds(

@@ -1,11 +1,12 @@
 import { eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Program } from '@/lib/api/generated/types.gen';
+import { getIds } from '@/lib/collections';
 
 import type { DatabaseReader, WriteTransaction } from './database';
 import { programs, workouts } from './schema/training';
 import { deleteRows, type Draft, listLiveRows, saveRow, sortByCreation } from './synced-rows';
-import { getIds, programTable } from './synced-tables';
+import { programTable } from './synced-tables';
 
 async function queryPrograms(db: DatabaseReader, condition?: SQL): Promise<Program[]> {
   const rows = await listLiveRows(db, programTable, condition);

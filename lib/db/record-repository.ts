@@ -1,8 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 
+import { groupBy } from '@/lib/collections';
 import type { DatedSet, RecordCandidates } from '@/lib/domain/current-records';
 
-import { groupRows } from './bulk';
 import type { DatabaseReader } from './database';
 import {
   estimateRank,
@@ -93,5 +93,5 @@ export async function getRecordCandidates(
     )
     .orderBy(setLogs.completedAt, setLogs.setIndex)
     .all();
-  return groupRows(sets, ({ exerciseId }) => exerciseId);
+  return groupBy(sets, ({ exerciseId }) => exerciseId);
 }

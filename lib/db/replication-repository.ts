@@ -1,10 +1,11 @@
 import type { ApiRequestErrorCode } from '@/lib/api/api-request-error';
+import { getIds } from '@/lib/collections';
 
 import { isOneOf } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { getSyncProgress, updateSyncProgress } from './sync-progress-repository';
 import { getRowVersions } from './synced-rows';
-import { getIds, type SyncedRow, type SyncedTable, syncedTables } from './synced-tables';
+import { type SyncedRow, type SyncedTable, syncedTables } from './synced-tables';
 import {
   getUnsyncedVersions,
   listPendingIds,

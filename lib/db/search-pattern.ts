@@ -1,6 +1,5 @@
+import { groupBy } from '@/lib/collections';
 import { getSearchWords } from '@/lib/domain/search-words';
-
-import { groupRows } from './bulk';
 
 /** The Latin and the Arabic letters. */
 const CODE_POINT_RANGES = [
@@ -13,7 +12,7 @@ const toPlainForm = (character: string) => getSearchWords(character)[0] ?? '';
 let lettersByPlainForm: Map<string, string[]> | undefined;
 
 function getLetterVariants(letter: string): string[] {
-  lettersByPlainForm ??= groupRows(
+  lettersByPlainForm ??= groupBy(
     CODE_POINT_RANGES.flatMap(([first, last]) =>
       Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
     ).filter((character) => /\p{L}/u.test(character)),

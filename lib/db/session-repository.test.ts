@@ -1,5 +1,6 @@
 import { buildSession, buildSetLog, createTestId } from '@/dev/testing/row-builders';
 import { createTestDatabase } from '@/dev/testing/test-database';
+import { getIds } from '@/lib/collections';
 
 import type { UserDatabase } from './database';
 import {
@@ -10,7 +11,6 @@ import {
   type SessionFilter,
 } from './session-repository';
 import { listMatchingSetLogs, listSetLogs, saveSetLog, saveSetLogs } from './set-log-repository';
-import { getIds } from './synced-tables';
 
 const workoutId = createTestId();
 const enrollmentId = createTestId();

@@ -1,9 +1,11 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
+import { getIds } from '@/lib/collections';
+
 import { isOneOf } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import { getCorrectedTime, getNextTimestamp } from './sync-progress-repository';
-import { getIds, type SyncedRow, type SyncedTable } from './synced-tables';
+import { type SyncedRow, type SyncedTable } from './synced-tables';
 import { markPending } from './unsynced-row-repository';
 import { parseRow } from './validation';
 

@@ -12,8 +12,9 @@ import {
   setLogSchema,
   workoutSchema,
 } from '@/lib/api/row-schemas';
+import { getIds, groupBy } from '@/lib/collections';
 
-import { groupRows, isOneOf, mapValuesToRows, upsertRows } from './bulk';
+import { isOneOf, mapValuesToRows, upsertRows } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
 import type { SyncedTableName } from './schema/sync';
 import {
@@ -61,10 +62,6 @@ function defineFlatTable<
   };
 }
 
-export function getIds(rows: readonly { id: string }[]): string[] {
-  return rows.map(({ id }) => id);
-}
-
 export const workoutTable: SyncedTable<Workout> = {
   name: 'workouts',
   sqlTable: workouts,
@@ -77,7 +74,7 @@ export const workoutTable: SyncedTable<Workout> = {
       .from(workoutExercises)
       .where(isOneOf(workoutId, getIds(rows)))
       .orderBy(child.position);
-    const groups = groupRows(children, (entry) => entry.workoutId);
+    const groups = groupBy(children, (entry) => entry.workoutId);
     return rows.map((row) => ({
       ...row,
       exercises: groups.get(row.id)?.map((entry) => entry.child) ?? [],
@@ -105,7 +102,7 @@ export const programTable: SyncedTable<Program> = {
       .from(programSlots)
       .where(isOneOf(programId, getIds(rows)))
       .orderBy(child.week, child.weekday);
-    const groups = groupRows(children, (entry) => entry.programId);
+    const groups = groupBy(children, (entry) => entry.programId);
     return rows.map((row) => ({
       ...row,
       slots: groups.get(row.id)?.map((entry) => entry.child) ?? [],

@@ -11,9 +11,8 @@ import type {
   User,
   Workout,
 } from '@/lib/api/generated/types.gen';
-import { splitIntoBatches } from '@/lib/slices';
+import { getIds, groupBy, splitIntoBatches } from '@/lib/collections';
 
-import { groupRows } from './bulk';
 import { listCustomExercises } from './custom-exercise-repository';
 import type { DatabaseReader } from './database';
 import { listEnrollments } from './enrollment-repository';
@@ -23,7 +22,6 @@ import { listReminders } from './reminder-repository';
 import { programs, sessions, setLogs, workouts } from './schema/training';
 import { listSessions } from './session-repository';
 import { isVisibleSetLog, listSetLogsOfSessions } from './set-log-repository';
-import { getIds } from './synced-tables';
 import { getUser } from './user-repository';
 import { listWorkouts } from './workout-repository';
 
@@ -45,7 +43,7 @@ export interface UserData {
 async function listSetLogsInOrder(db: DatabaseReader, sessionIds: string[]): Promise<SetLog[]> {
   const setLogsBySession: SetLog[][] = [];
   for (const ids of splitIntoBatches(sessionIds, SESSIONS_PER_QUERY)) {
-    const groups = groupRows(await listSetLogsOfSessions(db, ids), ({ sessionId }) => sessionId);
+    const groups = groupBy(await listSetLogsOfSessions(db, ids), ({ sessionId }) => sessionId);
     setLogsBySession.push(...ids.map((id) => groups.get(id) ?? []));
   }
   return setLogsBySession.flat();

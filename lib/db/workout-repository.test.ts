@@ -7,10 +7,10 @@ import {
   buildWorkoutExercise,
 } from '@/dev/testing/row-builders';
 import { createTestDatabase } from '@/dev/testing/test-database';
+import { getIds } from '@/lib/collections';
 
 import { getProgram, saveProgram } from './program-repository';
 import { getSession, saveSession } from './session-repository';
-import { getIds } from './synced-tables';
 import { deleteWorkout, getWorkout, listWorkouts, saveWorkout } from './workout-repository';
 
 it('keeps the order of reordered exercises after a restart', async () => {

@@ -2,7 +2,7 @@ import type { Session, Workout } from '@/lib/api/generated/types.gen';
 
 import { addLocalDays, DAYS_PER_WEEK, getMonday, getWeekday, parseLocalDate } from './local-date';
 import {
-  isActive,
+  isProgramActive,
   listOpenSlots,
   type ProgramProgress,
   type ScheduledSlot,
@@ -32,7 +32,7 @@ export interface DayPlan {
 }
 
 function listActiveSlots({ progress }: Schedule): ScheduledSlot[] {
-  return progress && isActive(progress) ? progress.weeks.flatMap(({ slots }) => slots) : [];
+  return progress && isProgramActive(progress) ? progress.weeks.flatMap(({ slots }) => slots) : [];
 }
 
 /** A slot whose workout has not synced yet gives nothing. */

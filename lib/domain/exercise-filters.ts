@@ -39,8 +39,3 @@ export function filterExercises(
       (equipment.length === 0 || exercise.equipment.some((item) => equipment.includes(item))),
   );
 }
-
-/** Removes `value` from `values`, or appends it if it is missing. */
-export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((item) => item !== value) : [...values, value];
-}

@@ -44,7 +44,7 @@ export function toDisplayValue(value: number, metric: Metric, unit: WeightUnit):
   return metric === 'one_rep_max' ? roundToDecimals(load, 1) : load;
 }
 
-export function getPoints(
+export function getProgressPoints(
   days: readonly DailyMetrics[],
   metric: Metric,
   unit: WeightUnit,

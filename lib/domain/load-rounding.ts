@@ -1,7 +1,8 @@
 import type { Equipment, PlateSettings, WeightUnit } from '@/lib/api/generated/types.gen';
 
+import type { ExerciseInfo } from './exercise-info';
 import { calculatePlates, getPlateSet } from './plates';
-import { getLoadStep } from './units';
+import { getLoadStep, toDisplayLoad, toLoadKg } from './units';
 
 /** The lifter's settings that decide which loads can be made. */
 export interface LoadSettings {
@@ -27,4 +28,16 @@ export function roundLoad(load: number, context: LoadContext): number {
   }
   const step = getLoadStep(context.weightUnit, context.equipment);
   return Math.max(0, Math.ceil(load / step - 0.5) * step);
+}
+
+/** Returns the exercise's light default as a load that can be made in the lifter's unit. */
+export function getDefaultLoadKg(
+  { defaultLoadKg, equipment }: Pick<ExerciseInfo, 'defaultLoadKg' | 'equipment'>,
+  { weightUnit, plateSettings }: LoadSettings,
+): number | null {
+  // Defaults are metric, and 20 kg is not a load that a gym in pounds has.
+  if (defaultLoadKg === null || weightUnit === 'kg') return defaultLoadKg;
+  const context = { weightUnit, plateSettings, equipment };
+  const load = roundLoad(toDisplayLoad(defaultLoadKg, weightUnit), context);
+  return toLoadKg(Math.max(load, getLoadStep(weightUnit, equipment)), weightUnit);
 }

@@ -20,10 +20,14 @@ export function isInRange(value: number | null, range: NumberRange): boolean {
   return hasValidPrecision && value >= range.min && value <= range.max;
 }
 
+export function clampToRange(value: number, { min, max }: NumberRange): number {
+  return Math.min(max, Math.max(min, value));
+}
+
 /** Adds `delta` within `range`. An optional field empties when it steps down to its minimum. */
 export function stepNumber(value: number | null, delta: number, range: NumberRange): number | null {
   const start = value === null || Number.isNaN(value) ? 0 : value;
   const sum = roundToDecimals(start + delta, range.allowsFraction ? 2 : 0);
   if (range.isOptional && delta < 0 && (sum <= 0 || sum < range.min)) return null;
-  return Math.min(range.max, Math.max(range.min, sum));
+  return clampToRange(sum, range);
 }

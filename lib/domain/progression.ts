@@ -7,13 +7,12 @@ import {
   type Target,
 } from './exercise-history';
 import { getBarLoad, roundLoad, type LoadContext } from './load-rounding';
-import { clampSetValue } from './set-values';
+import { clampSetValue, HOLD_STEP_SEC } from './set-values';
 import { getLoadStep, toDisplayLoad, toLoadKg } from './units';
 import { isWorkingSet } from './volume';
 
 const MISS_COUNT_BEFORE_DELOAD = 3;
 const DELOAD_FRACTION = 0.1;
-const HOLD_STEP_SEC = 5;
 /** Without small plates, the next load that can be made is several steps away. */
 const MAX_STEP_COUNT = 10;
 

@@ -1,5 +1,3 @@
-import { normalizeName } from '@/lib/import/matching/name-key';
-
 /** Unicode decomposition leaves these unchanged, although people type their plain forms. */
 const PLAIN_LETTERS: Record<string, string> = {
   ø: 'o',
@@ -16,6 +14,17 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 const VARIANT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Returns lower-case words without accents or punctuation. Equal text names the same exercise. */
+export function normalizeName(name: string): string {
+  const words = name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\u064b-\u065f\u0640'’]/g, '')
+    .replaceAll('ß', 'ss')
+    .match(/[\p{L}\p{M}\p{N}\p{So}+]+/gu);
+  return words?.join(' ') ?? name;
+}
 
 /** Returns the lower-case words of `text`, without accents, letter variants or punctuation. */
 export function getSearchWords(text: string): string[] {

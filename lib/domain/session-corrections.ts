@@ -53,7 +53,7 @@ function getNextSetIndex({ sets }: SessionEntry): number {
   return (sets.at(-1)?.setIndex ?? -1) + 1;
 }
 
-export function canAddSet(entry: SessionEntry): boolean {
+export function canAddMissedSet(entry: SessionEntry): boolean {
   return (
     entry.sets.length < limits.session.planEntrySets.max &&
     getNextSetIndex(entry) <= limits.setLog.setIndex.max
@@ -111,7 +111,10 @@ export function extendPlan(session: Session, missedSet: MissedSet): Session {
   }
   const isSameEntry = ({ position, exerciseId }: SessionPlanEntry) =>
     position === entry.position && exerciseId === entry.exerciseId;
-  return { ...session, plan: session.plan.map((it) => (isSameEntry(it) ? extendEntry(it) : it)) };
+  return {
+    ...session,
+    plan: session.plan.map((item) => (isSameEntry(item) ? extendEntry(item) : item)),
+  };
 }
 
 export function createMissedSetLog(session: Session, { entry, values }: MissedSet) {

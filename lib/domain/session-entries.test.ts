@@ -10,7 +10,7 @@ it('lists the plan in training order, and then the sets outside it', () => {
   ];
   const logged = buildLoggedSession('2027-01-04', { squat: [{}], bench: [{}, {}] }, { plan });
 
-  expect(listSessionEntries(logged).map((it) => [it.exerciseId, it.sets.length])).toEqual([
+  expect(listSessionEntries(logged).map((entry) => [entry.exerciseId, entry.sets.length])).toEqual([
     ['row', 0],
     ['bench', 2],
     ['squat', 1],

@@ -1,24 +1,23 @@
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
-import { limits, type Limit } from '@/lib/api/limits';
+import { limits } from '@/lib/api/limits';
 
 import type { ExerciseInfo } from './exercise-info';
+import { clampToRange } from './number-input';
 import type { SessionEntry } from './session-entries';
 import { isWorkingSet } from './volume';
 import { createWorkoutExercise, normalizeSupersets } from './workout-editing';
 
 const LIMITS = limits.workoutExercise;
 
-const clampToLimit = (value: number, { min, max }: Limit) => Math.min(max, Math.max(min, value));
-
 function getTargets({ planEntry, sets }: SessionEntry, exercise: ExerciseInfo) {
   const firstSet = sets.find(isWorkingSet);
   if (exercise.trackingType === 'duration') {
     const seconds = planEntry?.targetSec || firstSet?.actualSec || exercise.defaultSec;
-    return { reps: null, repsMax: null, targetSec: clampToLimit(seconds ?? 0, LIMITS.targetSec) };
+    return { reps: null, repsMax: null, targetSec: clampToRange(seconds ?? 0, LIMITS.targetSec) };
   }
   const loggedReps = planEntry?.reps || firstSet?.actualReps || exercise.defaultReps;
-  const reps = clampToLimit(loggedReps ?? 0, LIMITS.reps);
-  const repsMax = clampToLimit(planEntry?.repsMax ?? 0, LIMITS.reps);
+  const reps = clampToRange(loggedReps ?? 0, LIMITS.reps);
+  const repsMax = clampToRange(planEntry?.repsMax ?? 0, LIMITS.reps);
   return { reps, repsMax: repsMax > reps ? repsMax : null, targetSec: null };
 }
 
@@ -28,9 +27,9 @@ function toWorkoutExercise(entry: SessionEntry, exercise: ExerciseInfo, id: stri
   return {
     ...createWorkoutExercise(id, exercise, workingSets[0]?.loadKg ?? null),
     ...getTargets(entry, exercise),
-    sets: clampToLimit(workingSets.length, LIMITS.sets),
-    warmupSetCount: clampToLimit(sets.length - workingSets.length, LIMITS.warmupSetCount),
-    restSec: clampToLimit(planEntry?.restSec ?? exercise.defaultRestSec, LIMITS.restSec),
+    sets: clampToRange(workingSets.length, LIMITS.sets),
+    warmupSetCount: clampToRange(sets.length - workingSets.length, LIMITS.warmupSetCount),
+    restSec: clampToRange(planEntry?.restSec ?? exercise.defaultRestSec, LIMITS.restSec),
     supersetGroup: planEntry?.supersetGroup ?? null,
     note: planEntry?.note ?? null,
   };

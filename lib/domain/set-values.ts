@@ -1,12 +1,16 @@
 import type { SetLog } from '@/lib/api/generated/types.gen';
 import { limits, type Limit } from '@/lib/api/limits';
 
+import { clampToRange } from './number-input';
 import { roundToDecimals } from './units';
 
 export type SetAmounts = Pick<SetLog, 'loadKg' | 'actualReps' | 'actualSec'>;
 
 /** What the lifter can enter for a set. */
 export type SetValues = SetAmounts & Pick<SetLog, 'setType' | 'rpe'>;
+
+/** The increment of a timed set's seconds, in steppers and in suggestions. */
+export const HOLD_STEP_SEC = 5;
 
 const NUMERIC_FIELDS = ['loadKg', 'actualReps', 'actualSec', 'rpe'] as const;
 type NumericField = (typeof NUMERIC_FIELDS)[number];
@@ -20,8 +24,8 @@ const RANGES: Record<NumericField, Limit & { decimalCount: number }> = {
 
 /** Returns the nearest value that the API accepts for `field`. */
 export function clampSetValue(field: NumericField, value: number): number {
-  const { min, max, decimalCount } = RANGES[field];
-  return roundToDecimals(Math.min(max, Math.max(min, value)), decimalCount);
+  const range = RANGES[field];
+  return roundToDecimals(clampToRange(value, range), range.decimalCount);
 }
 
 /** Clamps the given fields and drops NaN, so that no set log can be rejected when it syncs. */

@@ -1,18 +1,14 @@
+import { groupAdjacent } from '@/lib/collections';
+
 /** Groups adjacent exercises that share a `supersetGroup`. Any other exercise is a block of one. */
 export function getSupersetBlocks<Item extends { supersetGroup: number | null }>(
   exercises: readonly Item[],
 ): Item[][] {
-  const blocks: Item[][] = [];
-  for (const exercise of exercises) {
-    const lastBlock = blocks.at(-1);
-    const { supersetGroup } = exercise;
-    if (supersetGroup !== null && lastBlock?.[0]?.supersetGroup === supersetGroup) {
-      lastBlock.push(exercise);
-    } else {
-      blocks.push([exercise]);
-    }
-  }
-  return blocks;
+  return groupAdjacent(
+    exercises,
+    (previous, { supersetGroup }) =>
+      supersetGroup !== null && supersetGroup === previous.supersetGroup,
+  );
 }
 
 /** A group whose other members were removed or moved away is no longer a superset. */

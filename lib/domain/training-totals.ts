@@ -68,7 +68,8 @@ export function getWeekTotals(
 
 export function countSessionsInMonth(sessions: readonly SessionTotals[], today: string): number {
   const month = today.slice(0, 'yyyy-MM'.length);
-  return sessions.filter((it) => it.isCompleted && it.localDate.startsWith(month)).length;
+  return sessions.filter((session) => session.isCompleted && session.localDate.startsWith(month))
+    .length;
 }
 
 /** Returns the worked muscles since `firstDate`, most sets first. A secondary one gets half. */
@@ -82,7 +83,9 @@ export function countSetsByMuscle(
     counts.set(muscle, (counts.get(muscle) ?? 0) + setCount);
 
   const recentSessions = sessions.filter(({ localDate }) => localDate >= firstDate);
-  for (const { exerciseId, setCount } of recentSessions.flatMap((it) => it.exerciseTotals)) {
+  for (const { exerciseId, setCount } of recentSessions.flatMap(
+    (session) => session.exerciseTotals,
+  )) {
     const { primaryMuscle, secondaryMuscles } = getExercise(exerciseId);
     if (primaryMuscle) addSets(primaryMuscle, setCount);
     for (const muscle of secondaryMuscles) addSets(muscle, setCount * SECONDARY_MUSCLE_SHARE);

@@ -1,11 +1,11 @@
 import { buildWorkoutExercise } from '@/dev/testing/row-builders';
+import { getIds } from '@/lib/collections';
 
 import { applyExerciseSettings, moveExercise, removeExercise } from './workout-editing';
 
 const buildExercises = (groups) =>
   groups.map((supersetGroup) => buildWorkoutExercise({ supersetGroup }));
 const getGroups = (exercises) => exercises.map((exercise) => exercise.supersetGroup);
-const getIds = (exercises) => exercises.map((exercise) => exercise.id);
 
 it('appends an exercise that the workout does not have yet', () => {
   const [first, added] = buildExercises([null, null]);

@@ -1,6 +1,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 import Papa from 'papaparse';
-import { forEachInSlices, splitIntoBatches } from '@/lib/slices';
+import { splitIntoBatches } from '@/lib/collections';
+import { forEachInSlices } from '@/lib/slices';
 import type { CsvTable } from './csv-tables';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */

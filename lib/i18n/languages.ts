@@ -18,7 +18,9 @@ function isSameLanguage(firstTag: string, secondTag: string): boolean {
 
 /** Returns the first of the device's languages that the app has, or English. */
 export function matchLocale(deviceTags: readonly string[]): Locale {
-  const matches = deviceTags.flatMap((tag) => LOCALES.filter((it) => isSameLanguage(it, tag)));
+  const matches = deviceTags.flatMap((tag) =>
+    LOCALES.filter((locale) => isSameLanguage(locale, tag)),
+  );
   return matches[0] ?? 'en';
 }
 

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import type { SetLog, TrackingType, WorkoutExercise } from '@/lib/api/generated/types.gen';
+import type { TrackingType, WorkoutExercise } from '@/lib/api/generated/types.gen';
+import { groupAdjacent } from '@/lib/collections';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { SetAmounts } from '@/lib/domain/set-values';
 import type { WorkoutEstimate } from '@/lib/domain/workout-estimate';
 
 import type { QuantityFormatters } from './quantity-formatters';
 
-type SetValues = Pick<SetLog, 'loadKg' | 'actualReps' | 'actualSec'>;
 type Target = Pick<WorkoutExercise, 'sets' | 'reps' | 'repsMax' | 'targetSec' | 'loadKg'>;
 
 const ESTIMATE_PRECISION_SEC = 300;
@@ -25,17 +26,6 @@ function getLoadHintKey({ trackingType, equipment: [mainEquipment] }: ExerciseIn
   if (trackingType === 'duration') return 'added';
   const isBar = ['barbell', 'ez_bar', 'trap_bar'].includes(mainEquipment ?? '');
   return isBar ? 'barIncluded' : 'plain';
-}
-
-/** Splits `sets` into runs of consecutive sets with one load. */
-function splitByLoad(sets: readonly SetValues[]) {
-  const runs: { loadKg: number | null; sets: SetValues[] }[] = [];
-  for (const set of sets) {
-    const lastRun = runs.at(-1);
-    if (lastRun?.loadKg === set.loadKg) lastRun.sets.push(set);
-    else runs.push({ loadKg: set.loadKg, sets: [set] });
-  }
-  return runs;
 }
 
 export function createSetFormatters(t: TFunction, quantities: QuantityFormatters) {
@@ -72,7 +62,9 @@ export function createSetFormatters(t: TFunction, quantities: QuantityFormatters
     );
   }
 
-  function formatRun(loadKg: number | null, sets: SetValues[], trackingType: TrackingType) {
+  /** `sets` share one load. */
+  function formatRun(sets: SetAmounts[], trackingType: TrackingType) {
+    const loadKg = sets[0]?.loadKg;
     const efforts = formatList(
       sets.map((set) => set.actualReps?.toString() ?? formatHold(set.actualSec ?? 0)),
     );
@@ -85,9 +77,9 @@ export function createSetFormatters(t: TFunction, quantities: QuantityFormatters
   }
 
   /** Returns "60 kg × 8, 8 · 62.5 kg × 6" or "6, 6, 5 reps". */
-  function formatSets(sets: readonly SetValues[], trackingType: TrackingType): string {
-    const runs = splitByLoad(sets);
-    return joinDetails(...runs.map((run) => formatRun(run.loadKg, run.sets, trackingType)));
+  function formatSets(sets: readonly SetAmounts[], trackingType: TrackingType): string {
+    const runs = groupAdjacent(sets, (previous, set) => previous.loadKg === set.loadKg);
+    return joinDetails(...runs.map((run) => formatRun(run, trackingType)));
   }
 
   /** Returns "13 sets · about 45 min". */
@@ -108,7 +100,7 @@ export function createSetFormatters(t: TFunction, quantities: QuantityFormatters
     formatTarget,
     formatSets,
     formatEstimate,
-    formatSet: (set: SetValues, trackingType: TrackingType) => formatSets([set], trackingType),
+    formatSet: (set: SetAmounts, trackingType: TrackingType) => formatSets([set], trackingType),
     /** Returns what a load field holds, such as "kg, bar included" or "lb per dumbbell". */
     formatLoadHint: (exercise: ExerciseInfo) =>
       t(`common.loadHints.${getLoadHintKey(exercise)}`, { unit: unitLabel }),

@@ -1,6 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
+import { normalizeName } from '@/lib/domain/search-words';
+
 import type { ImportedSession } from './imported-log';
-import { normalizeName } from './matching/name-key';
 
 // Ids come from the content, so every device derives the same ones. Changing how they are derived
 // makes the next import duplicate the history.

@@ -1,3 +1,4 @@
+import { getIds, splitIntoBatches } from '@/lib/collections';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
 import { getDeviceValue, setDeviceValue } from '@/lib/db/device-value-repository';
 import { getUsedExerciseIds } from '@/lib/db/import-repository';
@@ -5,13 +6,12 @@ import { deleteRows } from '@/lib/db/synced-rows';
 import {
   customExerciseTable,
   enrollmentTable,
-  getIds,
   programTable,
   reminderTable,
   sessionTable,
   workoutTable,
 } from '@/lib/db/synced-tables';
-import { splitIntoBatches, yieldToEventLoop } from '@/lib/slices';
+import { yieldToEventLoop } from '@/lib/slices';
 import {
   countImportRows,
   type ImportCounts,

@@ -9,7 +9,7 @@ import {
   setLogSchema,
   workoutSchema,
 } from '@/lib/api/row-schemas';
-import { groupRows } from '@/lib/db/bulk';
+import { groupBy } from '@/lib/collections';
 import { EXPORT_FORMAT, EXPORT_FORMAT_VERSION } from '@/lib/export/export-document';
 import { forEachInSlices, type ProgressListener } from '@/lib/slices';
 import { ImportError } from './import-error';
@@ -73,7 +73,7 @@ export async function parseBackup(
   const sessionIds = new Set(sessions.map(({ id }) => id));
   const orphanIndex = setLogs.findIndex(({ sessionId }) => !sessionIds.has(sessionId));
   if (orphanIndex >= 0) throw createInvalidError(`setLogs.${orphanIndex}`, 'unknown sessionId');
-  const setLogsBySession = groupRows(setLogs, ({ sessionId }) => sessionId);
+  const setLogsBySession = groupBy(setLogs, ({ sessionId }) => sessionId);
 
   // The language stays the one in which the lifter is reading the screen.
   const { locale, updatedAt, ...settings } = parseValue(

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/lib/collections';
 import type { UserDatabase, WriteTransaction } from '@/lib/db/database';
 import { saveWholeSessions } from '@/lib/db/import-repository';
 import { saveRows } from '@/lib/db/synced-rows';
@@ -9,7 +10,7 @@ import {
   workoutTable,
 } from '@/lib/db/synced-tables';
 import { updateUser } from '@/lib/db/user-repository';
-import { splitIntoBatches, yieldToEventLoop, type ProgressListener } from '@/lib/slices';
+import { yieldToEventLoop, type ProgressListener } from '@/lib/slices';
 import { getKnownExercises, type ImportPreview } from './import-preview';
 import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows } from './import-rows';
 import { recordImport } from './last-import';

@@ -1,7 +1,6 @@
 import type { CuratedProgram, Program, ProgramEnrollment } from '@/lib/api/generated/types.gen';
 import { listExercisesByIds } from '@/lib/db/catalog-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { getStartingLoadKg } from '@/lib/db/last-sets-repository';
 import { deleteProgram, getProgram, listPrograms, saveProgram } from '@/lib/db/program-repository';
 import { getUser } from '@/lib/db/user-repository';
 import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
@@ -25,13 +24,10 @@ async function saveCopy(tx: WriteTransaction, bundle: ProgramBundle): Promise<Pr
 
 async function loadLifter(db: DatabaseReader, plan: CuratedProgram): Promise<Lifter> {
   const { locale, weightUnit, plateSettings } = await getUser(db);
-  const ids = plan.workouts.flatMap(({ exercises }) => exercises.map((it) => it.exerciseId));
-  const exercises = await Promise.all(
-    (await addHistories(db, await listExercisesByIds(db, ids))).map(async (exercise) => ({
-      ...exercise,
-      fallbackLoadKg: await getStartingLoadKg(db, exercise),
-    })),
+  const ids = plan.workouts.flatMap(({ exercises }) =>
+    exercises.map((target) => target.exerciseId),
   );
+  const exercises = await addHistories(db, await listExercisesByIds(db, ids));
   return { locale, settings: { weightUnit, plateSettings }, exercises };
 }
 

@@ -1,6 +1,6 @@
+import { getIds } from '@/lib/collections';
 import type { DatabaseReader } from '@/lib/db/database';
 import { getBestSets, getRecentPerformances } from '@/lib/db/exercise-history-repository';
-import { getIds } from '@/lib/db/synced-tables';
 import type { ExerciseHistory } from '@/lib/domain/exercise-history';
 
 /** Covers the three misses that precede a deload, even when three rep targets alternate. */

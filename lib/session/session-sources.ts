@@ -3,6 +3,7 @@ import { getSession } from '@/lib/db/session-repository';
 import { getUser } from '@/lib/db/user-repository';
 import { getWorkout } from '@/lib/db/workout-repository';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import { getDefaultLoadKg } from '@/lib/domain/load-rounding';
 import type { EntryTargets } from '@/lib/domain/session/session-action';
 import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
 
@@ -23,7 +24,7 @@ export async function loadInsertion(db: DatabaseReader, exercise: ExerciseInfo, 
     sets: exercise.defaultSets,
     reps: exercise.defaultReps,
     targetSec: exercise.defaultSec,
-    loadKg: exercise.defaultLoadKg,
+    loadKg: getDefaultLoadKg(exercise, await getUser(db)),
     restSec: exercise.defaultRestSec,
   };
   const history = await loadExerciseHistory(db, exercise.id, { excludeSessionId: sessionId });

@@ -33,7 +33,10 @@ type StoredState = ReturnType<typeof omitHistories>;
 
 async function loadHistories(db: DatabaseReader, state: StoredState): Promise<SessionState> {
   const exercises = await addHistories(db, state.exercises, { excludeSessionId: state.session.id });
-  return { ...state, exercises: Object.fromEntries(exercises.map((it) => [it.id, it])) };
+  return {
+    ...state,
+    exercises: Object.fromEntries(exercises.map((exercise) => [exercise.id, exercise])),
+  };
 }
 
 export async function loadActiveState(db: DatabaseReader): Promise<SessionState | null> {

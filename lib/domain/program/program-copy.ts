@@ -8,7 +8,7 @@ import type {
 
 import { getLastPerformance, getMainSets } from '../exercise-history';
 import { getLocalized } from '../exercise-info';
-import type { LoadSettings } from '../load-rounding';
+import { getDefaultLoadKg, type LoadSettings } from '../load-rounding';
 import { getHardestLoadKg } from '../progression';
 import type { SessionExercise } from '../session/session-state';
 import { getDeloadKg, getWorkingPerformance, isDeloadWorkout } from './deload';
@@ -22,8 +22,7 @@ export interface ProgramBundle {
 }
 
 interface PlanExercise extends SessionExercise {
-  /** Used when `history` has no working load. */
-  fallbackLoadKg: number | null;
+  defaultLoadKg: number | null;
 }
 
 export interface Lifter {
@@ -36,8 +35,8 @@ function getCopiedLoadKg(target: WorkoutExercise, isDeload: boolean, lifter: Lif
   const { settings } = lifter;
   const exercise = lifter.exercises.find(({ id }) => id === target.exerciseId);
   if (!exercise) return target.loadKg;
-  const { trackingType, history, fallbackLoadKg } = exercise;
-  const defaultKg = target.loadKg ?? fallbackLoadKg;
+  const { trackingType, history } = exercise;
+  const defaultKg = target.loadKg ?? getDefaultLoadKg(exercise, settings);
   if (isDeload) {
     const working = getWorkingPerformance(exercise);
     return getDeloadKg(working ? getHardestLoadKg(working) : defaultKg, exercise, settings);

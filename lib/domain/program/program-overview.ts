@@ -47,8 +47,8 @@ export interface ProgramLibrary {
 /** The picture is that of the source plan, or else the program's first exercise. */
 export function describeProgram(program: Program, library: ProgramLibrary): ProgramOverview {
   const workoutIds = [...new Set(program.slots.map(({ workoutId }) => workoutId))];
-  const workouts = workoutIds.flatMap((id) => library.workouts.filter((it) => it.id === id));
-  const exerciseIds = workouts.flatMap(({ exercises }) => exercises.map((it) => it.exerciseId));
+  const workouts = workoutIds.flatMap((id) => library.workouts.filter((item) => item.id === id));
+  const exerciseIds = workouts.flatMap(({ exercises }) => exercises.map((item) => item.exerciseId));
   const sourcePlan = library.plans.find(({ id }) => id === program.sourceProgramId);
   return {
     ...program,

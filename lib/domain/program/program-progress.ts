@@ -72,7 +72,9 @@ function scheduleSlots(enrolled: EnrolledProgram, week: number): ScheduledSlot[]
     .sort((left, right) => (left.date < right.date ? -1 : 1));
   const sessions = matchSessions(
     slots,
-    enrolled.sessions.filter((it) => it.status === 'completed' && it.programWeek === week),
+    enrolled.sessions.filter(
+      (session) => session.status === 'completed' && session.programWeek === week,
+    ),
   );
   return slots.map((slot, index) => ({
     ...slot,
@@ -114,7 +116,7 @@ export function getProgramProgress(enrolled: EnrolledProgram, today: string): Pr
   };
 }
 
-export function isActive(progress: ProgramProgress | null): boolean {
+export function isProgramActive(progress: ProgramProgress | null): boolean {
   return progress?.status === 'scheduled' || progress?.status === 'running';
 }
 

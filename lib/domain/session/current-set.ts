@@ -8,7 +8,7 @@ import {
   findEntry,
   getEntryLogs,
   getEntryState,
-  getExercise,
+  getSessionExercise,
   getPendingSlots,
   type SetSlot,
 } from './session-plan';
@@ -53,7 +53,7 @@ export function getCurrentSet(state: SessionState): CurrentSet | null {
   const { position, setIndex, isWarmup, number } = slot;
   const { trackingType, warmupSetCount } = entry;
   const { draft, loadEditedAt, isSuggestionDismissed } = getEntryState(state, position);
-  const { equipment, history } = getExercise(state.exercises, entry.exerciseId);
+  const { equipment, history } = getSessionExercise(state.exercises, entry.exerciseId);
   const context = { ...state.settings, equipment };
   const prefill = getPrefill({
     target: { ...entry, loadEditedAt },

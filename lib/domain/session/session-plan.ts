@@ -25,7 +25,10 @@ export function getEntryState(state: SessionState, position: number): EntryState
   return state.entryStates[position] ?? INITIAL_ENTRY_STATE;
 }
 
-export function getExercise(exercises: SessionState['exercises'], id: string): SessionExercise {
+export function getSessionExercise(
+  exercises: SessionState['exercises'],
+  id: string,
+): SessionExercise {
   const exercise = exercises[id];
   if (!exercise) throw new Error(`exercises has no item with id ${id}`);
   return exercise;

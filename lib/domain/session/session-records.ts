@@ -1,5 +1,5 @@
 import { getBests, getBrokenRecords, getNewRecords, type BrokenRecord } from '../records';
-import { getExercise } from './session-plan';
+import { getSessionExercise } from './session-plan';
 import type { SessionState } from './session-state';
 
 /** Returns the records that a set broke, given the history and the session's earlier sets. */
@@ -7,7 +7,7 @@ export function getSetRecords(state: SessionState, setLogId: string): BrokenReco
   const index = state.setLogs.findIndex(({ id }) => id === setLogId);
   const log = state.setLogs[index];
   if (!log) return [];
-  const { history, trackingType } = getExercise(state.exercises, log.exerciseId);
+  const { history, trackingType } = getSessionExercise(state.exercises, log.exerciseId);
   const earlierSets = state.setLogs
     .slice(0, index)
     .filter(({ exerciseId }) => exerciseId === log.exerciseId);
@@ -22,7 +22,7 @@ export function getSetRecords(state: SessionState, setLogId: string): BrokenReco
 export function getSessionRecords(state: SessionState): BrokenRecord[] {
   const exerciseIds = new Set(state.setLogs.map(({ exerciseId }) => exerciseId));
   return [...exerciseIds].flatMap((id) => {
-    const { history, trackingType } = getExercise(state.exercises, id);
+    const { history, trackingType } = getSessionExercise(state.exercises, id);
     const sets = state.setLogs.filter(({ exerciseId }) => exerciseId === id);
     return getNewRecords(sets, history.bestSets, trackingType);
   });

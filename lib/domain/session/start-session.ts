@@ -5,7 +5,7 @@ import { toLocalDate } from '../local-date';
 import { applyDeload } from '../program/deload';
 import { getLastNote } from './note-transitions';
 import type { SessionResult } from './session-effects';
-import { getExercise, INITIAL_ENTRY_STATE } from './session-plan';
+import { getSessionExercise, INITIAL_ENTRY_STATE } from './session-plan';
 import type { SessionExercise, SessionState } from './session-state';
 import { toIsoString } from './session-time';
 import { findPendingPosition } from './set-order';
@@ -102,7 +102,7 @@ export function startSession(input: StartSessionInput): SessionResult {
   const exercises = Object.fromEntries(input.exercises.map((exercise) => [exercise.id, exercise]));
   const sourceEntries = getSourceEntries(input);
   const plan = sourceEntries.map((entry, position) =>
-    toPlanEntry(entry, position, getExercise(exercises, entry.exerciseId)),
+    toPlanEntry(entry, position, getSessionExercise(exercises, entry.exerciseId)),
   );
   const entryStates = sourceEntries.map(
     ({ loadEditedAt = null }, position) =>

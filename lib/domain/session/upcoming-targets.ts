@@ -2,7 +2,7 @@ import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
 import { getPrefill } from '../prefill';
 import type { Suggestion } from '../progression';
-import { getEntryState, getExercise } from './session-plan';
+import { getEntryState, getSessionExercise } from './session-plan';
 import { startSession, type StartSessionInput } from './start-session';
 
 export interface UpcomingTarget {
@@ -15,7 +15,7 @@ export interface UpcomingTarget {
 export function getUpcomingTargets(input: Omit<StartSessionInput, 'sessionId'>): UpcomingTarget[] {
   const { state } = startSession({ ...input, sessionId: 'preview' });
   return state.session.plan.map((entry) => {
-    const { equipment, history } = getExercise(state.exercises, entry.exerciseId);
+    const { equipment, history } = getSessionExercise(state.exercises, entry.exerciseId);
     const { amounts, suggestion } = getPrefill({
       target: { ...entry, loadEditedAt: getEntryState(state, entry.position).loadEditedAt },
       performances: history.performances,

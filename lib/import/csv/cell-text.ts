@@ -1,3 +1,5 @@
+import { truncateText } from '@/lib/domain/truncate-text';
+
 /** Control characters other than tab and line feed, and marks that set the text direction. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200b\u200e\u200f\u061c\u202a-\u202e\u2066-\u2069]/gu;
 const PRINTABLE_ASCII = /^[ -~]*$/;
@@ -29,8 +31,8 @@ export function foldText(cell: string): string {
     .replace(/\p{Nd}/gu, toAsciiDigit);
 }
 
-/** Cuts `text` to `maxLength` UTF-16 code units, without splitting a surrogate pair. */
+/** Ends a `text` longer than `maxLength` with an ellipsis, which counts toward `maxLength`. */
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${truncateText(text, maxLength - 1)}…`;
 }

@@ -1,4 +1,5 @@
 import type { Equipment } from '@/lib/api/generated/types.gen';
+import { normalizeName } from '@/lib/domain/search-words';
 
 /**
  * The words for equipment in the six languages. A phrase comes before the words inside it, and a
@@ -46,17 +47,6 @@ const FILLER_WORDS = new Set(
 
 /** "Low to high" and "high to low" are different movements with the same words. */
 const DIRECTION_WORD = /^(low|high|up|down|bajo|alto|abajo|arriba|bas|haut|unten|oben|baixo|cima)$/;
-
-/** Returns lower-case words without accents or punctuation. Equal text names the same exercise. */
-export function normalizeName(name: string): string {
-  const words = name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\u064b-\u065f\u0640'’]/g, '')
-    .replaceAll('ß', 'ss')
-    .match(/[\p{L}\p{M}\p{N}\p{So}+]+/gu);
-  return words?.join(' ') ?? name;
-}
 
 function toSingular(word: string): string {
   return word.length > 2 ? word.replace(/([^s])s$/, '$1') : word;

@@ -1,6 +1,7 @@
 import type { Equipment, Exercise } from '@/lib/api/generated/types.gen';
+import { normalizeName } from '@/lib/domain/search-words';
 import { forEachInSlices } from '@/lib/slices';
-import { getNameKey, normalizeName, type NameKey } from './name-key';
+import { getNameKey, type NameKey } from './name-key';
 
 export type MatchableExercise = Pick<
   Exercise,
