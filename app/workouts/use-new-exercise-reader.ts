@@ -4,7 +4,7 @@ import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
 import { getCatalogExercise } from '@/lib/db/catalog-repository';
 import { getCustomExercise } from '@/lib/db/custom-exercise-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getStartingLoadKg } from '@/lib/db/last-sets-repository';
+import { getStartingTargets } from '@/lib/db/last-sets-repository';
 import { describeCatalogExercise, describeCustomExercise } from '@/lib/domain/exercise-info';
 import { createWorkoutExercise } from '@/lib/domain/workout-editing';
 
@@ -24,6 +24,7 @@ export function useNewExerciseReader() {
 
   return async (db: DatabaseReader, exerciseId: string): Promise<WorkoutExercise> => {
     const exercise = await readExercise(db, exerciseId);
-    return createWorkoutExercise(createId(), exercise, await getStartingLoadKg(db, exercise));
+    const targets = await getStartingTargets(db, exercise);
+    return { ...createWorkoutExercise(createId(), exercise, targets.loadKg), ...targets };
   };
 }

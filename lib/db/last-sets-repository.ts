@@ -1,5 +1,7 @@
-import type { Exercise, SetLog } from '@/lib/api/generated/types.gen';
+import type { SetLog } from '@/lib/api/generated/types.gen';
+import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import { getDefaultLoadKg } from '@/lib/domain/load-rounding';
+import { getEffortTargets } from '@/lib/domain/session-to-workout';
 import { isWorkingSet } from '@/lib/domain/volume';
 
 import type { DatabaseReader } from './database';
@@ -15,11 +17,12 @@ export async function listLastWorkingSets(
   return performance?.sets.filter(isWorkingSet) ?? [];
 }
 
-/** Returns the load that the lifter last started the exercise with, or else its light default. */
-export async function getStartingLoadKg(
-  db: DatabaseReader,
-  exercise: Pick<Exercise, 'id' | 'equipment' | 'defaultLoadKg'>,
-): Promise<number | null> {
-  const [firstSet] = await listLastWorkingSets(db, exercise.id);
-  return firstSet ? firstSet.loadKg : getDefaultLoadKg(exercise, await getUser(db));
+/** Returns last time's first load with the reps or seconds that it suited, or else the defaults. */
+export async function getStartingTargets(db: DatabaseReader, exercise: ExerciseInfo) {
+  const [performance] = await listRecentPerformances(db, exercise.id, { sessionCount: 1 });
+  const firstSet = performance?.sets.find(isWorkingSet);
+  return {
+    ...getEffortTargets(performance ?? { planEntry: null, sets: [] }, exercise),
+    loadKg: firstSet ? firstSet.loadKg : getDefaultLoadKg(exercise, await getUser(db)),
+  };
 }

@@ -9,7 +9,11 @@ import { createWorkoutExercise, normalizeSupersets } from './workout-editing';
 
 const LIMITS = limits.workoutExercise;
 
-function getTargets({ planEntry, sets }: SessionEntry, exercise: ExerciseInfo) {
+/** Returns the reps or seconds that were trained, or else the defaults of `exercise`. */
+export function getEffortTargets(
+  { planEntry, sets }: Pick<SessionEntry, 'planEntry' | 'sets'>,
+  exercise: ExerciseInfo,
+) {
   const firstSet = sets.find(isWorkingSet);
   if (exercise.trackingType === 'duration') {
     const seconds = planEntry?.targetSec || firstSet?.actualSec || exercise.defaultSec;
@@ -26,7 +30,7 @@ function toWorkoutExercise(entry: SessionEntry, exercise: ExerciseInfo, id: stri
   const workingSets = sets.filter(isWorkingSet);
   return {
     ...createWorkoutExercise(id, exercise, workingSets[0]?.loadKg ?? null),
-    ...getTargets(entry, exercise),
+    ...getEffortTargets(entry, exercise),
     sets: clampToRange(workingSets.length, LIMITS.sets),
     warmupSetCount: clampToRange(sets.length - workingSets.length, LIMITS.warmupSetCount),
     restSec: clampToRange(planEntry?.restSec ?? exercise.defaultRestSec, LIMITS.restSec),

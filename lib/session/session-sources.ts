@@ -1,9 +1,9 @@
 import type { DatabaseReader } from '@/lib/db/database';
+import { getStartingTargets } from '@/lib/db/last-sets-repository';
 import { getSession } from '@/lib/db/session-repository';
 import { getUser } from '@/lib/db/user-repository';
 import { getWorkout } from '@/lib/db/workout-repository';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
-import { getDefaultLoadKg } from '@/lib/domain/load-rounding';
 import type { EntryTargets } from '@/lib/domain/session/session-action';
 import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
 
@@ -18,14 +18,12 @@ function toSessionFields({ id, trackingType, equipment }: ExerciseInfo) {
   return { id, trackingType, equipment };
 }
 
-/** Returns what `add_exercise` and `swap_exercise` need, with the exercise's default targets. */
+/** Returns what `add_exercise` and `swap_exercise` need, with the exercise's starting targets. */
 export async function loadInsertion(db: DatabaseReader, exercise: ExerciseInfo, sessionId: string) {
   const targets: EntryTargets = {
     sets: exercise.defaultSets,
-    reps: exercise.defaultReps,
-    targetSec: exercise.defaultSec,
-    loadKg: getDefaultLoadKg(exercise, await getUser(db)),
     restSec: exercise.defaultRestSec,
+    ...(await getStartingTargets(db, exercise)),
   };
   const history = await loadExerciseHistory(db, exercise.id, { excludeSessionId: sessionId });
   return { exercise: { ...toSessionFields(exercise), history }, targets };

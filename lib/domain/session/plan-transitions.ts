@@ -19,14 +19,14 @@ export function canAddExercise(state: SessionState): boolean {
 }
 
 function createEntry(position: number, exercise: SessionExercise, targets: EntryTargets) {
-  const { sets, reps, targetSec, loadKg, restSec } = targets;
+  const { sets, reps, repsMax = null, targetSec, loadKg, restSec } = targets;
   const entry: SessionPlanEntry = {
     position,
     exerciseId: exercise.id,
     trackingType: exercise.trackingType,
     sets,
     reps,
-    repsMax: null,
+    repsMax,
     targetSec,
     loadKg,
     restSec,

@@ -4,11 +4,12 @@ import type { LoadSettings } from '../load-rounding';
 import type { SetValues } from '../set-values';
 import type { SessionExercise, SetKey } from './session-state';
 
-/** The targets of an exercise that joins a running session, normally its catalog defaults. */
+/** The targets of an exercise that joins a running session. */
 export type EntryTargets = Pick<
   SessionPlanEntry,
   'sets' | 'reps' | 'targetSec' | 'loadKg' | 'restSec'
->;
+> &
+  Partial<Pick<SessionPlanEntry, 'repsMax'>>;
 
 /** A command that does not apply to the current state changes nothing. */
 export type SessionCommand =
