@@ -57,3 +57,19 @@ it.each([
 ])('prefills %s', (_name, repCounts, expected) => {
   expect(getAmounts(buildSets(80, repCounts), { repsMax: 8 }).actualReps).toBe(expected);
 });
+
+describe('a light day whose load was edited before the last heavy day', () => {
+  const input = {
+    target: buildTarget({ reps: 12, loadKg: 50, loadEditedAt: '2027-01-01T08:00:00.000Z' }),
+    performances: [buildPerformance(ramp)],
+    context: KG_BARBELL,
+  };
+
+  it('starts at its own load', () => {
+    expect(getPrefill(input).amounts.loadKg).toBe(50);
+  });
+
+  it("does not follow the heavy day's ramp", () => {
+    expect(getPrefill({ ...input, loggedSets: [buildSet(50, 12)] }).amounts.loadKg).toBe(50);
+  });
+});

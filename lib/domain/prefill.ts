@@ -1,6 +1,6 @@
 import type { SetLog, WeightUnit } from '@/lib/api/generated/types.gen';
 
-import { getLastPerformance, getMainSets, type Performance, type Target } from './exercise-history';
+import { getComparablePerformances, getLastPerformance, getMainSets, type Performance, type Target } from './exercise-history';
 import type { LoadContext } from './load-rounding';
 import { getSuggestion, type Suggestion } from './progression';
 import { clampSetValue, type SetAmounts } from './set-values';
@@ -78,14 +78,17 @@ export function getPrefill(input: PrefillInput): Prefill {
   const doneCount = getMainSets(loggedSets).length;
   const lastSet = lastSets[doneCount] ?? lastSets.at(-1) ?? null;
 
-  const isLoadEdited = (target.loadEditedAt ?? '') > (last?.startedAt ?? '');
+  // A session with another rep target, such as the heavy day of a light day, overrides no edit.
+  const [lastComparable] = getComparablePerformances(target, performances);
+  const isLoadEdited = (target.loadEditedAt ?? '') > (lastComparable?.startedAt ?? '');
+  const rampSets = isLoadEdited && !lastComparable ? [] : lastSets;
   const isSuggestionHidden = isLoadEdited || input.isSuggestionDismissed;
   const suggestion = isSuggestionHidden ? null : getSuggestion(target, performances, context);
 
   const isTimed = target.trackingType === 'duration';
   const amounts = {
     loadKg:
-      isLoadEdited && doneCount === 0 ? target.loadKg : getLoadKg(input, lastSets, suggestion),
+      isLoadEdited && doneCount === 0 ? target.loadKg : getLoadKg(input, rampSets, suggestion),
     actualReps: isTimed ? null : getReps(target, lastSet, suggestion),
     actualSec: isTimed ? getSeconds(target, lastSet, suggestion) : null,
   };
