@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { Suggestion } from '@/lib/domain/progression';
 import type { CurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionState } from '@/lib/domain/session/session-state';
+import { getSetAdvice } from '@/lib/domain/session/set-advice';
 
 import { useSessionRunner } from '../use-session';
 
@@ -25,28 +26,36 @@ interface Advice {
   onDismiss?: () => void;
 }
 
-/** Returns the suggestion with its reason, or how to pick a weight for a program's first set. */
 export function useSetAdvice(state: SessionState, set: CurrentSet): Advice | null {
   const { t } = useTranslation();
   const { formatTrackedLoad, formatHold } = useFormatters();
   const { dispatch } = useSessionRunner();
-  const { suggestion, entry } = set;
+  const { entry } = set;
 
   function formatValue({ field, value }: Suggestion): string {
     if (field === 'loadKg') return formatTrackedLoad(value, entry.trackingType);
     return field === 'actualSec' ? formatHold(value) : t('common.repCount', { count: value });
   }
 
-  if (suggestion && !set.isWarmup) {
-    return {
-      ...SUGGESTION_STYLES[suggestion.reason],
-      message: t(`session.suggestion.${suggestion.reason}`, { value: formatValue(suggestion) }),
-      onDismiss: () => dispatch({ type: 'dismiss_suggestion', position: entry.position }),
-    };
+  const advice = getSetAdvice(state, set);
+  if (!advice) return null;
+  switch (advice.type) {
+    case 'suggestion': {
+      const { suggestion, isForLaterSet } = advice;
+      const group = isForLaterSet ? 'rampSuggestion' : 'suggestion';
+      return {
+        ...SUGGESTION_STYLES[suggestion.reason],
+        message: t(`session.${group}.${suggestion.reason}`, { value: formatValue(suggestion) }),
+        onDismiss: () => dispatch({ type: 'dismiss_suggestion', position: entry.position }),
+      };
+    }
+    case 'first_attempt':
+      return { icon: 'weight', tone: 'accent', message: t('session.firstAttemptHint') };
+    case 'rep_range': {
+      const message = t('session.repRangeHint', { reps: advice.repsMax });
+      return { icon: 'trending-up', tone: 'accent', message };
+    }
   }
-  const isLoadGuessed = state.session.enrollmentId !== null || state.isOpenEnded;
-  if (!set.isFirstAttempt || !isLoadGuessed || entry.trackingType !== 'weight_reps') return null;
-  return { icon: 'weight', tone: 'accent', message: t('session.firstAttemptHint') };
 }
 
 export function SetAdvice({ icon, tone, message, onDismiss }: Advice) {
