@@ -59,3 +59,18 @@ it('ranks a keyword match below a name match', () => {
   const exercises = [{ name: 'Swing', equipment: ['kettlebell' as const] }, 'Kettlebell Clean'];
   expect(searchNames('kettlebell', exercises)).toEqual(['Kettlebell Clean', 'Swing']);
 });
+
+it.each(['dumbell', 'dumbbbell', 'dunbbell', 'dumbblel', 'dumbel curl'])(
+  'finds Dumbbell Curl for the typo "%s"',
+  (text) => {
+    expect(searchNames(text, ['Barbell Curl', 'Dumbbell Curl'])).toEqual(['Dumbbell Curl']);
+  },
+);
+
+it('tolerates no typo when something matches as typed', () => {
+  expect(searchNames('hack', ['Back Squat', 'Hack Squat'])).toEqual(['Hack Squat']);
+});
+
+it('tolerates no second typo', () => {
+  expect(searchNames('dumbell crul', ['Dumbbell Curl'])).toEqual([]);
+});

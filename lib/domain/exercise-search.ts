@@ -1,5 +1,6 @@
 import type { ExerciseInfo } from './exercise-info';
 import { getSearchWords } from './search-words';
+import { isMistypedPrefix } from './typo-correction';
 
 interface IndexEntry {
   exercise: ExerciseInfo;
@@ -11,6 +12,8 @@ interface IndexEntry {
   allWords: string;
   /** Every name and keyword without spaces. One scan of it rules out most exercises. */
   joinedText: string;
+  /** The distinct words of every name and keyword, for matches with a typo. */
+  words: string[];
 }
 
 export type SearchIndex = readonly IndexEntry[];
@@ -46,6 +49,7 @@ export function createSearchIndex(
         keywordTokens: keywords.map(createTokens).join(''),
         allWords: names.flat().join(' '),
         joinedText: [...names, ...keywords].flat().join(''),
+        words: [...new Set([...names, ...keywords].flat())],
       };
     });
 }
@@ -69,7 +73,19 @@ function createMatchers(terms: readonly string[]): ((entry: IndexEntry) => boole
   ];
 }
 
-/** Returns the exercises that match every word of `text`: the closest, then the most common, first. */
+/** True if every term but one starts a word of `entry`, and that one does so after one edit. */
+function isMatchWithTypo(entry: IndexEntry, terms: readonly string[]): boolean {
+  const [unmatchedTerm, ...otherUnmatchedTerms] = terms.filter(
+    (term) => !entry.nameTokens.includes(` ${term}`) && !entry.keywordTokens.includes(` ${term}`),
+  );
+  if (unmatchedTerm === undefined || otherUnmatchedTerms.length > 0) return false;
+  return entry.words.some((word) => isMistypedPrefix(unmatchedTerm, word));
+}
+
+/**
+ * Returns the exercises that match every word of `text`: the closest, then the most common, first.
+ * If there are none, one word may have a typo.
+ */
 export function searchExercises(index: SearchIndex, text: string): ExerciseInfo[] {
   const terms = getSearchWords(text);
   if (terms.length === 0) return index.map((entry) => entry.exercise);
@@ -82,5 +98,7 @@ export function searchExercises(index: SearchIndex, text: string): ExerciseInfo[
     const matcherIndex = matchers.findIndex((isMatch) => isMatch(entry));
     if (matcherIndex !== -1) resultsByMatcher[matcherIndex]?.push(entry.exercise);
   }
-  return resultsByMatcher.flat();
+  const results = resultsByMatcher.flat();
+  if (results.length > 0) return results;
+  return index.filter((entry) => isMatchWithTypo(entry, terms)).map((entry) => entry.exercise);
 }
