@@ -184,3 +184,19 @@ test('deleting the account offline says that it needs a connection', async ({ ap
   await expect(app.getText(/^Deleting your account needs a connection/)).toBeVisible();
   expect(await hasLocalDatabase(app, account.userId)).toBe(true);
 });
+
+test('tapping outside the name sheet asks before it drops the text', async ({ app, page, t }) => {
+  const nameField = app.getField(t('profile.name.label'));
+  const tapBackdrop = () => app.getButton('Close').tap({ position: { x: 20, y: 20 } });
+  await getProfileRow(app, t('profile.name.edit')).tap();
+  await nameField.fill('Sam');
+
+  await tapBackdrop();
+  await app.getButton('Keep editing').tap();
+  await expect(nameField).toHaveValue('Sam');
+  await tapBackdrop();
+  await app.getButton('Discard').tap();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.getTab('Today')).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { askConfirmation } from '@/components/ui/dialog';
+import { confirmDiscard } from '@/components/ui/discard-changes';
 
 /**
  * Asks before an editor with unsaved changes is left by button, gesture or hardware back.
@@ -13,18 +13,8 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
-  function confirmDiscard() {
-    return askConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-  }
-
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isSavedRef.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
   });
 
   return () => {

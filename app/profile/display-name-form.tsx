@@ -1,7 +1,8 @@
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useTextValidators } from '@/hooks/use-text-validators';
@@ -18,6 +19,7 @@ export function DisplayNameForm({ onSaved }: { onSaved: () => void }) {
     onSubmit: ({ value }) =>
       updateUser.mutate({ displayName: value.displayName.trim() || null }, { onSuccess: onSaved }),
   });
+  useSheetDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
   return (
     <>
       <SheetBody>

@@ -1,5 +1,6 @@
 import { useForm, useStore } from '@tanstack/react-form';
 
+import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { useExercise } from '@/hooks/use-exercises';
 import { useLoadField } from '@/hooks/use-load-field';
 import { useServices } from '@/hooks/use-services';
@@ -43,6 +44,7 @@ export function useExerciseSettingsForm(
     },
   });
   const values = useStore(form.store, (state) => state.values);
+  useSheetDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
 
   const ranges: Record<NumberName, NumberRange> = {
     sets,

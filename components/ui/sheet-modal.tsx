@@ -4,22 +4,26 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs } from '@/theme.config';
 
+import { confirmDiscard } from './discard-changes';
+
 const ANIMATION = { duration: durationsMs.normal };
 
-function Backdrop(props: BottomSheetBackdropProps) {
+/** With `onPress`, a tap leaves the sheet at its snap point. */
+function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }) {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel={t('common.close')}
       accessibilityHint=""
+      pressBehavior={props.onPress ? 0 : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}
@@ -41,12 +45,15 @@ function SheetBackground() {
 
 interface SheetModalProps {
   isOpen: boolean;
+  /** Turns off dragging the sheet away, and makes the backdrop ask first. */
+  hasChanges: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** One opening of a sheet, from sliding in to sliding out. */
-export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
+export function SheetModal({ isOpen, hasChanges, onClose, children }: SheetModalProps) {
+  const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
@@ -63,6 +70,16 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
     if (isDismissed) reportDismissal();
   }, [isDismissed]);
 
+  const renderGuardedBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => {
+      async function confirmAndDismiss() {
+        if (await confirmDiscard(t)) modalRef.current?.dismiss();
+      }
+      return <Backdrop {...props} onPress={confirmAndDismiss} />;
+    },
+    [t],
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -76,7 +93,8 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasChanges}
+      backdropComponent={hasChanges ? renderGuardedBackdrop : Backdrop}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
     >

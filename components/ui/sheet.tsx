@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme.config';
 
+import { confirmDiscard, SetSheetHasChangesContext } from './discard-changes';
 import { useOverlay } from './overlay';
 import { SheetModal } from './sheet-modal';
 import { Text } from './text';
@@ -43,7 +45,11 @@ function SheetContent({ title, header, children }: Omit<SheetProps, 'isOpen' | '
 }
 
 export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) {
-  useOverlay(isOpen, onClose);
+  const { t } = useTranslation();
+  const [hasChanges, setHasChanges] = useState(false);
+  useOverlay(isOpen, async () => {
+    if (!hasChanges || (await confirmDiscard(t))) onClose();
+  });
   // The last open content stays while the sheet slides out, whatever the caller renders by then.
   const [shown, setShown] = useState({ openCount: 0, isOpen: false, title, header, children });
   const hasNewContent =
@@ -57,9 +63,9 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
 
   if (shown.openCount === 0) return null;
   return (
-    <SheetModal key={shown.openCount} isOpen={isOpen} onClose={onClose}>
+    <SheetModal key={shown.openCount} isOpen={isOpen} hasChanges={hasChanges} onClose={onClose}>
       <SheetContent title={shown.title} header={shown.header}>
-        {shown.children}
+        <SetSheetHasChangesContext value={setHasChanges}>{shown.children}</SetSheetHasChangesContext>
       </SheetContent>
     </SheetModal>
   );

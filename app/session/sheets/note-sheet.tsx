@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 
@@ -19,6 +20,7 @@ function NoteForm({ initialText, maxLength, onChange, onClose, ...fieldProps }: 
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const isTooLong = text.length > maxLength;
+  useSheetDiscardGuard(isTooLong);
 
   function changeText(newText: string) {
     setText(newText);
