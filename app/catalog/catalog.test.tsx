@@ -41,3 +41,9 @@ it('downloads the media of a workout without a visit to the catalog', async () =
     ]),
   );
 });
+
+it('leaves the animation out of the Progress tab, so that the chart is in view', async () => {
+  await openDetail();
+  await userEvent.press(await screen.findByRole('tab', { name: 'Progress' }));
+  expect(screen.queryByRole('button', { name: 'Pause animation' })).toBeNull();
+});

@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { ExerciseHistory } from '@/app/progress/exercise-history';
 import { ExerciseProgress } from '@/app/progress/exercise-progress';
 import { ExerciseAnimation } from '@/components/exercise-animation';
+import { ExerciseThumbnail } from '@/components/exercise-thumbnail';
 import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -29,6 +30,8 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
   const exercise = useExercise(exerciseId);
   const [tab, setTab] = useState(route.params.tab ?? 'howTo');
   const animationHeight = useIsShortScreen() ? 'h-52' : 'h-72';
+  // The animation would push a chart or a list out of view.
+  const isCompact = tab !== 'howTo';
 
   const editButton = exercise.isCustom && !isReadOnly && (
     <IconButton
@@ -42,14 +45,17 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
     <Screen>
       <Header action={editButton} />
       <ScreenBody>
-        {!exercise.isCustom && (
+        {!exercise.isCustom && !isCompact && (
           <ExerciseAnimation exercise={exercise} className={animationHeight} />
         )}
         <View className="gap-2">
-          <Text role="heading" variant="heading">
-            {exercise.name}
-          </Text>
-          <ExerciseTags exercise={exercise} />
+          <View className="flex-row items-center gap-3">
+            {isCompact && <ExerciseThumbnail exercise={exercise} size={56} />}
+            <Text role="heading" variant="heading" className="flex-1">
+              {exercise.name}
+            </Text>
+          </View>
+          {!isCompact && <ExerciseTags exercise={exercise} />}
         </View>
         {!exercise.isListed && (
           <Banner
