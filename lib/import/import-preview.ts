@@ -17,6 +17,7 @@ import {
 import type { ImportedLog, ImportedSession } from './imported-log';
 import type { MatchedLog } from './log-rows';
 import { matchExercises, type KnownExercises } from './matching/exercise-matches';
+import { applySavedMatches } from './matching/saved-matches';
 import { selectNewRows } from './new-rows';
 import { isJsonText, parseBackup } from './parse-backup';
 
@@ -56,7 +57,9 @@ async function previewLog(database: UserDatabase, fileLog: ImportedLog): Promise
     if (!liveIds.has(getSessionId(session))) sessions.push(session);
   });
   const log = { ...fileLog, sessions };
-  const matches = await matchExercises(log, await database.read(getKnownExercises));
+  const knownExercises = await database.read(getKnownExercises);
+  const nameMatches = await matchExercises(log, knownExercises);
+  const matches = await database.read((db) => applySavedMatches(db, nameMatches, knownExercises));
   return {
     source: log.source,
     content: { kind: 'log', log, matches },

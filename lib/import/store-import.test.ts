@@ -80,6 +80,18 @@ it('stores a changed match', async () => {
   });
 });
 
+it('applies a changed match to a later import', async () => {
+  const database = await createDatabase();
+  const text = createStrongCsv([{ exercise: 'Deads' }]);
+  const preview = await previewImport(database, text, { unit: 'kg' });
+  await storeImport(database, changeMatch(preview, 'Deads', deadlift.id));
+  await database.write(undoLastImport);
+
+  const { content } = await previewImport(database, text, { unit: 'kg' });
+
+  expect(content).toMatchObject({ matches: [{ exerciseId: deadlift.id }] });
+});
+
 it('keeps a changed match when the file is read in another unit', async () => {
   const database = await createDatabase();
   const text = createStrongCsv([{ exercise: 'Deads' }]);

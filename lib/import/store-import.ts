@@ -15,6 +15,7 @@ import { getKnownExercises, type ImportPreview } from './import-preview';
 import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows } from './import-rows';
 import { recordImport } from './last-import';
 import { buildLogRows } from './log-rows';
+import { saveMatches } from './matching/saved-matches';
 import { selectNewRows } from './new-rows';
 
 /** About 500 sets, which is one SQL statement. */
@@ -54,6 +55,7 @@ export function storeImport(
     await saveRows(tx, reminderTable, rows.reminders);
     await saveSessions(tx, rows, onProgress);
     if (rows.settings) await updateUser(tx, rows.settings);
+    if (content.kind === 'log') await saveMatches(tx, content.matches);
     await recordImport(tx, rows);
     return counts;
   });
