@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/query-view';
+import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { ListGroup } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
@@ -17,9 +18,13 @@ import { useReminderWeek, type DayReminder } from './use-reminder-week';
 export function RemindersScreen() {
   const { t } = useTranslation();
   const { remindersEnabled } = useUser();
-  const { query, saveDayReminder, setRemindersEnabled } = useReminderWeek();
+  const { query, saveDayReminders, setRemindersEnabled } = useReminderWeek();
   const [editedReminder, setEditedReminder] = useState<DayReminder | null>(null);
   const hasEnabledReminder = query.data?.some(({ reminder }) => reminder.enabled) ?? false;
+  const enabledHintKey = hasEnabledReminder ? 'reminders.masterOn' : 'reminders.noDays';
+  const trainingDayReminders = (query.data ?? [])
+    .filter(({ workoutNames }) => workoutNames.length > 0)
+    .map(({ reminder }) => ({ ...reminder, enabled: true }));
   return (
     <Screen>
       <Header title={t('profile.reminders')} />
@@ -29,11 +34,19 @@ export function RemindersScreen() {
           <SwitchRow
             icon={remindersEnabled ? 'bell-ring-outline' : 'bell-sleep-outline'}
             title={t('reminders.master')}
-            subtitle={t(remindersEnabled ? 'reminders.masterOn' : 'reminders.masterOff')}
+            subtitle={t(remindersEnabled ? enabledHintKey : 'reminders.masterOff')}
             isOn={remindersEnabled}
             onChange={setRemindersEnabled}
           />
         </ListGroup>
+        {remindersEnabled && !hasEnabledReminder && trainingDayReminders.length > 0 && (
+          <Button
+            label={t('reminders.enableTrainingDays')}
+            icon="calendar-check"
+            variant="secondary"
+            onPress={() => saveDayReminders(trainingDayReminders)}
+          />
+        )}
         <QueryView query={query}>
           {(days) => (
             <ListGroup title={t('reminders.days')}>
@@ -43,7 +56,7 @@ export function RemindersScreen() {
                   reminder={reminder}
                   workoutNames={workoutNames}
                   isDisabled={!remindersEnabled}
-                  onToggle={(enabled) => saveDayReminder({ ...reminder, enabled })}
+                  onToggle={(enabled) => saveDayReminders([{ ...reminder, enabled }])}
                   onEditTime={() => setEditedReminder(reminder)}
                 />
               ))}
@@ -53,7 +66,7 @@ export function RemindersScreen() {
       </ScreenBody>
       <ReminderTimePicker
         reminder={editedReminder}
-        onSave={saveDayReminder}
+        onSave={(reminder) => saveDayReminders([reminder])}
         onClose={() => setEditedReminder(null)}
       />
     </Screen>

@@ -1,9 +1,12 @@
 import { useDatabaseMutation, useDatabaseQuery } from '@/hooks/use-database';
+import { useToday } from '@/hooks/use-today';
 import { useUpdateUser } from '@/hooks/use-user';
 import type { Reminder } from '@/lib/api/generated/types.gen';
-import type { DatabaseReader } from '@/lib/db/database';
+import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
+import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
 import { listReminders, saveReminder } from '@/lib/db/reminder-repository';
-import { listWorkouts } from '@/lib/db/workout-repository';
+import { getSchedule } from '@/lib/db/schedule-repository';
+import { listWeekdayWorkouts } from '@/lib/domain/day-plan';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 
 import { useNotificationPermission } from './use-notification-permission';
@@ -12,34 +15,38 @@ const DEFAULT_TIME = '18:00';
 
 export type DayReminder = Pick<Reminder, 'weekday' | 'time' | 'enabled'>;
 
-async function readReminderWeek(db: DatabaseReader) {
+async function readReminderWeek(db: DatabaseReader, today: string) {
   const reminders = await listReminders(db);
-  const workouts = await listWorkouts(db);
+  const schedule = await getSchedule(db, today);
   return WEEKDAYS.map((weekday) => {
     const { time = DEFAULT_TIME, enabled = false } =
       reminders.find((reminder) => reminder.weekday === weekday) ?? {};
-    const dayWorkouts = workouts.filter(({ weekdays }) => weekdays.includes(weekday));
     return {
       reminder: { weekday, time, enabled },
-      workoutNames: dayWorkouts.map(({ name }) => name),
+      workoutNames: listWeekdayWorkouts(schedule, weekday).map(({ name }) => name),
     };
   });
+}
+
+async function saveReminders(tx: WriteTransaction, reminders: readonly DayReminder[]) {
+  for (const reminder of reminders) await saveReminder(tx, reminder);
 }
 
 /** Reads and edits the seven reminders. The first one that is enabled asks for the permission. */
 export function useReminderWeek() {
   const { permission, requestPermission } = useNotificationPermission();
   const updateUser = useUpdateUser();
-  const saveMutation = useDatabaseMutation(saveReminder);
+  const saveMutation = useDatabaseMutation(saveReminders);
+  const today = useToday();
   const query = useDatabaseQuery({
-    key: ['reminder-week'],
-    tables: ['reminders', 'workouts'],
-    read: readReminderWeek,
+    key: ['reminder-week', today],
+    tables: ['reminders', ...PROGRAM_PROGRESS_TABLES],
+    read: (db) => readReminderWeek(db, today),
   });
 
-  function saveDayReminder(reminder: DayReminder) {
-    saveMutation.mutate(reminder);
-    if (reminder.enabled && permission === 'undetermined') requestPermission();
+  function saveDayReminders(reminders: readonly DayReminder[]) {
+    saveMutation.mutate(reminders);
+    if (reminders.some(({ enabled }) => enabled) && permission === 'undetermined') requestPermission();
   }
 
   function setRemindersEnabled(remindersEnabled: boolean) {
@@ -47,5 +54,5 @@ export function useReminderWeek() {
     if (remindersEnabled && permission === 'undetermined') requestPermission();
   }
 
-  return { query, saveDayReminder, setRemindersEnabled };
+  return { query, saveDayReminders, setRemindersEnabled };
 }

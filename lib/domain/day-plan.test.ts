@@ -12,6 +12,7 @@ import {
   getNextWorkout,
   getWeekPlan,
   listMissedWorkouts,
+  listWeekdayWorkouts,
   type Schedule,
 } from './day-plan';
 
@@ -103,4 +104,12 @@ it('offers the missed slots of the current week only', () => {
   const missed = listMissedWorkouts(buildSchedule({ progress: buildProgress(TUESDAY) }), TUESDAY);
 
   expect(missed.map(({ date }) => date)).toEqual([MONDAY]);
+});
+
+it.each([
+  ['running', MONDAY, [WORKOUT_A, arms]],
+  ['scheduled', '2027-01-01', [WORKOUT_A, arms]],
+  ['completed', '2027-03-01', [arms]],
+])("lists Monday's workouts with a %s program", (_status, today, expected) => {
+  expect(listWeekdayWorkouts(buildSchedule({ progress: buildProgress(today) }), 1)).toEqual(expected);
 });

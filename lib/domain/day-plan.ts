@@ -57,6 +57,15 @@ export function getDayPlan(schedule: Schedule, date: string): DayPlan {
   return { date, pendingWorkouts: [...slotWorkouts, ...weekdayWorkouts], doneSessions };
 }
 
+/** Returns the workouts of `weekday`, with the active program's in its current or first week. */
+export function listWeekdayWorkouts(schedule: Schedule, weekday: number): Workout[] {
+  const week = schedule.progress?.currentWeek?.week ?? 1;
+  const slot = listActiveSlots(schedule).find((it) => it.week === week && it.weekday === weekday);
+  return schedule.workouts.filter(
+    ({ id, weekdays }) => id === slot?.workoutId || weekdays.includes(weekday),
+  );
+}
+
 function listDatesFrom(firstDate: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addLocalDays(firstDate, index));
 }
