@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { HISTORY_TABLES } from '@/app/progress/history-tables';
 import { ProgressTab } from '@/app/progress/progress-tab';
 import { RecordsTab } from '@/app/progress/records-tab';
-import { OfflineBanner } from '@/components/offline-banner';
+import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -36,7 +36,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
         onChange={(value) => navigation.setParams({ tab: value })}
         className="mx-4 mb-3"
       />
-      <OfflineBanner className="mx-4 mb-3" />
+      <SyncBanner className="mx-4 mb-3" />
       <QueryView query={query} skeleton={<HistorySkeleton />}>
         {(hasSessions) => (hasSessions ? <TabContent /> : <NoHistory tab={tab} />)}
       </QueryView>

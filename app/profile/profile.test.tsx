@@ -1,6 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { interceptStatements } from '@/dev/testing/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
 import { renderApp } from '@/dev/testing/render-app';
+import { buildWorkout } from '@/dev/testing/row-builders';
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -52,4 +55,26 @@ it('returns to an invalid field of the other unit instead of saving the plates',
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen();
+});
+
+it('enables a reminder for each training day with one tap', async () => {
+  const { device } = await openProfile({
+    prepare: ({ api }) => api.addRows('workouts', [buildWorkout({ weekdays: [2, 4, 6] })]),
+  });
+  await pressButton('Reminders');
+
+  await pressButton('Use my training days');
+
+  await waitFor(() => expect(device.notifier.getScheduled()).toHaveLength(3));
+});
+
+it('says that sync cannot write to a full disk', async () => {
+  await openProfile({
+    sqlStorage: interceptStatements(createMemorySqlStorage(), (sql) => {
+      if (sql.startsWith('insert into "workouts"')) throw new Error('disk is full');
+    }),
+    prepare: ({ api }) => api.addRows('workouts', [buildWorkout()]),
+  });
+
+  expect(await screen.findByText('Can’t save on this phone')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export function SyncRow() {
       icon={SYNC_STATE_STYLES[state].icon}
       title={t('profile.sync.title')}
       subtitle={t(`profile.sync.states.${state}`)}
-      isDestructive={state === 'failed'}
+      isDestructive={SYNC_STATE_STYLES[state].tone === 'error'}
       onPress={() => navigation.navigate('SyncStatus')}
     />
   );

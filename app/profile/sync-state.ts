@@ -8,6 +8,7 @@ import type { SyncStatus } from '@/lib/sync/sync-engine';
 
 export const SYNC_STATE_STYLES = {
   failed: { icon: 'cloud-alert-outline', tone: 'error' },
+  storageError: { icon: 'harddisk-remove', tone: 'error' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
   syncing: { icon: 'cloud-sync-outline', tone: 'accent' },
   pending: { icon: 'cloud-upload-outline', tone: 'accent' },
@@ -17,6 +18,7 @@ export const SYNC_STATE_STYLES = {
 type SyncState = keyof typeof SYNC_STATE_STYLES;
 
 function getSyncState(status: SyncStatus): SyncState {
+  if (status.hasStorageError) return 'storageError';
   if (status.failedCount > 0) return 'failed';
   if (status.isOffline) return 'offline';
   if (status.isSyncing) return 'syncing';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
 import { Button } from '@/components/ui/button';
 import { TabHeader } from '@/components/ui/header';
@@ -59,7 +59,7 @@ export function ProgramsScreen() {
     <Screen isTab>
       <TabHeader title={t('common.tabs.Programs')} />
       <ScreenBody refreshControl={refreshControl}>
-        <OfflineBanner />
+        <SyncBanner />
         <QueryView query={query}>{(library) => <ProgramSections library={library} />}</QueryView>
       </ScreenBody>
     </Screen>

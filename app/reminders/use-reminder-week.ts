@@ -46,7 +46,8 @@ export function useReminderWeek() {
 
   function saveDayReminders(reminders: readonly DayReminder[]) {
     saveMutation.mutate(reminders);
-    if (reminders.some(({ enabled }) => enabled) && permission === 'undetermined') requestPermission();
+    if (reminders.some(({ enabled }) => enabled) && permission === 'undetermined')
+      requestPermission();
   }
 
   function setRemindersEnabled(remindersEnabled: boolean) {

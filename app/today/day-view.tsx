@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RepeatWeekBanner } from '@/app/programs/repeat-week-banner';
 import { useRunningSessionId } from '@/app/session/use-session';
 import { SectionLabel } from '@/components/ui/section-label';
 import {
@@ -9,6 +10,7 @@ import {
   type PlannedWorkout,
   type Schedule,
 } from '@/lib/domain/day-plan';
+import { isReturningFromBreak } from '@/lib/domain/program/program-progress';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { DoneCard } from './done-card';
@@ -53,6 +55,9 @@ export function DayView({ schedule, date, today }: DayViewProps) {
           isDue={isToday}
         />
       ))}
+      {isToday && !runningSession && progress && isReturningFromBreak(progress) && (
+        <RepeatWeekBanner progress={progress} />
+      )}
       {doneSessions.map((session) => (
         <DoneCard key={session.id} session={session} date={date} />
       ))}

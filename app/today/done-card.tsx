@@ -22,7 +22,7 @@ export function DoneCard({ session, date }: { session: Session; date: string }) 
       ? t('today.completed')
       : t('today.completedOn', { date: formatDate(session.localDate, 'shortWeekdayDayMonth') });
   const details = joinDetails(
-    formatDuration(session.totalSec),
+    session.totalSec > 0 && formatDuration(session.totalSec),
     totals && t('common.setCount', { count: totals.setCount }),
     totals && totals.volumeKg > 0 && formatVolume(totals.volumeKg),
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StreakTag } from '@/app/progress/streak-tag';
 import { ResumeCard } from '@/app/session/resume-card';
-import { OfflineBanner } from '@/components/offline-banner';
+import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -48,7 +48,7 @@ export function TodayScreen() {
       />
       <ScreenBody refreshControl={refreshControl}>
         <ResumeCard />
-        <OfflineBanner />
+        <SyncBanner />
         <QueryView query={query} skeleton={<Skeleton heroHeight={92} />}>
           {(schedule) => (
             <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/components/offline-banner';
+import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TabHeader } from '@/components/ui/header';
@@ -62,7 +62,7 @@ export function WorkoutsScreen() {
           />
         }
       />
-      <OfflineBanner className="mx-4 mb-3" />
+      <SyncBanner className="mx-4 mb-3" />
       <QueryView query={libraryQuery} skeleton={LOADING_VIEW}>
         {(library) => (library.workouts.length > 0 ? <WorkoutList {...library} /> : <NoWorkouts />)}
       </QueryView>

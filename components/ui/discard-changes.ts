@@ -13,7 +13,9 @@ export function confirmDiscard(t: TFunction): Promise<boolean> {
   });
 }
 
-export const SetSheetHasChangesContext = createContext<((hasChanges: boolean) => void) | null>(null);
+export const SetSheetHasChangesContext = createContext<((hasChanges: boolean) => void) | null>(
+  null,
+);
 
 /** While `hasChanges` holds, the enclosing sheet asks before the backdrop or hardware back closes it. */
 export function useSheetDiscardGuard(hasChanges: boolean): void {

@@ -65,7 +65,9 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
   return (
     <SheetModal key={shown.openCount} isOpen={isOpen} hasChanges={hasChanges} onClose={onClose}>
       <SheetContent title={shown.title} header={shown.header}>
-        <SetSheetHasChangesContext value={setHasChanges}>{shown.children}</SetSheetHasChangesContext>
+        <SetSheetHasChangesContext value={setHasChanges}>
+          {shown.children}
+        </SetSheetHasChangesContext>
       </SheetContent>
     </SheetModal>
   );

@@ -12,7 +12,10 @@ const exercise = buildExerciseInfo({ equipment: ['barbell'], defaultLoadKg: 20 }
 it('starts from the default load without history', async () => {
   const database = await createTestDatabase();
 
-  expect(await database.read((db) => getStartingTargets(db, exercise))).toMatchObject({ loadKg: 20, reps: exercise.defaultReps });
+  expect(await database.read((db) => getStartingTargets(db, exercise))).toMatchObject({
+    loadKg: 20,
+    reps: exercise.defaultReps,
+  });
 });
 
 it('rounds the default load to the 45 lb bar for a lifter in pounds', async () => {
@@ -35,7 +38,9 @@ it('starts from the first working set of the last session', async () => {
     ]);
   });
 
-  expect(await database.read((db) => getStartingTargets(db, exercise))).toMatchObject({ loadKg: 80 });
+  expect(await database.read((db) => getStartingTargets(db, exercise))).toMatchObject({
+    loadKg: 80,
+  });
 });
 
 it("pairs last time's load with last time's rep range", async () => {
@@ -49,9 +54,7 @@ it("pairs last time's load with last time's rep range", async () => {
     ]);
   });
 
-  const targets = await database.read((db) =>
-    getStartingTargets(db, exercise),
-  );
+  const targets = await database.read((db) => getStartingTargets(db, exercise));
 
   expect(targets).toEqual({ loadKg: 140, reps: 3, repsMax: 5, targetSec: null });
 });

@@ -111,5 +111,7 @@ it.each([
   ['scheduled', '2027-01-01', [WORKOUT_A, arms]],
   ['completed', '2027-03-01', [arms]],
 ])("lists Monday's workouts with a %s program", (_status, today, expected) => {
-  expect(listWeekdayWorkouts(buildSchedule({ progress: buildProgress(today) }), 1)).toEqual(expected);
+  expect(listWeekdayWorkouts(buildSchedule({ progress: buildProgress(today) }), 1)).toEqual(
+    expected,
+  );
 });

@@ -1,6 +1,12 @@
 import type { SetLog, WeightUnit } from '@/lib/api/generated/types.gen';
 
-import { getComparablePerformances, getLastPerformance, getMainSets, type Performance, type Target } from './exercise-history';
+import {
+  getComparablePerformances,
+  getLastPerformance,
+  getMainSets,
+  type Performance,
+  type Target,
+} from './exercise-history';
 import type { LoadContext } from './load-rounding';
 import { getSuggestion, type Suggestion } from './progression';
 import { clampSetValue, type SetAmounts } from './set-values';

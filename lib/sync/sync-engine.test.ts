@@ -204,20 +204,50 @@ it('marks the rows of a refused batch failed', async () => {
   expect(getStatus()).toMatchObject({ pendingCount: 0, failedCount: 1 });
 });
 
-it('pulls a page again after failing to store it', async () => {
-  let isDiskFull = false;
-  const sqlStorage = interceptStatements(createMemorySqlStorage(), (sql) => {
-    if (isDiskFull && sql.startsWith('insert into "workout_exercises"'))
-      throw new Error('disk is full');
+describe('a full disk during a pull', () => {
+  async function failPull() {
+    const disk = { isFull: false };
+    const sqlStorage = interceptStatements(createMemorySqlStorage(), (sql) => {
+      if (disk.isFull && sql.startsWith('insert into "workout_exercises"'))
+        throw new Error('disk is full');
+    });
+    const { database, sync } = await createSignedInDevice(api, sqlStorage);
+    const workout = buildWorkout();
+    api.addRows('workouts', [workout]);
+    disk.isFull = true;
+    await sync.syncNow();
+    disk.isFull = false;
+    return { database, sync, workout };
+  }
+
+  it('pulls the page again', async () => {
+    const { database, sync, workout } = await failPull();
+
+    await sync.syncNow();
+
+    expect(await database.read(listWorkouts)).toEqual([workout]);
   });
-  const { database, sync } = await createSignedInDevice(api, sqlStorage);
-  const workout = buildWorkout();
-  api.addRows('workouts', [workout]);
-  isDiskFull = true;
-  await sync.syncNow();
-  isDiskFull = false;
 
-  await sync.syncNow();
+  it('sets hasStorageError until a run succeeds', async () => {
+    const { sync } = await failPull();
+    expect(sync.store.getState().hasStorageError).toBe(true);
 
-  expect(await database.read(listWorkouts)).toEqual([workout]);
+    await sync.syncNow();
+
+    expect(sync.store.getState().hasStorageError).toBe(false);
+  });
+});
+
+it('clears isOffline before the run after an outage ends', async () => {
+  device.sync.store.setState({ isOffline: true });
+  await logSet();
+  const offlineStates: boolean[] = [];
+  api.setInterceptor(({ forward }) => {
+    offlineStates.push(getStatus().isOffline);
+    return forward();
+  });
+
+  await device.sync.syncNow();
+
+  expect(offlineStates.slice(0, 2)).toEqual([true, false]);
 });

@@ -14,6 +14,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** The device has no connection, or the last run found the API unreachable or failing. */
   isOffline: boolean;
+  /** The last run failed on the device, for example because the disk is full. */
+  hasStorageError: boolean;
   lastSyncedAt: string | null;
   pendingCount: number;
   failedCount: number;
@@ -59,6 +61,7 @@ export async function createSyncEngine(
     ...storedStatus,
     isSyncing: false,
     isOffline: false,
+    hasStorageError: false,
   }));
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -78,6 +81,16 @@ export async function createSyncEngine(
     if (hasWrittenSinceRunStart && pendingCount > 0 && !isSyncing) scheduler.runSoon();
   }
 
+  /** Clears `isOffline` at the first response, since a run with a long history takes minutes. */
+  function createSyncClient(token: string) {
+    const client = createApiClient(api, { token, signal });
+    client.instance.interceptors.response.use((response) => {
+      store.setState({ isOffline: false });
+      return response;
+    });
+    return client;
+  }
+
   async function attemptSync(): Promise<SyncOutcome> {
     const token = getToken();
     hasWrittenSinceRunStart = false;
@@ -87,12 +100,12 @@ export async function createSyncEngine(
         return { isSuccess: false, retryAfterMs: null };
       }
       store.setState({ isSyncing: true });
-      await runSync({ client: createApiClient(api, { token, signal }), database, clock });
-      store.setState({ isOffline: false });
+      await runSync({ client: createSyncClient(token), database, clock });
+      store.setState({ hasStorageError: false });
       return { isSuccess: true };
     } catch (error) {
       const apiError = error instanceof ApiRequestError ? error : null;
-      store.setState({ isOffline: isOutageError(error) });
+      store.setState({ isOffline: isOutageError(error), hasStorageError: !apiError });
       if (isUnauthorizedError(error)) onUnauthorized(token);
       if (!apiError) reportError(error);
       return { isSuccess: false, retryAfterMs: apiError?.retryAfterMs ?? null };

@@ -6,7 +6,12 @@ import {
 } from '@/dev/testing/program-fixtures';
 import { buildProgramSlot } from '@/dev/testing/row-builders';
 
-import { getNextSlot, getRepeatableWeek, listOpenSlots } from './program-progress';
+import {
+  getNextSlot,
+  getRepeatableWeek,
+  isReturningFromBreak,
+  listOpenSlots,
+} from './program-progress';
 
 it('marks the weeks as completed, current and upcoming', () => {
   const { weeks } = buildProgress('2027-01-11');
@@ -108,4 +113,12 @@ describe('going back a week', () => {
 
     expect(getRepeatableWeek(buildProgress('2027-01-11', { sessions }))).toBeNull();
   });
+});
+
+it.each([
+  ['no session', [], true],
+  ['half of week 1', [buildSlotSession(1, 1)], false],
+  ['a session of week 2', [buildSlotSession(2, 1)], false],
+])('isReturningFromBreak in week 2 after %s', (_name, sessions, expected) => {
+  expect(isReturningFromBreak(buildProgress('2027-01-11', { sessions }))).toBe(expected);
 });

@@ -136,3 +136,9 @@ export function getRepeatableWeek({ weeks, currentWeek }: ProgramProgress): Week
   const previousWeek = weeks.find(({ week }) => week + 1 === currentWeek?.week);
   return previousWeek && previousWeek.fraction < 1 ? previousWeek : null;
 }
+
+/** True after a week that was less than half done, until the current week has a session. */
+export function isReturningFromBreak(progress: ProgramProgress): boolean {
+  const previousWeek = getRepeatableWeek(progress);
+  return previousWeek !== null && previousWeek.fraction < 0.5 && !progress.currentWeek?.doneCount;
+}
