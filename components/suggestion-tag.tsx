@@ -10,12 +10,12 @@ import { Tag } from './ui/tag';
 
 function useChangeText({ field, value, previousValue }: Suggestion): string {
   const { t } = useTranslation();
-  const { formatNumber, formatHold, unitLabel } = useFormatters();
+  const { formatDisplayLoad, formatHold } = useFormatters();
   const unit = usePreference('weightUnit');
   if (field === 'actualReps') return t('common.repCount', { count: value - previousValue });
   if (field === 'actualSec') return formatHold(value - previousValue);
   const change = Math.abs(toDisplayLoad(value, unit) - toDisplayLoad(previousValue, unit));
-  return t('common.load', { value: formatNumber(change), unit: unitLabel });
+  return formatDisplayLoad(change);
 }
 
 /** The suggested change from last time, such as "↑ 2.5 kg". */

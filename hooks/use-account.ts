@@ -10,3 +10,11 @@ export const [AccountContext, useAccount] = createRequiredContext<OpenAccount>('
 export function useSyncStatus<Name extends keyof SyncStatus>(name: Name): SyncStatus[Name] {
   return useStore(useAccount().sync.store, (status) => status[name]);
 }
+
+/** Returns whether the first sync is still expected to deliver rows, so an empty list is not final. */
+export function useIsAccountLoading(): boolean {
+  return useStore(
+    useAccount().sync.store,
+    (status) => !status.hasLoadedAccount && !status.isOffline,
+  );
+}

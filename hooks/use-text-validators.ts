@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Limit } from '@/lib/api/limits';
 
 /** Returns form validators that give the message for a name or optional text outside `length`. */
-export function useTextValidators(length: Limit) {
+export function useTextValidators(length: Pick<Limit, 'max'>) {
   const { t } = useTranslation();
 
   const validateOptionalText = ({ value }: { value: string }) =>

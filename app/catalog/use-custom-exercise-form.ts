@@ -7,6 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDatabaseMutation } from '@/hooks/use-database';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useExercises } from '@/hooks/use-exercises';
+import { useTextValidators } from '@/hooks/use-text-validators';
 import { limits } from '@/lib/api/limits';
 import { applyCustomExerciseEdit, type CustomExerciseEdit } from '@/lib/db/custom-exercise-edits';
 import { findDuplicateExercise } from '@/lib/domain/custom-exercise-name';
@@ -14,6 +15,7 @@ import { findDuplicateExercise } from '@/lib/domain/custom-exercise-name';
 export function useCustomExerciseForm(initialValues: CustomExerciseEdit, onSaved: () => void) {
   const { t } = useTranslation();
   const { exercises } = useExercises();
+  const textValidators = useTextValidators(limits.customExercise.nameLength);
   const saving = useDatabaseMutation(applyCustomExerciseEdit);
   const nameInputRef = useRef<TextInput>(null);
 
@@ -34,11 +36,9 @@ export function useCustomExerciseForm(initialValues: CustomExerciseEdit, onSaved
   const allowLeaving = useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
 
   function validateName({ value }: { value: string }) {
-    const name = value.trim();
-    const { max } = limits.customExercise.nameLength;
-    if (name === '') return t('common.nameRequired');
-    if (name.length > max) return t('common.textTooLong', { max });
-    const duplicate = findDuplicateExercise(exercises, { id: initialValues.id, name });
+    const lengthError = textValidators.validateName({ value });
+    if (lengthError) return lengthError;
+    const duplicate = findDuplicateExercise(exercises, { id: initialValues.id, name: value });
     if (!duplicate) return undefined;
     return t(`catalog.editor.${duplicate.isListed ? 'nameTaken' : 'nameTakenByArchived'}`);
   }

@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-today';
 import { listCalendarSessions } from '@/lib/db/history-repository';
 import { getMonth, getMonthWeeks } from '@/lib/domain/calendar-month';
-import { DAYS_PER_WEEK } from '@/lib/domain/local-date';
+import { WEEKDAYS } from '@/lib/domain/local-date';
 
 import { CalendarDay } from './calendar-day';
 
@@ -49,16 +49,16 @@ function WeekdayLabels() {
   const { formatWeekday } = useFormatters();
   return (
     <View aria-hidden className="flex-row pb-1">
-      {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
+      {WEEKDAYS.map((weekday) => (
         <Text
-          key={index}
+          key={weekday}
           variant="caption"
           weight="regular"
           color="muted"
           numberOfLines={1}
           className="flex-1 text-center"
         >
-          {formatWeekday(index + 1, 'compact')}
+          {formatWeekday(weekday, 'compact')}
         </Text>
       ))}
     </View>

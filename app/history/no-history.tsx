@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NotLoadedView } from '@/components/not-loaded-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useAccount, useSyncStatus } from '@/hooks/use-account';
+import { useSyncStatus } from '@/hooks/use-account';
 
 const EMPTY_STATES = {
   sessions: { illustration: 'squat', keyPrefix: 'history' },
@@ -12,25 +13,20 @@ const EMPTY_STATES = {
   records: { illustration: 'press', keyPrefix: 'progress.records' },
 } as const;
 
+const SKELETON = <Skeleton heroHeight={300} rowCount={3} />;
+
 export function HistorySkeleton() {
-  return (
-    <ScreenBody>
-      <Skeleton heroHeight={300} rowCount={3} />
-    </ScreenBody>
-  );
+  return <ScreenBody>{SKELETON}</ScreenBody>;
 }
 
 function HistoryNotLoaded() {
   const { t } = useTranslation();
-  const { sync } = useAccount();
-  if (useSyncStatus('isSyncing')) return <HistorySkeleton />;
   return (
     <ScreenBody>
-      <EmptyState
-        picture={{ icon: 'cloud-off-outline' }}
+      <NotLoadedView
         title={t('history.notLoadedTitle')}
         message={t('history.notLoadedMessage')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => sync.syncNow() }}
+        skeleton={SKELETON}
       />
     </ScreenBody>
   );

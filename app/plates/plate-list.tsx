@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
 import { useRangeError } from '@/hooks/use-range-error';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import {
@@ -16,8 +17,6 @@ import {
   setPairCount,
   type PlateSetDraft,
 } from '@/lib/domain/plate-editing';
-
-import { usePlateLoadFormatter } from './use-plate-load-formatter';
 
 interface PlateListProps {
   unit: WeightUnit;
@@ -32,7 +31,7 @@ function PlateRow({
   onChange,
 }: PlateListProps & { plate: PlateSetDraft['plates'][number] }) {
   const { t } = useTranslation();
-  const load = usePlateLoadFormatter(unit)(plate.load);
+  const load = useFormatters().formatDisplayLoad(plate.load, unit);
   const error = useRangeError(plate.pairCount, PAIR_COUNT_RANGE);
   return (
     <View className="gap-1 py-1.5">

@@ -11,6 +11,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
 import { zWeightUnit } from '@/lib/api/generated/zod.gen';
 import { BAR_LOAD_RANGE, getMaxLoad, isValidPlateSet } from '@/lib/domain/plate-editing';
 import { getLoadStep } from '@/lib/domain/units';
@@ -18,13 +19,12 @@ import { getLoadStep } from '@/lib/domain/units';
 import { AddPlateButton } from './add-plate-button';
 import { PlateList } from './plate-list';
 import { usePlateForm } from './use-plate-form';
-import { usePlateLoadFormatter } from './use-plate-load-formatter';
 
 export function PlateSettingsScreen() {
   const { t } = useTranslation();
   const { unit, setUnit, draft, setDraft, isStandard, resetDraft, submitForm, isSaving } =
     usePlateForm();
-  const formatPlateLoad = usePlateLoadFormatter(unit);
+  const { formatDisplayLoad } = useFormatters();
   const unitOptions = zWeightUnit.options.map((value) => ({
     value,
     label: t(`common.units.${value}`),
@@ -50,7 +50,7 @@ export function PlateSettingsScreen() {
           />
           <ListRow
             title={t('profile.plates.maxLoad')}
-            value={isValidPlateSet(draft) ? formatPlateLoad(getMaxLoad(draft)) : '–'}
+            value={isValidPlateSet(draft) ? formatDisplayLoad(getMaxLoad(draft), unit) : '–'}
           />
         </Card>
         <PlateList unit={unit} draft={draft} onChange={setDraft} />

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NotLoadedView } from '@/components/not-loaded-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useAccount, useSyncStatus } from '@/hooks/use-account';
 import { zDifficulty } from '@/lib/api/generated/zod.gen';
 import { EMPTY_PLAN_FILTER, EQUIPMENT_SETUPS, filterPlans } from '@/lib/domain/program/plan-filter';
 import { getWeeklyFrequency, type ProgramOverview } from '@/lib/domain/program/program-overview';
@@ -12,26 +12,18 @@ import { getWeeklyFrequency, type ProgramOverview } from '@/lib/domain/program/p
 import { PlanFilterChip } from './plan-filter-chip';
 import { ProgramOverviewCard } from './program-overview-card';
 
-function MissingPlans() {
-  const { t } = useTranslation();
-  const { sync } = useAccount();
-  const isOffline = useSyncStatus('isOffline');
-  const hasLoadedAccount = useSyncStatus('hasLoadedAccount');
-  if (!hasLoadedAccount && !isOffline) return <Skeleton />;
-  return (
-    <EmptyState
-      picture={{ icon: 'cloud-download-outline' }}
-      title={t('programs.noPlansTitle')}
-      message={t('programs.noPlansMessage')}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: () => sync.syncNow() }}
-    />
-  );
-}
-
 export function GuidedPlanList({ plans }: { plans: readonly ProgramOverview[] }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_PLAN_FILTER);
-  if (plans.length === 0) return <MissingPlans />;
+  if (plans.length === 0) {
+    return (
+      <NotLoadedView
+        title={t('programs.noPlansTitle')}
+        message={t('programs.noPlansMessage')}
+        skeleton={<Skeleton />}
+      />
+    );
+  }
 
   const matchingPlans = filterPlans(plans, filter);
   const dayCounts = [...new Set(plans.map((plan) => getWeeklyFrequency(plan).max))].sort();

@@ -10,6 +10,7 @@ import { StepperButton } from '@/components/ui/stepper-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useTextValidators } from '@/hooks/use-text-validators';
 import type { Program } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
 
@@ -52,36 +53,33 @@ export function ProgramForm({ program, library }: { program: Program | null; lib
   const { activeProgress } = library;
   const ownWeek = activeProgress?.program.id === program?.id ? activeProgress?.currentWeek : null;
   const { form, changeWeekCount, isSaving } = useProgramForm(program, ownWeek?.week ?? null);
+  const { validateName } = useTextValidators(limits.program.nameLength);
+  const { validateOptionalText } = useTextValidators(limits.program.descriptionLength);
   const weeks = useStore(form.store, (state) => state.values.weeks);
   const slotError = useStore(form.store, (state) => state.fieldMeta.slots?.errors[0]);
 
   return (
     <>
       <ScreenBody>
-        <form.Field
-          name="name"
-          validators={{
-            onDynamic: ({ value }) => (value.trim() ? undefined : t('common.nameRequired')),
-          }}
-        >
+        <form.Field name="name" validators={{ onDynamic: validateName }}>
           {(field) => (
             <TextField
               label={t('programs.editor.name')}
               placeholder={t('programs.editor.namePlaceholder')}
               value={field.state.value}
               error={field.state.meta.errors[0]}
-              maxLength={limits.program.nameLength.max}
+
               onChangeText={field.handleChange}
             />
           )}
         </form.Field>
-        <form.Field name="description">
+        <form.Field name="description" validators={{ onDynamic: validateOptionalText }}>
           {(field) => (
             <TextField
               label={t('programs.editor.description')}
               multiline
               value={field.state.value}
-              maxLength={limits.program.descriptionLength.max}
+              error={field.state.meta.errors[0]}
               style={{ minHeight: 86 }}
               onChangeText={field.handleChange}
             />

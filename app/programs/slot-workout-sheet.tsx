@@ -8,7 +8,7 @@ import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { WorkoutDot } from '@/components/workout-dot';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { GridCell } from '@/lib/domain/program/program-grid';
-import { groupWorkouts } from '@/lib/domain/workout-groups';
+import { listWorkoutsByProgram } from '@/lib/domain/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import type { Library } from './use-program-library';
@@ -31,11 +31,11 @@ export function SlotWorkoutSheet(props: SlotWorkoutSheetProps) {
   const title = cell
     ? t('programs.editor.cell', { week: cell.week, weekday: formatWeekday(cell.weekday, 'long') })
     : '';
-  const groups = groupWorkouts(library.workouts, library.programs);
+  const allChoices = listWorkoutsByProgram(library.workouts, library.programs);
   const choices = [
-    ...groups.filter(({ program }) => program?.id === programId),
-    ...groups.filter(({ program }) => program?.id !== programId),
-  ].flatMap(({ program, workouts }) => workouts.map((workout) => ({ workout, program })));
+    ...allChoices.filter(({ program }) => program?.id === programId),
+    ...allChoices.filter(({ program }) => program?.id !== programId),
+  ];
 
   return (
     <Sheet isOpen={cell !== null} onClose={onClose} title={title}>

@@ -6,7 +6,7 @@ import type { Metric } from '@/lib/domain/exercise-progress';
 /** Returns formatters for the values of a metric, which are already in the lifter's unit. */
 export function useMetricFormatters() {
   const { t } = useTranslation();
-  const { formatNumber, formatHold, formatClock, unitLabel } = useFormatters();
+  const { formatNumber, formatHold, formatClock, formatDisplayLoad, unitLabel } = useFormatters();
 
   /** Returns the number and its unit apart, for a large readout. */
   function formatMetricParts(value: number, metric: Metric): { value: string; unit?: string } {
@@ -18,7 +18,7 @@ export function useMetricFormatters() {
   function formatMetric(value: number, metric: Metric): string {
     if (metric === 'longest_hold') return formatHold(value);
     if (metric === 'most_reps') return t('common.repCount', { count: value });
-    return t('common.load', { value: formatNumber(value), unit: unitLabel });
+    return formatDisplayLoad(value);
   }
 
   return { formatMetricParts, formatMetric };

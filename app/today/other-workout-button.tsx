@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet, SheetBody } from '@/components/ui/sheet';
 import { WorkoutDot } from '@/components/workout-dot';
-import { groupWorkouts } from '@/lib/domain/workout-groups';
+import { listWorkoutsByProgram } from '@/lib/domain/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** Starts an empty session, or any workout whether or not it is scheduled. */
@@ -61,21 +61,19 @@ export function OtherWorkoutButton() {
             onPress={closeSheetBefore(() => navigation.navigate('WorkoutEditor'))}
           />
           <Divider />
-          {groupWorkouts(library.workouts, library.programs).flatMap(({ program, workouts }) =>
-            workouts.map((workout) => (
-              <ListRow
-                key={workout.id}
-                title={workout.name}
-                subtitle={joinDetails(
-                  program?.name,
-                  t('common.exerciseCount', { count: workout.exercises.length }),
-                )}
-                startAccessory={<WorkoutDot workoutId={workout.id} />}
-                endAccessory={<Icon name="play" color="accent" />}
-                onPress={closeSheetBefore(() => startWorkout(workout.id))}
-              />
-            )),
-          )}
+          {listWorkoutsByProgram(library.workouts, library.programs).map(({ workout, program }) => (
+            <ListRow
+              key={workout.id}
+              title={workout.name}
+              subtitle={joinDetails(
+                program?.name,
+                t('common.exerciseCount', { count: workout.exercises.length }),
+              )}
+              startAccessory={<WorkoutDot workoutId={workout.id} />}
+              endAccessory={<Icon name="play" color="accent" />}
+              onPress={closeSheetBefore(() => startWorkout(workout.id))}
+            />
+          ))}
         </SheetBody>
       </Sheet>
     </>

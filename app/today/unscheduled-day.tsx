@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useSyncStatus } from '@/hooks/use-account';
+import { useIsAccountLoading, useSyncStatus } from '@/hooks/use-account';
 
 export function UnscheduledDay({ isToday }: { isToday: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLoadedAccount = useSyncStatus('hasLoadedAccount');
-  const isOffline = useSyncStatus('isOffline');
-  if (!hasLoadedAccount && !isOffline) return <Skeleton />;
+  if (useIsAccountLoading()) return <Skeleton />;
 
   return (
     <EmptyState

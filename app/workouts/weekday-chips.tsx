@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { useFormatters } from '@/hooks/use-formatters';
+import { toggleValue } from '@/lib/collections';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 
 interface WeekdayChipsProps {
@@ -11,8 +12,7 @@ interface WeekdayChipsProps {
 
 export function WeekdayChips({ weekdays, onChange }: WeekdayChipsProps) {
   const { formatWeekday } = useFormatters();
-  const toggleWeekday = (toggled: number) =>
-    onChange(WEEKDAYS.filter((weekday) => weekdays.includes(weekday) !== (weekday === toggled)));
+  const toggleWeekday = (toggled: number) => onChange(toggleValue(weekdays, toggled).sort());
   return (
     <View className="flex-row gap-[3px]">
       {WEEKDAYS.map((weekday) => (

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import type { Workout } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { groupWorkouts } from '@/lib/domain/workout-groups';
+import { listWorkoutsByProgram } from '@/lib/domain/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { useWorkoutLibrary } from './use-workout-library';
@@ -54,16 +54,14 @@ export function WorkoutChoices({ onChoose }: { onChoose: (choice: Workout | 'new
             workouts.length === 0 ? (
               <Text color="secondary">{t('workouts.addTo.noWorkouts')}</Text>
             ) : (
-              groupWorkouts(workouts, programs).flatMap((group) =>
-                group.workouts.map((workout) => (
-                  <WorkoutChoice
-                    key={workout.id}
-                    workout={workout}
-                    programName={group.program?.name}
-                    onPress={() => onChoose(workout)}
-                  />
-                )),
-              )
+              listWorkoutsByProgram(workouts, programs).map(({ workout, program }) => (
+                <WorkoutChoice
+                  key={workout.id}
+                  workout={workout}
+                  programName={program?.name}
+                  onPress={() => onChoose(workout)}
+                />
+              ))
             )
           }
         </QueryView>

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { Skeleton } from '@/components/ui/skeleton';
-import { useSyncStatus } from '@/hooks/use-account';
+import { useIsAccountLoading } from '@/hooks/use-account';
 
 import { useWorkoutLibrary } from './use-workout-library';
 import { WorkoutList } from './workout-list';
@@ -23,9 +23,7 @@ const LOADING_VIEW = (
 function NoWorkouts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLoadedAccount = useSyncStatus('hasLoadedAccount');
-  const isOffline = useSyncStatus('isOffline');
-  if (!hasLoadedAccount && !isOffline) return LOADING_VIEW;
+  if (useIsAccountLoading()) return LOADING_VIEW;
   return (
     <ScreenBody>
       <EmptyState

@@ -15,7 +15,7 @@ const ILLUSTRATIONS = {
 const MAX_PICTURE_SIZE = 200;
 const PICTURE_SHARE_OF_HEIGHT = 0.22;
 
-type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
+type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading'>;
 
 interface EmptyStateProps {
   picture: { illustration: keyof typeof ILLUSTRATIONS } | { icon: IconName };

@@ -19,6 +19,13 @@ export function groupWorkouts(
   return groups.filter((group) => group.workouts.length > 0);
 }
 
+/** Returns the workouts in the order of `groupWorkouts`, each with the program of its group. */
+export function listWorkoutsByProgram(workouts: readonly Workout[], programs: readonly Program[]) {
+  return groupWorkouts(workouts, programs).flatMap((group) =>
+    group.workouts.map((workout) => ({ workout, program: group.program })),
+  );
+}
+
 export function findProgramsUsingWorkout(programs: readonly Program[], workoutId: string) {
   return programs.filter(({ slots }) => slots.some((slot) => slot.workoutId === workoutId));
 }

@@ -46,6 +46,9 @@ export function createQuantityFormatters(languageTag: string, t: TFunction, unit
     formatClock,
     formatDuration,
     formatLoad: (loadKg: number) => appendUnit(formatLoadValue(loadKg)),
+    /** Takes a load that is already in `loadUnit`. */
+    formatDisplayLoad: (load: number, loadUnit = unit) =>
+      t('common.load', { value: formatNumber(load), unit: t(`common.units.${loadUnit}`) }),
     formatVolume: (volumeKg: number) => appendUnit(formatVolumeValue(volumeKg)),
     formatPercent: (fraction: number) => percentFormat.format(fraction),
     formatInputNumber: (value: number | null) =>

@@ -19,7 +19,7 @@ export interface BarLoading extends PlateLoading {
 /** Returns how to load the lifter's bar for `set`, or null unless it is a barbell lift. */
 export function useBarLoading({ entry, values }: CurrentSet): BarLoading | null {
   const { t } = useTranslation();
-  const { formatNumber, unitLabel } = useFormatters();
+  const { formatNumber, formatDisplayLoad } = useFormatters();
   const { weightUnit, plateSettings } = useUser();
   const { equipment } = useExercise(entry.exerciseId);
   const barLoad = getBarLoad({ equipment, weightUnit, plateSettings });
@@ -27,13 +27,11 @@ export function useBarLoading({ entry, values }: CurrentSet): BarLoading | null 
 
   const requestedLoad = toDisplayLoad(values.loadKg ?? 0, weightUnit);
   const loading = calculatePlates(requestedLoad, getPlateSet(plateSettings, weightUnit));
-  const formatWithUnit = (load: number) =>
-    t('common.load', { value: formatNumber(load), unit: unitLabel });
   return {
     ...loading,
     platesText: loading.platesPerSide.map(formatNumber).join(' + ') || t('session.plates.emptyBar'),
-    barText: formatWithUnit(barLoad),
-    totalText: formatWithUnit(loading.totalLoad),
-    requestedText: formatWithUnit(requestedLoad),
+    barText: formatDisplayLoad(barLoad),
+    totalText: formatDisplayLoad(loading.totalLoad),
+    requestedText: formatDisplayLoad(requestedLoad),
   };
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useTextValidators } from '@/hooks/use-text-validators';
 
 interface NoteFormProps {
   initialText: string;
@@ -19,12 +20,13 @@ interface NoteFormProps {
 function NoteForm({ initialText, maxLength, onChange, onClose, ...fieldProps }: NoteFormProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
-  const isTooLong = text.length > maxLength;
-  useSheetDiscardGuard(isTooLong);
+  const { validateOptionalText } = useTextValidators({ max: maxLength });
+  const error = validateOptionalText({ value: text });
+  useSheetDiscardGuard(error !== undefined);
 
   function changeText(newText: string) {
     setText(newText);
-    if (newText.length <= maxLength) onChange(newText);
+    if (!validateOptionalText({ value: newText })) onChange(newText);
   }
 
   return (
@@ -35,14 +37,14 @@ function NoteForm({ initialText, maxLength, onChange, onClose, ...fieldProps }: 
           label={t('session.notes.label')}
           value={text}
           onChangeText={changeText}
-          error={isTooLong ? t('common.textTooLong', { max: maxLength }) : undefined}
+          error={error}
           multiline
         />
       </SheetBody>
       <SheetFooter>
         <Button
           label={t('common.done')}
-          isDisabled={isTooLong}
+          isDisabled={error !== undefined}
           onPress={onClose}
           className="flex-1"
         />
