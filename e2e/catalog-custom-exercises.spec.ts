@@ -1,7 +1,11 @@
 import { buildCustomExercise } from '@/dev/testing/row-builders';
 
-import { getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-actions';
-import { getExerciseSearchField } from './support/catalog-picker';
+import {
+  getCatalogRow,
+  getExerciseSearchField,
+  openCatalog,
+  openExerciseDetail,
+} from './support/catalog-steps';
 import { expect, test } from './support/fixtures';
 
 test('an exercise created from an empty search syncs', async ({ app, page, account, t }) => {

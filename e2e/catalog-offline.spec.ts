@@ -1,7 +1,7 @@
 import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
 import type { AppPage } from './support/app-page';
-import { getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-actions';
+import { getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-steps';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 

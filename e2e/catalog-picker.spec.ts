@@ -1,4 +1,4 @@
-import { getPickerRow, pickExercises } from './support/catalog-picker';
+import { getPickerRow, pickExercises } from './support/catalog-steps';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app, account }) => {

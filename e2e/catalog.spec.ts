@@ -4,10 +4,10 @@ import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 import {
   applyFilter,
   getCatalogRow,
+  getExerciseSearchField,
   openCatalog,
   openExerciseDetail,
-} from './support/catalog-actions';
-import { getExerciseSearchField } from './support/catalog-picker';
+} from './support/catalog-steps';
 import { DATABASE_NAME } from './support/environment';
 import { expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import { buildLoggedSession } from '@/dev/testing/logged-sessions';
 
-import { pickExercises } from './support/catalog-picker';
+import { pickExercises } from './support/catalog-steps';
 import { expect, test as base } from './support/fixtures';
 import {
   chooseSessionAction,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
 import { addActiveProgram } from './support/program-rows';
-import { getButtonStartingWith, getDialogButton, openProgram } from './support/program-steps';
+import { openProgram } from './support/program-steps';
 import { buildCatalogWorkout } from './support/workout-rows';
 
 const PLAN_NAME = 'Full Body Basics';
@@ -60,7 +60,7 @@ test('a new account logs its first set of a plan in six taps, offline', async ({
     'Set done',
   ];
   for (const label of labels) {
-    const button = getButtonStartingWith(app, label);
+    const button = app.getButtonStartingWith(label);
     await expect(button).toBeInViewport();
     await button.tap();
   }
@@ -141,7 +141,7 @@ test.describe('in week 2 of an active program', () => {
     await openProgram(app, PLAN_NAME);
 
     await app.getButton('Stop program').tap();
-    await getDialogButton(app, 'Stop program').tap();
+    await app.getDialogButton('Stop program').tap();
 
     await expect(app.getButton('Restart program')).toBeVisible();
   });
@@ -150,7 +150,7 @@ test.describe('in week 2 of an active program', () => {
     await openProgram(app, PLAN_NAME);
 
     await app.getButton('Go back a week').tap();
-    await getDialogButton(app, 'Go back a week').tap();
+    await app.getDialogButton('Go back a week').tap();
 
     await expect(app.getButton('Week 1 · Current · 11 Jan – 17 Jan · 33%')).toBeVisible();
   });
@@ -162,7 +162,7 @@ test.describe('in week 2 of an active program', () => {
 
     await app.getButton('Decrease Weeks').tap();
     await expect(app.getText('It has 3 workouts planned.')).toBeVisible();
-    await getDialogButton(app, 'Remove').tap();
+    await app.getDialogButton('Remove').tap();
     await app.getButton('Save').tap();
 
     await expect(app.getText('3 weeks')).toBeVisible();
@@ -183,7 +183,7 @@ test.describe('in week 2 of an active program', () => {
 
     await app.getButton('More options').tap();
     await app.getButton('Delete program').tap();
-    await getDialogButton(app, 'Delete').tap();
+    await app.getDialogButton('Delete').tap();
 
     await expect(app.getButton('New program')).toBeVisible();
     await expect(app.getText('Active program')).toBeHidden();

@@ -2,8 +2,6 @@ import { expect } from './support/fixtures';
 import { openHistory } from './support/history-steps';
 import { test } from './support/session-steps';
 
-const DAY_MS = 86_400_000;
-
 test('three sessions raise the load, and a corrected 800 kg is no record', async ({
   app,
   page,
@@ -12,7 +10,7 @@ test('three sessions raise the load, and a corrected 800 kg is no record', async
 }) => {
   async function finishAndStartNextDay() {
     await app.getButton('Done').tap();
-    await page.clock.fastForward(DAY_MS);
+    await page.clock.fastForward('24:00:00');
     await session.start();
   }
 

@@ -1,4 +1,4 @@
-import { pickExercises } from './support/catalog-picker';
+import { pickExercises } from './support/catalog-steps';
 import { expect } from './support/fixtures';
 import { test } from './support/session-steps';
 import { dragByTouch } from './support/touch-drag';

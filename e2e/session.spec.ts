@@ -213,7 +213,7 @@ test('starting another session offers to resume the running one', async ({ app, 
 
   await app.getButton('Start another workout').tap();
   await app.getButton(/^Start an empty session/).tap();
-  await app.page.getByRole('alertdialog').getByRole('button', { name: 'Resume workout' }).tap();
+  await app.getDialogButton('Resume workout').tap();
 
   await expect(session.countdown).toBeVisible();
 });

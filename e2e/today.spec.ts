@@ -1,7 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { addActiveProgram, addCompletedSession } from './support/program-rows';
-import { getButtonStartingWith } from './support/program-steps';
-import { buildCatalogWorkout } from './support/workout-rows';
+import { addActiveProgram } from './support/program-rows';
+import { addCompletedSession, buildCatalogWorkout } from './support/workout-rows';
 
 const MONDAY = '2027-01-11T09:00:00Z';
 
@@ -108,7 +107,7 @@ test("a done slot shows as completed with the program's progress", async ({
 
   await app.open(account);
 
-  await expect(getButtonStartingWith(app, 'Completed · Full Body A')).toBeVisible();
+  await expect(app.getButtonStartingWith('Completed · Full Body A')).toBeVisible();
   await expect(app.getText('Week 2 of 4 · 1 of 3 sessions done')).toBeVisible();
 });
 

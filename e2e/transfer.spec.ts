@@ -89,7 +89,7 @@ test('import, undo and import again leave one copy on the server', async ({ app,
   await pollRowCount(account, 'sessions').toBe(2);
 
   await app.getButton('Undo import').tap();
-  await app.page.getByRole('alertdialog').getByRole('button', { name: 'Undo import' }).tap();
+  await app.getDialogButton('Undo import').tap();
   await pollRowCount(account, 'sessions').toBe(0);
   await chooseFile(app, 'Choose a file', hevyFile);
   await getConfirmButton(app, t, 2).tap();

@@ -1,7 +1,7 @@
 import { buildProgram, buildProgramSlot } from '@/dev/testing/row-builders';
 
 import type { AppPage } from './support/app-page';
-import { getExerciseSearchField, pickExercises } from './support/catalog-picker';
+import { getExerciseSearchField, pickExercises } from './support/catalog-steps';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/test-account';
 import { dragByTouch } from './support/touch-drag';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoteSheet } from '@/app/session/sheets/note-sheet';
+import { NoteSheet } from '@/components/note-sheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';

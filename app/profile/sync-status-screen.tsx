@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { mergeClassNames } from '@/components/ui/class-names';
 import { Header } from '@/components/ui/header';
-import { Icon } from '@/components/ui/icon';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { Text } from '@/components/ui/text';
-import { TONES } from '@/components/ui/tones';
 import { useAccount, useSyncStatus } from '@/hooks/use-account';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -25,14 +22,7 @@ function SyncStateCard() {
   const { icon, tone } = SYNC_STATE_STYLES[state];
   return (
     <Card className="items-center gap-1 py-5">
-      <View
-        className={mergeClassNames(
-          'mb-2 h-20 w-20 items-center justify-center rounded-full',
-          TONES[tone].fill,
-        )}
-      >
-        <Icon name={icon} size={40} color={TONES[tone].color} />
-      </View>
+      <IconBadge icon={icon} size={80} tone={tone} className="mb-2" />
       <Text role="heading" variant="heading" className="text-center">
         {t(`profile.sync.states.${state}`)}
       </Text>

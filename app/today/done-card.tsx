@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSessionTotals } from '@/app/programs/use-session-totals';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Session } from '@/lib/api/generated/types.gen';
@@ -33,9 +34,7 @@ export function DoneCard({ session, date }: { session: Session; date: string }) 
       className="flex-row items-center gap-3 border-success/edge"
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-success/tint">
-        <Icon name="check-bold" size={26} color="success" />
-      </View>
+      <IconBadge icon="check-bold" size={48} tone="success" />
       <View className="flex-1">
         <Text variant="label" color="success">
           {status}

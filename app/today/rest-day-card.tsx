@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
@@ -12,9 +12,7 @@ export function RestDayCard({ isToday }: { isToday: boolean }) {
   const navigation = useNavigation();
   return (
     <Card className="flex-row items-center gap-3 py-3">
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-accent/tint">
-        <Icon name="weather-night" size={26} color="accent" />
-      </View>
+      <IconBadge icon="weather-night" size={48} />
       <View className="flex-1">
         <Text role="heading" variant="subheading">
           {t('today.restDay')}

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { mergeClassNames } from '@/components/ui/class-names';
-import { Icon, type IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
-import { type Tone, TONES } from '@/components/ui/tones';
+import type { Tone } from '@/components/ui/tones';
 
 interface StepHeadingProps {
   icon: IconName;
@@ -13,17 +13,9 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ icon, tone = 'accent', title, message }: StepHeadingProps) {
-  const { fill, color } = TONES[tone];
   return (
     <View className="items-center gap-1.5 px-3 pb-2">
-      <View
-        className={mergeClassNames(
-          'mb-2 h-[72px] w-[72px] items-center justify-center rounded-full',
-          fill,
-        )}
-      >
-        <Icon name={icon} size={34} color={color} />
-      </View>
+      <IconBadge icon={icon} size={72} tone={tone} className="mb-2" />
       <Text role="heading" aria-live="polite" variant="heading" className="text-center">
         {title}
       </Text>

@@ -2,7 +2,8 @@ import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from './button';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconBadge } from './icon-badge';
 import { Text } from './text';
 
 const ILLUSTRATIONS = {
@@ -28,11 +29,7 @@ interface EmptyStateProps {
 function Picture({ picture }: Pick<EmptyStateProps, 'picture'>) {
   const size = Math.min(MAX_PICTURE_SIZE, useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT);
   if ('icon' in picture) {
-    return (
-      <View className="h-24 w-24 items-center justify-center rounded-full bg-accent/tint">
-        <Icon name={picture.icon} size={44} color="accent" />
-      </View>
-    );
+    return <IconBadge icon={picture.icon} size={96} />;
   }
   return (
     <View

@@ -1,7 +1,6 @@
 import { createFakeDevice } from '@/dev/services/fake-device';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
 import { saveWorkout } from '@/lib/db/workout-repository';
-import { describeCatalogExercise } from '@/lib/domain/exercise-info';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import type { SetValues } from '@/lib/domain/set-values';
@@ -9,26 +8,17 @@ import { listSetLogs } from '@/lib/db/set-log-repository';
 import { createSessionRunner } from '@/lib/session/session-runner';
 import type { SqlStorage } from '@/lib/services/sql-storage';
 
+import { buildExerciseInfo } from './exercise-fixtures';
+import { interceptStatements } from './intercept-statements';
 import { createMemorySqlStorage } from './node-sql-storage';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from './row-builders';
+import { buildWorkout, buildWorkoutExercise } from './row-builders';
 import { createTestDatabase } from './test-database';
 
 /** Returns SQLite storage whose commits fail while `isFull()` holds, as on a full disk. */
 function createFallibleStorage(isFull: () => boolean): SqlStorage {
-  const storage = createMemorySqlStorage();
-  return {
-    ...storage,
-    async openDatabase(fileName) {
-      const connection = await storage.openDatabase(fileName);
-      return {
-        ...connection,
-        executeSql: (sql, params) =>
-          sql === 'commit' && isFull()
-            ? Promise.reject(new Error('database or disk is full'))
-            : connection.executeSql(sql, params),
-      };
-    },
-  };
+  return interceptStatements(createMemorySqlStorage(), (sql) => {
+    if (sql === 'commit' && isFull()) throw new Error('database or disk is full');
+  });
 }
 
 /**
@@ -41,7 +31,7 @@ export async function startRunnerHarness(targets: Partial<WorkoutExercise> = {})
   const storageErrors: unknown[] = [];
   const sqlStorage = createFallibleStorage(() => conditions.isDiskFull);
   const database = await createTestDatabase({ clock: device.clock, sqlStorage });
-  const exercise = describeCatalogExercise(buildExercise(), 'en');
+  const exercise = buildExerciseInfo();
   const exercises = [buildWorkoutExercise({ exerciseId: exercise.id, ...targets })];
   const workout = await database.write((tx) => saveWorkout(tx, buildWorkout({ exercises })));
   device.notifier.setPermission('granted');

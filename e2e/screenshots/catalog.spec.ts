@@ -8,11 +8,12 @@ import { getLocalized } from '@/lib/domain/exercise-info';
 import {
   applyFilter,
   getCatalogRow,
+  getExerciseSearchField,
+  getPickerRow,
   openCatalog,
   openExerciseDetail,
   openFilterSheet,
-} from '../support/catalog-actions';
-import { getExerciseSearchField, getPickerRow } from '../support/catalog-picker';
+} from '../support/catalog-steps';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 

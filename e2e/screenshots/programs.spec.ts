@@ -2,7 +2,7 @@ import { getLocalized } from '@/lib/domain/exercise-info';
 
 import { expect, test } from '../support/fixtures';
 import { addActiveProgram } from '../support/program-rows';
-import { getButtonStartingWith, getDialogButton, openProgram } from '../support/program-steps';
+import { openProgram } from '../support/program-steps';
 
 test('guided plans', async ({ app, page, account, catalog, appLocale, t, capture }) => {
   await page.clock.install({ time: '2027-01-14T09:00:00Z' });
@@ -64,7 +64,7 @@ test('active program', async ({ app, page, account, catalog, appLocale, t, captu
   await app.getButton(t('programs.stop.action')).tap();
   await capture('programs-stop');
 
-  await getDialogButton(app, t('common.cancel')).tap();
+  await app.getDialogButton(t('common.cancel')).tap();
   await page.clock.setSystemTime('2027-01-19T09:00:00Z');
   await app.requestSync();
   await expect(app.getButton(t('programs.goBack.action'))).toBeVisible();
@@ -73,7 +73,7 @@ test('active program', async ({ app, page, account, catalog, appLocale, t, captu
   await app.getButton(t('programs.goBack.action')).tap();
   await capture('programs-go-back');
 
-  await getDialogButton(app, t('common.cancel')).tap();
+  await app.getDialogButton(t('common.cancel')).tap();
   await app.getButton(t('common.more')).tap();
   await capture('programs-menu');
 
@@ -110,8 +110,9 @@ test('editor', async ({ app, page, account, catalog, appLocale, t, capture }) =>
   await app.getButton(t('common.decrease', { label: t('programs.editor.weeks') })).tap();
   await capture('programs-editor-shorten');
 
-  await getDialogButton(app, t('common.cancel')).tap();
-  await getButtonStartingWith(app, t('programs.editor.cell', { week: 2, weekday: '' }))
+  await app.getDialogButton(t('common.cancel')).tap();
+  await app
+    .getButtonStartingWith(t('programs.editor.cell', { week: 2, weekday: '' }))
     .first()
     .tap();
   await capture('programs-editor-cell');
@@ -121,9 +122,9 @@ test('stopped and deleted', async ({ app, page, account, catalog, appLocale, t, 
   const { program } = await addActiveProgram({ account, catalog, appLocale });
   await page.clock.install({ time: '2027-01-06T09:00:00Z' });
   await app.open(account);
-  await getButtonStartingWith(app, program.name).tap();
+  await app.getButtonStartingWith(program.name).tap();
   await app.getButton(t('programs.stop.action')).tap();
-  await getDialogButton(app, t('programs.stop.action')).tap();
+  await app.getDialogButton(t('programs.stop.action')).tap();
   await expect(app.getButton(t('programs.restartProgram'))).toBeVisible();
   await capture('programs-stopped');
 

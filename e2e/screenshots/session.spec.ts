@@ -1,4 +1,4 @@
-import { pickExercises } from '../support/catalog-picker';
+import { pickExercises } from '../support/catalog-steps';
 import { expect } from '../support/fixtures';
 import { test, type WorkoutTargets } from '../support/session-steps';
 

@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures';
 import { addActiveProgram } from '../support/program-rows';
-import { getButtonStartingWith } from '../support/program-steps';
 import { API_URL } from '../support/environment';
 import { buildCatalogWorkout } from '../support/workout-rows';
 
@@ -43,7 +42,7 @@ test('done and finished', async ({ app, page, account, catalog, appLocale, t, ca
   await addActiveProgram({ account, catalog, appLocale, doneCount: 11 });
   await page.clock.install({ time: '2027-01-27T09:00:00Z' });
   await app.open(account);
-  await expect(getButtonStartingWith(app, t('today.completed'))).toBeVisible();
+  await expect(app.getButtonStartingWith(t('today.completed'))).toBeVisible();
   await expect(page.getByRole('img').first()).toBeVisible();
   await capture('today-done');
 

@@ -1,6 +1,6 @@
 import { getLocalized } from '@/lib/domain/exercise-info';
 
-import { getExerciseSearchField } from '../support/catalog-picker';
+import { getExerciseSearchField } from '../support/catalog-steps';
 import { expect, test } from '../support/fixtures';
 import { buildCatalogWorkout } from '../support/workout-rows';
 

@@ -78,6 +78,16 @@ export class AppPage {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Finds a visible card or row, whose label continues after `text`. */
+  getButtonStartingWith(text: string) {
+    const escapedText = text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+    return this.getButton(new RegExp(`^${escapedText}`)).filter({ visible: true });
+  }
+
+  getDialogButton(name: string | RegExp) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true });
+  }
+
   getField(name: string) {
     return this.page.getByRole('textbox', { name, exact: true });
   }

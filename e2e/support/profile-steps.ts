@@ -21,10 +21,7 @@ export async function openProfile(app: AppPage, account: TestAccount, t: TFuncti
 
 export async function signOut(app: AppPage, t: TFunction) {
   await app.getButton(t('profile.signOut.action')).tap();
-  await app.page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: t('profile.signOut.action') })
-    .tap();
+  await app.getDialogButton(t('profile.signOut.action')).tap();
   await expect(app.getButton(t('auth.signIn'))).toBeVisible();
 }
 

@@ -1,19 +1,16 @@
 import {
   buildEnrollment,
-  buildPlanEntry,
   buildProgram,
   buildProgramSlot,
-  buildSession,
-  buildSetLog,
   createTestId,
 } from '@/dev/testing/row-builders';
-import type { Locale, Session, Workout } from '@/lib/api/generated/types.gen';
+import type { Locale } from '@/lib/api/generated/types.gen';
 import { getLocalized } from '@/lib/domain/exercise-info';
 import { getSlotDate, listWeekNumbers } from '@/lib/domain/program/program-calendar';
 
 import type { TestAccount } from './test-account';
 import type { TestCatalog } from './test-catalog';
-import { buildCatalogWorkout } from './workout-rows';
+import { addCompletedSession, buildCatalogWorkout } from './workout-rows';
 
 /** A Monday. The program's four weeks end on 31 January. */
 const START_DATE = '2027-01-04';
@@ -26,38 +23,6 @@ const WORKOUT_EXERCISES = [
 
 /** A workout's colour follows the start of its id, which `createTestId` keeps constant. */
 const getColoredId = (index: number) => `2000000${index}${createTestId().slice(8)}`;
-
-/** Adds a completed session of `workout` in which every set reached its target. */
-export async function addCompletedSession(
-  { account, catalog }: { account: TestAccount; catalog: TestCatalog },
-  workout: Workout,
-  overrides: Partial<Session>,
-) {
-  const plan = workout.exercises.map(({ id, loadEditedAt, ...target }) => {
-    const { trackingType } = catalog.exercises.find(
-      (exercise) => exercise.id === target.exerciseId,
-    )!;
-    return buildPlanEntry({ ...target, trackingType });
-  });
-  const fields = { workoutId: workout.id, workoutName: workout.name, totalSec: 2677, plan };
-  const session = buildSession({ ...fields, ...overrides });
-  const setLogs = plan.flatMap(({ exerciseId, position, sets, reps, targetSec, loadKg }) =>
-    Array.from({ length: sets }, (_, setIndex) =>
-      buildSetLog({
-        sessionId: session.id,
-        exerciseId,
-        exercisePosition: position,
-        setIndex,
-        loadKg,
-        actualReps: reps,
-        actualSec: targetSec,
-        completedAt: session.startedAt,
-      }),
-    ),
-  );
-  await account.pushRows('sessions', [session]);
-  await account.pushRows('set-logs', setLogs);
-}
 
 interface ProgramSetup {
   account: TestAccount;

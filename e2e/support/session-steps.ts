@@ -1,22 +1,16 @@
 import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import {
-  buildPlanEntry,
-  buildSession,
-  buildSetLog,
-  buildWorkout,
-  buildWorkoutExercise,
-} from '@/dev/testing/row-builders';
+import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 import type { Workout, WorkoutExercise } from '@/lib/api/generated/types.gen';
+import { WEEKDAYS } from '@/lib/domain/local-date';
 
 import type { AppPage } from './app-page';
 import { test as base } from './fixtures';
+import { getPastDate } from './history-steps';
 import type { TestAccount } from './test-account';
 import type { TestCatalog } from './test-catalog';
-
-const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
-const DAY_MS = 86_400_000;
+import { addCompletedSession } from './workout-rows';
 
 /** Changes to the default targets (3 × 10 at 60 kg, 90 s of rest), by exercise name key. */
 export type WorkoutTargets = Record<string, Partial<WorkoutExercise>>;
@@ -34,35 +28,15 @@ function createSessionSteps({ app, account, catalog, t }: SessionStepOptions) {
     const exercises = Object.entries(targets).map(([nameKey, overrides], position) =>
       buildWorkoutExercise({ exerciseId: catalog.getExercise(nameKey).id, position, ...overrides }),
     );
-    const workout = buildWorkout({ name: 'Full Body B', weekdays: EVERY_WEEKDAY, exercises });
+    const workout = buildWorkout({ name: 'Full Body B', weekdays: WEEKDAYS, exercises });
     await account.pushRows('workouts', [workout]);
     return workout;
   }
 
   /** Stores a session of three days ago in which every target of `workout` was reached. */
-  async function savePastSession({ id: workoutId, exercises }: Workout) {
-    const startedAt = new Date(Date.now() - 3 * DAY_MS).toISOString();
-    const plan = exercises.map(({ id: _id, loadEditedAt: _loadEditedAt, ...targets }) => {
-      const exercise = catalog.exercises.find(({ id }) => id === targets.exerciseId);
-      return buildPlanEntry({ ...targets, trackingType: exercise?.trackingType });
-    });
-    const session = buildSession({ workoutId, startedAt, plan });
-    const setLogs = plan.flatMap((entry) =>
-      Array.from({ length: entry.sets }, (_, setIndex) =>
-        buildSetLog({
-          sessionId: session.id,
-          exerciseId: entry.exerciseId,
-          exercisePosition: entry.position,
-          setIndex,
-          loadKg: entry.loadKg,
-          actualReps: entry.reps,
-          actualSec: entry.targetSec,
-          completedAt: startedAt,
-        }),
-      ),
-    );
-    await account.pushRows('sessions', [session]);
-    await account.pushRows('set-logs', setLogs);
+  function savePastSession(workout: Workout) {
+    const startedAt = `${getPastDate(3)}T10:00:00.000Z`;
+    return addCompletedSession({ account, catalog }, workout, { startedAt });
   }
 
   async function start() {

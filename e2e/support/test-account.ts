@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type * as Api from '@/lib/api/generated/types.gen';
+import { splitIntoBatches } from '@/lib/collections';
 
 import { API_URL } from './environment';
 
@@ -46,8 +47,8 @@ async function pullRows<Name extends Table>(token: string, table: Name) {
 }
 
 async function pushRows<Name extends Table>(token: string, table: Name, rows: RowsByTable[Name][]) {
-  for (let start = 0; start < rows.length; start += PAGE_SIZE) {
-    const body = { rows: rows.slice(start, start + PAGE_SIZE) };
+  for (const batch of splitIntoBatches(rows, PAGE_SIZE)) {
+    const body = { rows: batch };
     const { results } = await requestApi<{ results: { status: string }[] }>(
       'PUT',
       `/v1/sync/${table}`,

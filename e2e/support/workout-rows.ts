@@ -1,6 +1,13 @@
-import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
-import type { Workout } from '@/lib/api/generated/types.gen';
+import {
+  buildPlanEntry,
+  buildSession,
+  buildSetLog,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/row-builders';
+import type { Session, Workout } from '@/lib/api/generated/types.gen';
 
+import type { TestAccount } from './test-account';
 import type { TestCatalog } from './test-catalog';
 
 /** Returns a workout of the catalog exercises `nameKeys`, each with its default targets. */
@@ -21,4 +28,36 @@ export function buildCatalogWorkout(
     }),
   );
   return buildWorkout({ exercises, ...overrides });
+}
+
+/** Adds a completed session of `workout` in which every set reached its target. */
+export async function addCompletedSession(
+  { account, catalog }: { account: TestAccount; catalog: TestCatalog },
+  workout: Workout,
+  overrides: Partial<Session>,
+) {
+  const plan = workout.exercises.map(({ id, loadEditedAt, ...target }) => {
+    const { trackingType } = catalog.exercises.find(
+      (exercise) => exercise.id === target.exerciseId,
+    )!;
+    return buildPlanEntry({ ...target, trackingType });
+  });
+  const fields = { workoutId: workout.id, workoutName: workout.name, totalSec: 2677, plan };
+  const session = buildSession({ ...fields, ...overrides });
+  const setLogs = plan.flatMap(({ exerciseId, position, sets, reps, targetSec, loadKg }) =>
+    Array.from({ length: sets }, (_, setIndex) =>
+      buildSetLog({
+        sessionId: session.id,
+        exerciseId,
+        exercisePosition: position,
+        setIndex,
+        loadKg,
+        actualReps: reps,
+        actualSec: targetSec,
+        completedAt: session.startedAt,
+      }),
+    ),
+  );
+  await account.pushRows('sessions', [session]);
+  await account.pushRows('set-logs', setLogs);
 }

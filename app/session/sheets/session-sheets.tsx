@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { NoteSheet } from '@/components/note-sheet';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
@@ -15,7 +16,6 @@ import { SetDetailFields } from '../set-detail-fields';
 import { SetEditorSheet } from '../set-editor-sheet';
 import { formatSetOfCount, formatSlot } from '../set-labels';
 import { useSessionRunner } from '../use-session';
-import { NoteSheet } from './note-sheet';
 import { OverviewSheet } from './overview-sheet';
 import { useExerciseActions } from './use-exercise-actions';
 import type { SheetStack } from './use-sheet-stack';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
-import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { useTextValidators } from '@/hooks/use-text-validators';
+
+import { Button } from './ui/button';
+import { useSheetDiscardGuard } from './ui/discard-changes';
+import { Sheet, SheetBody, SheetFooter } from './ui/sheet';
+import { TextField } from './ui/text-field';
 
 interface NoteFormProps {
   initialText: string;

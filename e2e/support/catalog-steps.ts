@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppPage } from './app-page';
-import { getExerciseSearchField } from './catalog-picker';
 import type { TestAccount } from './test-account';
 
 /** Starts the app signed in to `account`, and waits for the Catalog tab's search field. */
@@ -14,8 +13,7 @@ export async function openCatalog(app: AppPage, t: TFunction, account: TestAccou
 
 /** Returns a row of the Catalog tab, whose label continues after the name with a list separator. */
 export function getCatalogRow(app: AppPage, t: TFunction, name: string) {
-  const prefix = (name + t('common.listSeparator')).replace(/[^\p{L}\p{N} ]/gu, '.');
-  return app.getButton(new RegExp(`^${prefix}`));
+  return app.getButtonStartingWith(name + t('common.listSeparator'));
 }
 
 /** Opens an exercise's detail from the Catalog tab. */
@@ -36,4 +34,28 @@ export async function applyFilter(app: AppPage, title: string, optionNames: read
   for (const name of optionNames) await sheet.getByRole('checkbox', { name, exact: true }).tap();
   await sheet.getByRole('button').last().tap();
   await expect(sheet).toBeHidden();
+}
+
+/** Returns the search field of the Catalog tab or of the picker, whichever is on top. */
+export function getExerciseSearchField(app: AppPage, t: TFunction) {
+  return app.page.getByRole('searchbox', { name: t('catalog.searchLabel') });
+}
+
+/** Returns a row of the open picker: a checkbox if it is multi-select, and otherwise a radio. */
+export function getPickerRow({ page }: AppPage, name: string) {
+  const options = { name, exact: true };
+  return page.getByRole('checkbox', options).or(page.getByRole('radio', options));
+}
+
+/** Picks `names` in order in the open picker, and waits until it has closed. */
+export async function pickExercises(app: AppPage, t: TFunction, names: readonly string[]) {
+  const searchField = getExerciseSearchField(app, t);
+  await expect(searchField).toBeVisible();
+  const isMultiSelect = await app.getButton(t('catalog.picker.selectPrompt')).isVisible();
+  for (const name of names) {
+    await searchField.fill(name);
+    await getPickerRow(app, name).tap();
+  }
+  if (isMultiSelect) await app.getButton(t('catalog.picker.add', { count: names.length })).tap();
+  await expect(searchField).toBeHidden();
 }
