@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { runSql } from '@/dev/api/postgres';
 
 import type { AppPage } from './support/app-page';
-import { pickExercises } from './support/catalog-picker';
+import { pickExercises } from './support/catalog-steps';
 import { DATABASE_NAME } from './support/environment';
 import { expect } from './support/fixtures';
 import { test } from './support/session-steps';
