@@ -11,7 +11,7 @@ export function useSyncRefreshControl() {
   const palette = usePalette();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshData() {
     setIsRefreshing(true);
     await sync.syncNow();
     setIsRefreshing(false);
@@ -20,7 +20,7 @@ export function useSyncRefreshControl() {
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshData}
       tintColor={palette.accent}
       colors={[palette.accent]}
       progressBackgroundColor={palette.raised}

@@ -10,7 +10,7 @@ import { loadCatalogContent } from '@/server/content/load-content';
 
 const catalog = loadCatalogContent().exercises;
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -35,11 +35,11 @@ export async function createImportReport(bytes: Uint8Array, unit?: WeightUnit) {
     source: rows.source,
     sessionCount: rows.sessions.length,
     setCount: sets.length,
-    totalReps: sum(sets.map(({ actualReps }) => actualReps ?? 0)),
+    totalReps: sumValues(sets.map(({ actualReps }) => actualReps ?? 0)),
     warmupSetCount: sets.filter((set) => !isWorkingSet(set)).length,
     matchedSetCount: sets.filter(({ exerciseId }) => catalogIds.has(exerciseId)).length,
     skippedRowCount: skippedRows.length,
-    totalVolumeKg: roundToDecimals(sum(volumesKg), 2),
+    totalVolumeKg: roundToDecimals(sumValues(volumesKg), 2),
     firstDate: dates.at(0) ?? null,
     lastDate: dates.at(-1) ?? null,
   };

@@ -6,9 +6,9 @@ export interface FakeConnectivity extends Connectivity {
   setOnline(isOnline: boolean): void;
 }
 
-export function createFakeConnectivity(isInitiallyOnline = true): FakeConnectivity {
+export function createFakeConnectivity(): FakeConnectivity {
   const listeners = createListenerSet<boolean>();
-  let isOnline = isInitiallyOnline;
+  let isOnline = true;
   return {
     isOnline: async () => isOnline,
     subscribe: listeners.subscribe,

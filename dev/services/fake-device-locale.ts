@@ -5,7 +5,6 @@ const DEFAULT_SETTINGS = {
   languageTags: ['en-GB'],
   regionCode: 'GB',
   uses24HourClock: true,
-  timeZone: 'Europe/London',
 };
 
 type LocaleSettings = typeof DEFAULT_SETTINGS;
@@ -14,13 +13,12 @@ export interface FakeDeviceLocale extends DeviceLocale {
   update(changes: Partial<LocaleSettings>): void;
 }
 
-export function createFakeDeviceLocale(overrides: Partial<LocaleSettings> = {}): FakeDeviceLocale {
-  const settings = { ...DEFAULT_SETTINGS, ...overrides };
+export function createFakeDeviceLocale(): FakeDeviceLocale {
+  const settings = { ...DEFAULT_SETTINGS };
   return {
     getLanguageTags: () => settings.languageTags,
     getRegionCode: () => settings.regionCode,
     uses24HourClock: () => settings.uses24HourClock,
-    getTimeZone: () => settings.timeZone,
     update: (changes) => void Object.assign(settings, changes),
   };
 }

@@ -11,11 +11,9 @@ import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeFileSharer } from './fake-file-sharer';
 import { createFakeHaptics } from './fake-haptics';
 import { createFakeKeepAwake } from './fake-keep-awake';
-import { createFakeLayoutDirection } from './fake-layout-direction';
 import { createFakeMediaStore } from './fake-media-store';
 import { createFakeNotifier } from './fake-notifier';
 import { createFakePreferenceStore } from './fake-preference-store';
-import { createFakeSocialSignIn } from './fake-social-sign-in';
 import { createFakeSoundPlayer } from './fake-sound-player';
 import { createFakeSystemSettings } from './fake-system-settings';
 import { createFakeTokenStore } from './fake-token-store';
@@ -36,11 +34,14 @@ export function createFakeDevice(clock = createFakeClock()) {
     keepAwake: createFakeKeepAwake(),
     preferenceStore: createFakePreferenceStore(),
     deviceLocale: createFakeDeviceLocale(),
-    layoutDirection: createFakeLayoutDirection(),
+    layoutDirection: { apply: async () => undefined },
     fileSharer: createFakeFileSharer(),
     filePicker: createFakeFilePicker(),
     mediaStore: createFakeMediaStore(),
-    socialSignIn: createFakeSocialSignIn(),
+    socialSignIn: {
+      getProviders: () => ['apple', 'google'],
+      signIn: async () => ({ idToken: 'fake-id-token' }),
+    },
     crashReporter: createFakeCrashReporter(),
     appVersion: '1.0.0',
   } satisfies Partial<Services>;

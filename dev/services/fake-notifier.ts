@@ -1,11 +1,6 @@
 import type { AppLifecycle } from '@/lib/services/app-lifecycle';
 import type { Clock } from '@/lib/services/clock';
-import type {
-  LocalNotification,
-  NotificationChannelNames,
-  NotificationPermission,
-  Notifier,
-} from '@/lib/services/notifier';
+import type { LocalNotification, NotificationPermission, Notifier } from '@/lib/services/notifier';
 
 import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeClock } from './fake-clock';
@@ -15,7 +10,6 @@ export interface FakeNotifier extends Notifier {
   getScheduled(): LocalNotification[];
   /** Returns the rest alerts that came due in the background while permission was granted. */
   getDelivered(): LocalNotification[];
-  getChannelNames(): NotificationChannelNames | null;
   getPermissionRequestCount(): number;
   /** Changes the permission, as the system settings would. */
   setPermission(permission: NotificationPermission): void;
@@ -32,7 +26,6 @@ export function createFakeNotifier({
   const scheduled = new Map<string, LocalNotification>();
   const delivered: LocalNotification[] = [];
   const tapListeners = createListenerSet<string>();
-  let channelNames: NotificationChannelNames | null = null;
   let permission: NotificationPermission = 'undetermined';
   let permissionAnswer: NotificationPermission = 'granted';
   let permissionRequestCount = 0;
@@ -61,9 +54,7 @@ export function createFakeNotifier({
   });
 
   return {
-    async setChannelNames(names) {
-      channelNames = names;
-    },
+    setChannelNames: async () => undefined,
     async schedule(notification) {
       deliverDueAlerts();
       if (isDue(notification)) scheduled.delete(notification.id);
@@ -96,7 +87,6 @@ export function createFakeNotifier({
       deliverDueAlerts();
       return [...delivered];
     },
-    getChannelNames: () => channelNames,
     getPermissionRequestCount: () => permissionRequestCount,
     setPermission,
     setPermissionAnswer(answer) {

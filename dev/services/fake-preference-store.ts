@@ -1,9 +1,7 @@
 import type { PreferenceStore } from '@/lib/services/preference-store';
 
-export function createFakePreferenceStore(
-  initialItems: Record<string, string> = {},
-): PreferenceStore {
-  const items = new Map(Object.entries(initialItems));
+export function createFakePreferenceStore(): PreferenceStore {
+  const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),

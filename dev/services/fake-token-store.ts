@@ -1,7 +1,7 @@
 import type { StoredCredentials, TokenStore } from '@/lib/services/token-store';
 
-export function createFakeTokenStore(initial: StoredCredentials | null = null): TokenStore {
-  let stored = initial;
+export function createFakeTokenStore(): TokenStore {
+  let stored: StoredCredentials | null = null;
   return {
     load: async () => stored,
     async save(credentials) {

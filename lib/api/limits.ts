@@ -39,7 +39,6 @@ const plateShape = zPlateSet.shape.plates.element.shape;
 export const limits = {
   account: {
     displayNameLength: getLimit(zAccountSettings.shape.displayName),
-    emailLength: getLimit(zConfirmPasswordResetBody.shape.email),
     passwordLength: getLimit(zConfirmPasswordResetBody.shape.password),
   },
   plateSet: {

@@ -5,9 +5,9 @@ import { isUnauthorizedError } from '@/lib/api/api-request-error';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import type { AuthResult, User } from '@/lib/api/generated/types.gen';
 import { getDatabaseFileName } from '@/lib/db/database';
-import { createTaskQueue } from '@/lib/db/task-queue';
 import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
 import type { StoredCredentials } from '@/lib/services/token-store';
+import { createTaskQueue } from '@/lib/task-queue';
 
 import { openAccountDatabase } from './account-database';
 import { type AccountSession, type AuthServices, startAccountSession } from './account-session';

@@ -2,6 +2,7 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Services } from '@/lib/services/services';
 import type { SqlConnection } from '@/lib/services/sql-storage';
+import { createTaskQueue } from '@/lib/task-queue';
 
 import { migrateDatabase } from './migrate';
 import type * as accountSchema from './schema/account';
@@ -9,7 +10,6 @@ import type * as catalogSchema from './schema/catalog';
 import type * as deviceSchema from './schema/device';
 import type * as syncSchema from './schema/sync';
 import type * as trainingSchema from './schema/training';
-import { createTaskQueue } from './task-queue';
 import { createDrizzleClient, type ExecuteSql, runTransaction } from './transaction';
 
 type Schema = typeof accountSchema &

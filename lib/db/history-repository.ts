@@ -68,6 +68,13 @@ export async function addExerciseTotals<Row extends { id: string }>(
   return rows.map((row) => ({ ...row, exerciseTotals: totalsBySession.get(row.id) ?? [] }));
 }
 
+/** Returns one bound only: with both, SQLite could seek by the looser and walk every earlier page. */
+function getUpperBound(cursor: HistoryCursor | null, lastDate: string | undefined) {
+  const { id, localDate, startedAt } = sessions;
+  if (!cursor) return lastDate === undefined ? undefined : lte(localDate, lastDate);
+  return sql`(${localDate}, ${startedAt}, ${id}) < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.id})`;
+}
+
 /** Reads one page of History, newest `localDate` first. `cursor` ends the previous page. */
 export async function listHistoryPage(
   db: DatabaseReader,
@@ -75,19 +82,13 @@ export async function listHistoryPage(
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryItem[]> {
   const { id, localDate, startedAt, workoutId, workoutName, status, totalSec } = sessions;
-  // With both upper bounds, SQLite could seek by the looser one and walk every earlier page.
-  const upperBound = cursor
-    ? sql`(${localDate}, ${startedAt}, ${id}) < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.id})`
-    : lastDate === undefined
-      ? undefined
-      : lte(localDate, lastDate);
   const rows = await db
     .select({ id, localDate, startedAt, workoutId, workoutName, status, totalSec })
     .from(sessions)
     .where(
       and(
         isListed,
-        upperBound,
+        getUpperBound(cursor, lastDate),
         date === undefined ? undefined : eq(localDate, date),
         search && matchSearch(search),
       ),

@@ -25,7 +25,11 @@ export interface NumberedSet {
 
 export function numberSets(sets: readonly SetLog[]): NumberedSet[] {
   const counts = { working: 0, warmup: 0 };
-  return sets.map((set) => ({ set, number: ++counts[isWorkingSet(set) ? 'working' : 'warmup'] }));
+  return sets.map((set) => {
+    const kind = isWorkingSet(set) ? 'working' : 'warmup';
+    counts[kind] += 1;
+    return { set, number: counts[kind] };
+  });
 }
 
 /** Returns the entries in training order, skipped ones included, and then any outside the plan. */

@@ -20,7 +20,7 @@ import { saveProgramEdits, startGuidedPlan } from './program-commands';
 /** Two weeks, from 4 to 17 January. */
 const program = buildProgram({ weeks: 2, slots: buildWeeklySlots([1, 2]) });
 
-async function enroll(today: string) {
+async function createEnrollment(today: string) {
   const database = await createTestDatabase({ clock: createFakeClock(`${today}T12:00:00`) });
   const enrollment = await database.write(async (tx) => {
     await saveProgram(tx, program);
@@ -38,7 +38,7 @@ it.each([
   ['2027-01-17', { status: 'active', endedAt: null }],
   ['2027-01-25', { status: 'completed', endedAt: new Date(2027, 0, 18).toISOString() }],
 ])('on %s stores the enrollment as %j', async (today, expected) => {
-  const { database } = await enroll(today);
+  const { database } = await createEnrollment(today);
 
   await database.write(completeExpiredEnrollment);
 
@@ -49,7 +49,7 @@ it.each([
   ['2027-01-17', 'stopped'],
   ['2027-01-18', 'completed'],
 ])('a restart on %s leaves the previous enrollment %s', async (today, expected) => {
-  const { database, listStatuses } = await enroll(today);
+  const { database, listStatuses } = await createEnrollment(today);
 
   await database.write((tx) => startProgram(tx, { programId: program.id, startDate: today }));
 
@@ -57,7 +57,7 @@ it.each([
 });
 
 it('restarts without the sessions of the previous enrollment', async () => {
-  const { database, enrollment, readProgress } = await enroll('2027-01-05');
+  const { database, enrollment, readProgress } = await createEnrollment('2027-01-05');
   await database.write((tx) =>
     saveSession(tx, buildSlotSession(1, 1, { enrollmentId: enrollment.id })),
   );
@@ -70,7 +70,7 @@ it('restarts without the sessions of the previous enrollment', async () => {
 });
 
 it('stops an enrollment', async () => {
-  const { database, enrollment, listStatuses } = await enroll('2027-01-05');
+  const { database, enrollment, listStatuses } = await createEnrollment('2027-01-05');
 
   await database.write((tx) => stopEnrollment(tx, enrollment.id));
 
@@ -78,7 +78,7 @@ it('stops an enrollment', async () => {
 });
 
 it('keeps a finished program finished when weeks are added', async () => {
-  const { database, readProgress } = await enroll('2027-01-18');
+  const { database, readProgress } = await createEnrollment('2027-01-18');
   const edits = { ...program, description: '', weeks: 6 };
 
   await database.write((tx) => saveProgramEdits(tx, { programId: program.id, edits }));
@@ -87,7 +87,7 @@ it('keeps a finished program finished when weeks are added', async () => {
 });
 
 it('goes back a week with its finished sessions', async () => {
-  const { database, enrollment, readProgress } = await enroll('2027-01-12');
+  const { database, enrollment, readProgress } = await createEnrollment('2027-01-12');
   await database.write((tx) =>
     saveSession(tx, buildSlotSession(1, 1, { enrollmentId: enrollment.id })),
   );
@@ -102,7 +102,7 @@ it('goes back a week with its finished sessions', async () => {
 });
 
 it('goes back one week when the request is repeated', async () => {
-  const { database, readProgress } = await enroll('2027-01-12');
+  const { database, readProgress } = await createEnrollment('2027-01-12');
 
   await database.write((tx) => repeatWeek(tx, 1));
   await database.write((tx) => repeatWeek(tx, 1));

@@ -1,9 +1,9 @@
 import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
 import { listReminders, setReminderNotificationId } from '@/lib/db/reminder-repository';
-import { createTaskQueue } from '@/lib/db/task-queue';
 import { getUser } from '@/lib/db/user-repository';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 import type { Services } from '@/lib/services/services';
+import { createTaskQueue } from '@/lib/task-queue';
 
 import { buildReminderNotifications, getReminderNotificationId } from './reminder-notifications';
 

@@ -4,6 +4,4 @@ export interface DeviceLocale {
   /** Returns an ISO 3166-1 alpha-2 code such as "US". */
   getRegionCode(): string | null;
   uses24HourClock(): boolean;
-  /** Returns an IANA name such as "Europe/Berlin". */
-  getTimeZone(): string | null;
 }

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { TableName, UserDatabase } from '@/lib/db/database';
-import { createTaskQueue } from '@/lib/db/task-queue';
 import type { ExerciseInfo } from '@/lib/domain/exercise-info';
 import { reduceSession } from '@/lib/domain/session/reduce-session';
 import type { SessionAction, SessionCommand } from '@/lib/domain/session/session-action';
@@ -10,6 +9,7 @@ import type { SessionState } from '@/lib/domain/session/session-state';
 import { isInProgress } from '@/lib/domain/session/session-time';
 import { startSession } from '@/lib/domain/session/start-session';
 import type { Services } from '@/lib/services/services';
+import { createTaskQueue } from '@/lib/task-queue';
 
 import { runDeviceEffect, type DeviceEffectOptions } from './device-effects';
 import { loadInsertion, loadStartInput, type StartRequest } from './session-sources';

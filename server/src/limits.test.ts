@@ -25,7 +25,7 @@ function signIn(
   });
 }
 
-function repeat<Result>(count: number, operation: () => Promise<Result>) {
+function repeatOperation<Result>(count: number, operation: () => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, () => operation()));
 }
 
@@ -74,7 +74,7 @@ describe('request rate', () => {
     const instance = await buildInstance({ limits });
     const [user, otherUser] = [await signUpUser(instance), await signUpUser(instance)];
 
-    await repeat(2, () => user.get('/v1/account'));
+    await repeatOperation(2, () => user.get('/v1/account'));
 
     expect(await user.get('/v1/sync/status')).toMatchObject(RATE_LIMITED);
     expect((await otherUser.get('/v1/sync/status')).status).toBe(200);
@@ -82,7 +82,7 @@ describe('request rate', () => {
 
   it('ignores X-Forwarded-For from an untrusted peer', async () => {
     const instance = await buildInstance({ limits, trustedProxies: [PROXY_ADDRESS] });
-    await repeat(2, () => signIn(instance));
+    await repeatOperation(2, () => signIn(instance));
 
     expect(await signIn(instance, { headers: { 'x-forwarded-for': HOME_ADDRESS } })).toMatchObject(
       RATE_LIMITED,
@@ -91,7 +91,7 @@ describe('request rate', () => {
 
   it('ignores X-Forwarded-For when no proxy is trusted', async () => {
     const instance = await buildInstance({ limits });
-    await repeat(2, () => signIn(instance));
+    await repeatOperation(2, () => signIn(instance));
 
     expect(await signIn(instance, { headers: { 'x-forwarded-for': HOME_ADDRESS } })).toMatchObject(
       RATE_LIMITED,
@@ -107,7 +107,7 @@ describe('request rate', () => {
       const instance = await buildInstance({ limits, trustedProxies: [PROXY_ADDRESS] });
       const signInThroughProxy = (value: string) =>
         signIn(instance, { remoteAddress: PROXY_ADDRESS, headers: { 'x-forwarded-for': value } });
-      await repeat(2, () => signInThroughProxy(GYM_ADDRESS));
+      await repeatOperation(2, () => signInThroughProxy(GYM_ADDRESS));
 
       expect((await signInThroughProxy(forwardedFor)).status).toBe(status);
     },
@@ -115,7 +115,7 @@ describe('request rate', () => {
 
   it('does not limit the health check', async () => {
     const client = createApiClient(await buildInstance({ limits }));
-    await repeat(2, () => client.get('/health'));
+    await repeatOperation(2, () => client.get('/health'));
 
     expect((await client.get('/health')).status).toBe(200);
   });
@@ -126,7 +126,7 @@ describe('sign-in attempts', async () => {
 
   async function createLockedEmail(): Promise<string> {
     const { email } = await signUpUser(app);
-    await repeat(10, () => signIn(instance, { email }));
+    await repeatOperation(10, () => signIn(instance, { email }));
     return email;
   }
 
@@ -172,7 +172,7 @@ describe('sign-in attempts', async () => {
 
   it('are not counted when they succeed', async () => {
     const { email } = await signUpUser(app);
-    await repeat(10, () => signIn(instance, { email, password: PASSWORD }));
+    await repeatOperation(10, () => signIn(instance, { email, password: PASSWORD }));
 
     expect((await signIn(instance, { email, password: PASSWORD })).status).toBe(200);
   });

@@ -26,7 +26,7 @@ export function SetForm({ set }: { set: CurrentSet }) {
     onChange: (values) => dispatch({ type: 'edit_draft', values }),
   });
 
-  function submit(type: 'complete_set' | 'start_timed_set') {
+  function submitSet(type: 'complete_set' | 'start_timed_set') {
     if (!inputs.changes) return haptics.play('warning');
     Keyboard.dismiss();
     // `values` repeats the edits, in case saving one of them as a draft failed.
@@ -42,14 +42,14 @@ export function SetForm({ set }: { set: CurrentSet }) {
           label={t('session.setDone')}
           icon={isTimed ? undefined : 'check'}
           variant={isTimed ? 'secondary' : 'primary'}
-          onPress={() => submit('complete_set')}
+          onPress={() => submitSet('complete_set')}
           className="flex-1"
         />
         {isTimed && (
           <Button
             label={t('session.startTimer')}
             icon="timer-outline"
-            onPress={() => submit('start_timed_set')}
+            onPress={() => submitSet('start_timed_set')}
             className="flex-[1.5]"
           />
         )}

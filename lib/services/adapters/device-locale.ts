@@ -7,5 +7,4 @@ export const expoDeviceLocale: DeviceLocale = {
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   getRegionCode: () => getLocales()[0].regionCode,
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
-  getTimeZone: () => getCalendars()[0].timeZone,
 };

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createTaskQueue } from '@/lib/task-queue';
+
 import type { Clock } from '../clock';
 import type { LocalNotification, Notifier } from '../notifier';
 import type { PreferenceStore } from '../preference-store';
@@ -57,12 +59,7 @@ export function createExpoNotifier({
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   // Native calls can complete out of order, which would let an alert outlive its cancellation.
-  let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueue(operation: () => Promise<void>): Promise<void> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function scheduleNotification(notification: LocalNotification): Promise<void> {
     const now = clock.getNow();
@@ -75,18 +72,21 @@ export function createExpoNotifier({
 
   return {
     setChannelNames: (names) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         if (Platform.OS !== 'android') return;
         for (const [id, channel] of Object.entries(buildChannels(names, restSound))) {
           await Notifications.setNotificationChannelAsync(id, channel);
         }
       }),
-    schedule: (notification) => enqueue(() => scheduleNotification(notification)),
-    cancel: (id) => enqueue(() => cancelNotification(id)),
-    cancelAll: () => enqueue(cancelAllNotifications),
+    schedule: (notification) => enqueueTask(() => scheduleNotification(notification)),
+    cancel: (id) => enqueueTask(() => cancelNotification(id)),
+    cancelAll: () => enqueueTask(cancelAllNotifications),
     getPermission: () => getNotificationPermission(preferenceStore),
-    // Android shows its prompt only once a channel exists.
-    requestPermission: () => queueTail.then(() => requestNotificationPermission(preferenceStore)),
+    // Android shows its prompt only once a channel exists, so this waits for the queued calls.
+    async requestPermission() {
+      await enqueueTask(async () => undefined);
+      return requestNotificationPermission(preferenceStore);
+    },
     subscribeToTaps,
   };
 }
