@@ -61,3 +61,12 @@ it.each([
 
   expect(isRefusalError(error)).toBe(expected);
 });
+
+it("classifies a proxy's size limit as a refusal", async () => {
+  const error = await getRequestError(async (config) => {
+    const response = { status: 413, statusText: '', headers: {}, config, data: '<html>' };
+    throw new AxiosError('', '', config, null, response);
+  });
+
+  expect(isRefusalError(error)).toBe(true);
+});

@@ -4,6 +4,7 @@ import type { ApiErrorCode } from './generated/types.gen';
 import { zApiErrorCode } from './generated/zod.gen';
 
 const UNAUTHORIZED_STATUS = 401;
+const PAYLOAD_TOO_LARGE_STATUS = 413;
 const RETRYABLE_CLIENT_STATUSES = [UNAUTHORIZED_STATUS, 408, 429];
 
 /** 'network' means that no answer of the API arrived: offline, a timeout or a proxy's error page. */
@@ -39,6 +40,8 @@ export function isOutageError(error: unknown): boolean {
 /** Returns whether the server refused the request's content, so that a retry would fail too. */
 export function isRefusalError(error: unknown): error is ApiRequestError {
   if (!(error instanceof ApiRequestError) || error.status === null) return false;
+  // A proxy's 403 or 404 says nothing about the content, but its size limit does.
+  if (error.code === 'network') return error.status === PAYLOAD_TOO_LARGE_STATUS;
   const isClientError = error.status >= 400 && error.status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }

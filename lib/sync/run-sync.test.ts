@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { createNetworkError } from '@/dev/api/adapter-errors';
 import { FIXED_LOGIN } from '@/dev/api/fixed-user';
 import { createInMemoryApi, type InMemoryApi } from '@/dev/api/in-memory-api';
@@ -146,6 +148,20 @@ describe('push', () => {
 
     expect(api.listRows('set-logs')).toMatchObject([{ revision: 1 }]);
     expect(phone.sync.store.getState().pendingCount).toBe(0);
+  });
+
+  it.each([403, 404])("sends a set after a proxy's page with status %i", async (status) => {
+    await logSession(phone);
+    api.setInterceptor(async ({ config }) => {
+      const response = { status, statusText: '', headers: {}, config, data: '<html>' };
+      throw new AxiosError('', '', config, null, response);
+    });
+    await syncInTurn(phone);
+    api.setInterceptor(null);
+
+    await syncInTurn(phone);
+
+    expect(api.listRows('set-logs')).toHaveLength(1);
   });
 
   it('sends a row again that was edited while in flight', async () => {
