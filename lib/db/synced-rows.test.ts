@@ -101,3 +101,12 @@ it('writes nothing when deleting an unknown id', async () => {
 
   expect(await database.read(countUnsyncedRows)).toMatchObject({ pendingCount: 0 });
 });
+
+it('deletes a pulled row that this version cannot validate', async () => {
+  const set = builders.buildSetLog({ loadKg: 1200 });
+  await database.write((tx) => tables.setLogTable.writeRows(tx, [set]));
+
+  await database.write((tx) => deleteRows(tx, tables.setLogTable, [set.id]));
+
+  expect(await database.read((db) => listLiveRows(db, tables.setLogTable))).toEqual([]);
+});

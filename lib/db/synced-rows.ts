@@ -38,8 +38,9 @@ async function writeLocalRows<Row extends SyncedRow>(
   const versions = await getRowVersions(tx, table, getIds(drafts));
   const rows = drafts.map((draft) => {
     const updatedAt = getNextTimestamp(now, versions.get(draft.id));
-    const deletedAt = isDeleted ? updatedAt : null;
-    return parseRow(table.name, table.schema, { ...draft, updatedAt, deletedAt });
+    // A tombstone repeats a stored row, which a later version of the app may have written.
+    if (isDeleted) return { ...draft, updatedAt, deletedAt: updatedAt } as Row;
+    return parseRow(table.name, table.schema, { ...draft, updatedAt, deletedAt: null });
   });
   await table.writeRows(tx, rows);
   await markPending(tx, table.name, rows);
