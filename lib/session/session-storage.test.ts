@@ -2,8 +2,11 @@ import { buildSession, buildSetLog } from '@/dev/testing/row-builders';
 import { startRunnerHarness } from '@/dev/testing/runner-harness';
 import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
 import { deleteSetLog, saveSetLog } from '@/lib/db/set-log-repository';
+import { updateSyncProgress } from '@/lib/db/sync-progress-repository';
 import { sessionTable } from '@/lib/db/synced-tables';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
+
+const HOUR_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -54,6 +57,28 @@ it('restores a deleted session when a set was logged after the deletion', async 
   await advanceSeconds(0);
 
   expect(await listStoredSets()).toHaveLength(1);
+});
+
+it('restores a deleted session for a later set although the clock is behind', async () => {
+  const { database, session, advanceSeconds, listStoredSets } = await startWithOneSet();
+  await database.write((tx) => updateSyncProgress(tx, { serverOffsetMs: HOUR_MS }));
+  const deletedAt = new Date(Date.parse(session.startedAt) + HOUR_MS + 30_000).toISOString();
+  const tombstone = { ...session, updatedAt: deletedAt, deletedAt };
+
+  await database.write((tx) => sessionTable.writeRows(tx, [tombstone]));
+  await advanceSeconds(0);
+
+  expect(await listStoredSets()).toHaveLength(1);
+});
+
+it('closes a session deleted after its last set although the clock is ahead', async () => {
+  const { database, runner, session, advanceSeconds } = await startWithOneSet();
+  await database.write((tx) => updateSyncProgress(tx, { serverOffsetMs: -HOUR_MS }));
+
+  await database.write((tx) => deleteSession(tx, session.id));
+  await advanceSeconds(0);
+
+  expect(runner.store.getState()).toBeNull();
 });
 
 it('keeps running beside the session of another device', async () => {

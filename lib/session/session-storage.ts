@@ -6,6 +6,7 @@ import {
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
 import { deleteSession, getSession, saveSession } from '@/lib/db/session-repository';
 import { deleteSetLog, listSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
+import { getSyncProgress } from '@/lib/db/sync-progress-repository';
 import { getRowVersions } from '@/lib/db/synced-rows';
 import { sessionTable } from '@/lib/db/synced-tables';
 import type { SessionEffect } from '@/lib/domain/session/session-effects';
@@ -76,6 +77,8 @@ export async function getExternalChange(
     return JSON.stringify(merged) === JSON.stringify(state) ? null : { state: merged, effects: [] };
   }
   const changedAt = (await getRowVersions(db, sessionTable, [session.id])).get(session.id);
-  const hasLaterSet = !changedAt || getLastSetMs(state) > Date.parse(changedAt);
+  // `changedAt` is in the server's time, and a set's `completedAt` in the device's.
+  const { serverOffsetMs } = await getSyncProgress(db);
+  const hasLaterSet = !changedAt || getLastSetMs(state) + serverOffsetMs > Date.parse(changedAt);
   return hasLaterSet ? { state, effects: [{ type: 'save_session', session }] } : CLOSING_CHANGE;
 }
