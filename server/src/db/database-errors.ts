@@ -6,6 +6,7 @@ const UNAVAILABLE_CODE_PATTERN =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|3D|53|57P)/;
 // pg gives these errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|timeout exceeded|is not queryable/;
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 /** Drizzle's wrapper repeats the query's parameters in its message, so it is never logged. */
 export function unwrapQueryError(error: Error): Error & { code?: string } {
@@ -15,6 +16,11 @@ export function unwrapQueryError(error: Error): Error & { code?: string } {
 export function isDatabaseUnavailable(error: Error): boolean {
   const { code = '', message } = unwrapQueryError(error);
   return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message);
+}
+
+/** Every foreign key that a request can violate refers to `users`. */
+export function isAccountMissing(error: Error): boolean {
+  return unwrapQueryError(error).code === FOREIGN_KEY_VIOLATION_CODE;
 }
 
 /** One line that says which part of DATABASE_URL, or which other setting, to correct. */

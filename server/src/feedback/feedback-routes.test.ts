@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { signUpUser } from '../../test-support/api-client.ts';
+import { waitUntilQueryIsBlocked } from '../../test-support/lock-waits.ts';
 import { createFeedback } from '../../test-support/rows.ts';
 import { setUpTestServer } from '../../test-support/test-server.ts';
 
@@ -36,4 +38,28 @@ it('refuses the 21st message of a day', async () => {
   await Promise.all(Array.from({ length: 20 }, () => user.post('/v1/feedback', createFeedback())));
 
   expect((await user.post('/v1/feedback', createFeedback())).status).toBe(429);
+});
+
+it('answers 401 when the account is deleted during the request', async () => {
+  const user = await signUpUser(app);
+  const client = await pool.connect();
+  await client.query('BEGIN');
+  await client.query('DELETE FROM users WHERE id = $1', [user.id]);
+
+  const response = user.post('/v1/feedback', createFeedback());
+  await waitUntilQueryIsBlocked(pool);
+  await client.query('COMMIT');
+  client.release();
+
+  expect((await response).status).toBe(401);
+});
+
+it('is listed with its sender by the query in docs/deployment.md', async () => {
+  const page = readFileSync(new URL('../../../docs/deployment.md', import.meta.url), 'utf8');
+  const [, statement] = /```sql\n(.*?)```/s.exec(page);
+  const user = await signUpUser(app);
+
+  await user.post('/v1/feedback', createFeedback({ body: 'Hello' }));
+
+  expect((await pool.query(statement)).rows[0]).toMatchObject({ email: user.email, body: 'Hello' });
 });

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error.ts';
-import { isDatabaseUnavailable } from '../db/database-errors.ts';
+import { isAccountMissing, isDatabaseUnavailable } from '../db/database-errors.ts';
 import { MAX_BODY_BYTES } from '../limits.ts';
 
 function toApiError(error: FastifyError): ApiError {
@@ -19,6 +19,7 @@ function toApiError(error: FastifyError): ApiError {
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError('validation_failed', error.message);
   }
+  if (isAccountMissing(error)) return new ApiError('unauthorized', 'The account no longer exists');
   return isDatabaseUnavailable(error)
     ? new ApiError('service_unavailable', 'The database is unavailable', { cause: error })
     : new ApiError('internal_error', 'Internal server error', { cause: error });
