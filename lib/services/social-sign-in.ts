@@ -2,7 +2,7 @@ export type SocialProvider = 'apple' | 'google';
 
 export interface SocialCredential {
   idToken: string;
-  /** The value of the ID token's `nonce` claim, where the provider supports one. */
+  /** The value whose SHA-256 is the ID token's `nonce` claim, where the provider supports one. */
   nonce?: string;
   /** Apple only. The server exchanges it for the token that it revokes on account deletion. */
   authorizationCode?: string;

@@ -1,6 +1,7 @@
 import { generateKeyPair, SignJWT } from 'jose';
 import { APPLE_ORIGIN, createAppleProvider } from '../src/auth/providers/apple.ts';
 import { createGoogleProvider, GOOGLE_ISSUER } from '../src/auth/providers/google.ts';
+import { hashNonce } from '../src/auth/providers/identity-provider.ts';
 import type { IdentityProvider } from '../src/schemas/enums.ts';
 
 const CLIENT_ID = 'heftwell-dev';
@@ -14,7 +15,12 @@ export async function createFakeIdentityProviders() {
   const getKey = () => publicKey;
 
   function signIdentityToken(provider: IdentityProvider, email: string, nonce?: string) {
-    return new SignJWT({ email, email_verified: true, hd: email.split('@')[1], nonce })
+    return new SignJWT({
+      email,
+      email_verified: true,
+      hd: email.split('@')[1],
+      nonce: nonce && hashNonce(nonce),
+    })
       .setProtectedHeader({ alg: 'RS256' })
       .setIssuer(ISSUERS[provider])
       .setAudience(CLIENT_ID)

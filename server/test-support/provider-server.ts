@@ -8,6 +8,7 @@ import {
   createAppleTokenClient,
 } from '../src/auth/providers/apple.ts';
 import { createGoogleProvider, GOOGLE_ISSUER } from '../src/auth/providers/google.ts';
+import { hashNonce } from '../src/auth/providers/identity-provider.ts';
 import type { IdentityProvider } from '../src/schemas/enums.ts';
 
 export const CLIENT_ID = 'app.heftwell.test';
@@ -68,7 +69,7 @@ export async function setUpProviderServer() {
       aud: CLIENT_ID,
       sub: randomUUID(),
       exp,
-      nonce: NONCE,
+      nonce: hashNonce(NONCE),
       email_verified: true,
     };
     const idToken = await new SignJWT({ ...defaults, ...claims })

@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 
 import { createNativeSocialSignIn } from './social-sign-in';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'nonce-1' }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm: string, text: string) => `${algorithm}(${text})`,
+  randomUUID: () => 'nonce-1',
+}));
 jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: { FULL_NAME: 'fullName', EMAIL: 'email' },
   signInAsync: jest.fn(),
@@ -35,7 +39,7 @@ test.each([
   expect(providers).toEqual(expectedProviders);
 });
 
-test("returns Apple's credential with the nonce that Apple received", async () => {
+test("returns Apple's credential with the nonce whose hash Apple received", async () => {
   jest.mocked(signInAsync).mockResolvedValue({
     identityToken: 'apple-token',
     authorizationCode: 'code-1',
@@ -50,7 +54,7 @@ test("returns Apple's credential with the nonce that Apple received", async () =
   });
   expect(signInAsync).toHaveBeenLastCalledWith({
     requestedScopes: ['fullName', 'email'],
-    nonce: 'nonce-1',
+    nonce: 'SHA-256(nonce-1)',
   });
 });
 
@@ -74,6 +78,13 @@ test("returns Google's ID token for the configured clients", async () => {
     webClientId: 'web-id',
     iosClientId: 'ios-id',
   });
+});
+
+test('cuts a name to the length that the server accepts', async () => {
+  const data = { idToken: 'google-token', user: { name: 'a'.repeat(61) } };
+  jest.mocked(GoogleSignin.signIn).mockResolvedValue({ type: 'success', data } as SignInResponse);
+
+  expect((await socialSignIn.signIn('google'))?.displayName).toBe('a'.repeat(60));
 });
 
 test("returns null when Google's dialog is cancelled", async () => {

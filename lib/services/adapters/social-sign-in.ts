@@ -1,7 +1,10 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import * as AppleAuthentication from 'expo-apple-authentication';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+
+import { limits } from '@/lib/api/limits';
+import { truncateText } from '@/lib/domain/truncate-text';
 
 import type { SocialCredential, SocialProvider, SocialSignIn } from '../social-sign-in';
 
@@ -14,22 +17,27 @@ interface SocialSignInSettings {
 const isAppleCancellation = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
 
+/** The server refuses a whole sign-in whose name is empty or too long. */
+function toDisplayName(name: string | null): string | undefined {
+  return truncateText(name ?? '', limits.account.displayNameLength.max) || undefined;
+}
+
 async function signInWithApple(): Promise<SocialCredential | null> {
   const { FULL_NAME, EMAIL } = AppleAuthentication.AppleAuthenticationScope;
-  // The library passes the nonce on unhashed, so the token's claim equals this value.
+  // The token holds only the nonce's hash, so a leaked token alone cannot sign in.
   const nonce = randomUUID();
   try {
     const { identityToken, authorizationCode, fullName } = await AppleAuthentication.signInAsync({
       requestedScopes: [FULL_NAME, EMAIL],
-      nonce,
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
     if (!identityToken) throw new Error('Apple returned a credential without identityToken');
-    const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
+    const name = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
     return {
       idToken: identityToken,
       nonce,
       authorizationCode: authorizationCode ?? undefined,
-      displayName: displayName || undefined,
+      displayName: toDisplayName(name),
     };
   } catch (error) {
     if (isAppleCancellation(error)) return null;
@@ -49,7 +57,7 @@ async function signInWithGoogle(settings: SocialSignInSettings): Promise<SocialC
   await GoogleSignin.signOut();
   const { idToken, user } = response.data;
   if (!idToken) throw new Error('Google returned no idToken: check googleWebClientId');
-  return { idToken, displayName: user.name ?? undefined };
+  return { idToken, displayName: toDisplayName(user.name) };
 }
 
 function getProviders(settings: SocialSignInSettings): SocialProvider[] {

@@ -32,7 +32,9 @@ export type ResetConfirmation = z.infer<typeof resetConfirmationSchema>;
 const providerSignInSchema = z.object({
   provider: identityProviderSchema,
   idToken: createTextSchema(8192),
-  nonce: createTextSchema(256).nullish().describe('The value given to the provider, unhashed'),
+  nonce: createTextSchema(256)
+    .nullish()
+    .describe('The value whose SHA-256, in lower-case hex, was given to the provider'),
   authorizationCode: createTextSchema(2048).nullish(),
   displayName: displayNameSchema.nullish(),
   ...initialSettingsShape,

@@ -1,5 +1,5 @@
 import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
-import { createRemoteJWKSet, jwtVerify } from 'jose';
+import { createRemoteJWKSet, decodeJwt, jwtVerify } from 'jose';
 import { describe, expect, it } from 'vitest';
 import {
   createApiClient,
@@ -60,6 +60,14 @@ describe.each(['apple', 'google'] as const)('%s', (provider) => {
     const response = await api.post(URL_PATH, await createSignInBody(provider, claims, signer));
 
     expect(response).toMatchObject({ status: 401, body: { code: 'invalid_identity_token' } });
+  });
+
+  it('refuses a nonce that was read from the token', async () => {
+    const body = await createSignInBody(provider);
+
+    const response = await api.post(URL_PATH, { ...body, nonce: decodeJwt(body.idToken).nonce });
+
+    expect(response.status).toBe(401);
   });
 
   it("refuses a request that omits its token's nonce", async () => {

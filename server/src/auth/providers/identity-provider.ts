@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { ApiError } from '../../api-error.ts';
 import type { IdentityProvider } from '../../schemas/enums.ts';
@@ -66,16 +67,21 @@ async function verifyClaims(settings: ProviderSettings, idToken: string) {
   }
 }
 
+/** Whoever holds a token can read its claims, so the `nonce` claim is a hash of the nonce. */
+export function hashNonce(nonce: string): string {
+  return createHash('sha256').update(nonce).digest('hex');
+}
+
 export async function verifyIdentityToken(
   settings: ProviderSettings,
   idToken: string,
   nonce: string | undefined,
 ): Promise<{ subject: string; trustedEmail: string | null }> {
   const claims = await verifyClaims(settings, idToken);
-  if (claims.nonce !== nonce) {
+  if (claims.nonce !== (nonce && hashNonce(nonce))) {
     throw new ApiError(
       'invalid_identity_token',
-      'The "nonce" claim differs from the request nonce',
+      'The "nonce" claim is not the SHA-256 of the request nonce',
     );
   }
   const email = emailSchema.safeParse(claims.email).data;
