@@ -210,7 +210,7 @@ test('progress after one old session', async ({ app, page, account, catalog, t, 
   await openHistory(app, t, 'progress');
   await expect(app.getText(t('progress.chart.onePoint'))).toBeVisible();
   await capture('history-progress-one-point');
-  await page.getByRole('radio', { name: t('progress.ranges.month') }).tap();
+  await page.getByRole('radio', { name: t('progress.ranges.month'), exact: true }).tap();
   await capture('history-progress-empty-range');
   await scrollToTop(app.getText(t('progress.weekly.title')));
   await capture('history-progress-no-recent-sets');
