@@ -28,7 +28,7 @@ function ThumbnailStrip({ workout }: { workout: Workout }) {
       {hasOverflow && (
         <View className="h-11 w-11 items-center justify-center rounded-field bg-raised">
           <Text variant="control" color="secondary">
-            +{workout.exercises.length - shown.length}
+            {`+${workout.exercises.length - shown.length}`}
           </Text>
         </View>
       )}

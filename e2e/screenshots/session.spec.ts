@@ -29,6 +29,7 @@ test('set, rest and summary', async ({ app, account, page, session, t, capture }
   await capture('session-rest-record');
 
   await app.getButton(t('common.edit')).tap();
+  await expect(app.getButton(t('common.save'))).toBeInViewport();
   await capture('session-set-editor');
   await app.getButton(t('common.save')).tap();
 
@@ -143,8 +144,9 @@ test('long workout', async ({ app, catalog, session, t, capture }) => {
   await capture('session-set-long');
 
   await session.openOverview();
+  // `t` would wrap the pattern in bidirectional isolates, but leaves a number as it is.
   await app
-    .getButton(new RegExp(t('session.overview.goTo', { name: '.+' })))
+    .getButton(new RegExp(t('session.overview.goTo', { name: '0' }).replace('0', '.+')))
     .last()
     .scrollIntoViewIfNeeded();
   await capture('session-overview-long');

@@ -57,6 +57,7 @@ export function SetStrip({ entry, ...props }: SessionViewProps & { entry: Sessio
   return (
     <ScrollView
       ref={scrollRef}
+      testID="set-strip"
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-4 shrink-0 grow-0"
