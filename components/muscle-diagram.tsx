@@ -4,7 +4,7 @@ import { interpolateColor } from 'react-native-reanimated';
 
 import type { Muscle } from '@/lib/api/generated/types.gen';
 
-import { usePalette, type Palette } from './ui/theme';
+import { usePalette, type ColorName } from './ui/theme';
 
 /** Every part is listed, because the library draws an unlisted one in its own grey. */
 const MUSCLES_BY_BODY_PART: Record<Slug, Muscle[]> = {
@@ -36,34 +36,32 @@ const MUSCLES_BY_BODY_PART: Record<Slug, Muscle[]> = {
 /** The height of the library's figure at scale 1. */
 const FIGURE_HEIGHT = 400;
 
-/** At this intensity and below, a muscle has the colour of a secondary muscle. */
-export const SECONDARY_INTENSITY = 0.25;
-
 type Intensities = Partial<Record<Muscle, number>>;
 
-function getFillColor(intensity: number, palette: Palette): string {
-  if (intensity <= 0) return palette.borderStrong;
-  const colors = [palette.muscleSecondary, palette.musclePrimary];
-  return interpolateColor(intensity, [SECONDARY_INTENSITY, 1], colors);
-}
-
-function createBodyParts(intensities: Intensities, palette: Palette): ExtendedBodyPart[] {
-  return Object.entries(MUSCLES_BY_BODY_PART).map(([slug, muscles]) => {
+function createBodyParts(intensities: Intensities, getColor: (intensity: number) => string) {
+  return Object.entries(MUSCLES_BY_BODY_PART).map(([slug, muscles]): ExtendedBodyPart => {
     const intensity = Math.max(0, ...muscles.map((muscle) => intensities[muscle] ?? 0));
-    return { slug: slug as Slug, color: getFillColor(intensity, palette) };
+    return { slug: slug as Slug, color: getColor(intensity) };
   });
 }
 
 interface MuscleDiagramProps {
   /** From 0, not worked, to 1. */
   intensities: Intensities;
+  /** The colour at intensity 0.5. By default the body's colour fades evenly into the muscle's. */
+  midpointColor?: ColorName;
   /** The two figures together are as wide as they are high. */
   height?: number;
 }
 
 /** The body from the front and the back. Decorative: the text beside it names the muscles. */
-export function MuscleDiagram({ intensities, height = 240 }: MuscleDiagramProps) {
-  const bodyParts = createBodyParts(intensities, usePalette());
+export function MuscleDiagram({ intensities, midpointColor, height = 240 }: MuscleDiagramProps) {
+  const palette = usePalette();
+  const colors = midpointColor
+    ? [palette.borderStrong, palette[midpointColor], palette.musclePrimary]
+    : [palette.borderStrong, palette.musclePrimary];
+  const stops = midpointColor ? [0, 0.5, 1] : [0, 1];
+  const bodyParts = createBodyParts(intensities, (it) => interpolateColor(it, stops, colors));
   return (
     <View aria-hidden pointerEvents="none" className="flex-row justify-center">
       {(['front', 'back'] as const).map((side) => (

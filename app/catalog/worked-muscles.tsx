@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MuscleDiagram, SECONDARY_INTENSITY } from '@/components/muscle-diagram';
+import { MuscleDiagram } from '@/components/muscle-diagram';
 import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
@@ -39,14 +39,14 @@ export function WorkedMuscles({ exercise }: { exercise: ExerciseInfo }) {
   const { primaryMuscle, secondaryMuscles } = exercise;
   if (primaryMuscle === null) return null;
   const intensities = Object.fromEntries([
-    ...secondaryMuscles.map((muscle) => [muscle, SECONDARY_INTENSITY]),
+    ...secondaryMuscles.map((muscle) => [muscle, 0.5]),
     [primaryMuscle, 1],
   ]);
   return (
     <View className="gap-2">
       <SectionLabel title={t('catalog.detail.muscles')} />
       <Card className="gap-3">
-        <MuscleDiagram intensities={intensities} height={280} />
+        <MuscleDiagram intensities={intensities} midpointColor="muscleSecondary" height={280} />
         <View className="flex-row gap-3 border-t border-border pt-3">
           <LegendEntry involvement="primary" muscles={[primaryMuscle]} />
           {secondaryMuscles.length > 0 && (

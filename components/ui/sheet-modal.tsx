@@ -12,12 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs } from '@/theme.config';
 
 import { confirmDiscard } from './discard-changes';
+import { usePalette } from './theme';
 
 const ANIMATION = { duration: durationsMs.normal };
 
 /** With `onPress`, a tap leaves the sheet at its snap point. */
 function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -27,6 +29,7 @@ function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}
+      style={[props.style, { backgroundColor: palette.scrim }]}
     />
   );
 }
