@@ -17,6 +17,7 @@ import { MAX_BODY_BYTES } from './limits.ts';
 import { createLoggerOptions, type LogSettings } from './logging.ts';
 import { registerMediaRoutes } from './media/media-routes.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
+import { registerCacheControl } from './plugins/cache-control.ts';
 import { registerConnectionDraining } from './plugins/connection-draining.ts';
 import { registerEmptyBodyHandling } from './plugins/empty-body.ts';
 import { registerErrorHandlers, sendError } from './plugins/error-handlers.ts';
@@ -51,6 +52,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
+  registerCacheControl(app);
   registerConnectionDraining(app);
   registerEmptyBodyHandling(app);
   registerExpiredRowCleanup(app, context);
