@@ -1,5 +1,7 @@
 import { parseLocalDate } from '@/lib/domain/local-date';
 
+import { toWesternNumerals } from './western-numerals';
+
 const DATE_FORMATS = {
   /** Wednesday 13 January */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -42,7 +44,7 @@ export function createDateFormatters(languageTag: string, is24Hour: boolean) {
       cachedFormats.get(name) ??
       new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
     cachedFormats.set(name, format);
-    return format.format(toUtcWallClock(date));
+    return toWesternNumerals(format.format(toUtcWallClock(date)));
   }
 
   /** `date` is an instant or a `yyyy-MM-dd` calendar date. */

@@ -56,3 +56,15 @@ it('names weekday 7 Sunday', () => {
 it('shows a calendar date as that day', () => {
   expect(createTestFormatters().formatDate('2027-01-13', 'dayMonthYear')).toBe('13 Jan 2027');
 });
+
+describe('where Intl ignores the requested numbering system', () => {
+  const formatters = createTestFormatters({ languageTag: 'ar-u-nu-arab' });
+
+  it('writes a number with Western digits and separators', () => {
+    expect(formatters.formatNumber(1102.5)).toBe('1,102.5');
+  });
+
+  it('writes a date with Western digits', () => {
+    expect(formatters.formatDate('2027-01-13', 'dayMonthYear')).toBe('13 يناير 2027');
+  });
+});

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { toDisplayLoad } from '@/lib/domain/units';
 
+import { toWesternNumerals } from './western-numerals';
+
 const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Returns "1:24", or "1:02:05" from an hour up. */
@@ -13,17 +15,21 @@ function formatClock(totalSec: number): string {
   return hours > 0 ? `${hours}:${padToTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+function createNumberFormatter(languageTag: string, options: Intl.NumberFormatOptions) {
+  const format = new Intl.NumberFormat(languageTag, options);
+  return (value: number) => toWesternNumerals(format.format(value));
+}
+
 export function createQuantityFormatters(languageTag: string, t: TFunction, unit: WeightUnit) {
-  const groupedFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 2 });
-  const inputFormat = new Intl.NumberFormat(languageTag, {
+  const formatNumber = createNumberFormatter(languageTag, { maximumFractionDigits: 2 });
+  const formatUngrouped = createNumberFormatter(languageTag, {
     maximumFractionDigits: 2,
     useGrouping: false,
   });
-  const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
+  const formatPercent = createNumberFormatter(languageTag, { style: 'percent' });
   const unitLabel = t(`common.units.${unit}`);
 
-  const formatNumber = (value: number) => groupedFormat.format(value);
-  const formatLoadValue = (loadKg: number) => inputFormat.format(toDisplayLoad(loadKg, unit));
+  const formatLoadValue = (loadKg: number) => formatUngrouped(toDisplayLoad(loadKg, unit));
   const formatVolumeValue = (volumeKg: number) =>
     formatNumber(Math.round(toDisplayLoad(volumeKg, unit)));
   const appendUnit = (value: string) => t('common.load', { value, unit: unitLabel });
@@ -50,9 +56,9 @@ export function createQuantityFormatters(languageTag: string, t: TFunction, unit
     formatDisplayLoad: (load: number, loadUnit = unit) =>
       t('common.load', { value: formatNumber(load), unit: t(`common.units.${loadUnit}`) }),
     formatVolume: (volumeKg: number) => appendUnit(formatVolumeValue(volumeKg)),
-    formatPercent: (fraction: number) => percentFormat.format(fraction),
+    formatPercent,
     formatInputNumber: (value: number | null) =>
-      value === null || Number.isNaN(value) ? '' : inputFormat.format(value),
+      value === null || Number.isNaN(value) ? '' : formatUngrouped(value),
     formatList: (items: readonly string[]) => items.join(t('common.listSeparator')),
   };
 }
