@@ -21,7 +21,7 @@ const nativeProject = {
   displayName: 'native',
   preset: 'jest-expo/ios',
   testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
-  testPathIgnorePatterns,
+  testPathIgnorePatterns: [...testPathIgnorePatterns, '\\.android\\.test\\.tsx$'],
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${untranspiledPackages}|`),
   ),
@@ -31,4 +31,13 @@ const nativeProject = {
   modulePathIgnorePatterns,
 };
 
-module.exports = { projects: [nodeProject, nativeProject], testTimeout: 60_000 };
+/** What only Android has (*.android.test.tsx), such as the back button, runs as Android. */
+const androidProject = {
+  ...nativeProject,
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  testMatch: ['**/*.android.test.tsx'],
+  testPathIgnorePatterns,
+};
+
+module.exports = { projects: [nodeProject, nativeProject, androidProject], testTimeout: 60_000 };

@@ -1,7 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
+import { cancelDialog } from '@/components/ui/dialog';
 import { OverlayBackground } from '@/components/ui/overlay';
 import { useActiveColorScheme } from '@/components/ui/theme';
 import { useIsRightToLeft } from '@/hooks/use-preferences';
@@ -16,10 +18,15 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [colorScheme]);
 
+  // A dialog is drawn outside this tree, and must not outlive its screen when a sign-in ends.
+  useEffect(() => cancelDialog, []);
+
   return (
     <NavigationContainer
       theme={theme}
       direction={useIsRightToLeft() ? 'rtl' : 'ltr'}
+      // Android keeps the keyboard open over the next screen.
+      onStateChange={() => Keyboard.dismiss()}
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>

@@ -20,6 +20,8 @@ import { Tabs } from './tabs';
 // These are cards, not native modals, which on iOS would cover the app's sheets and dialogs.
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
 const SESSION_OPTIONS = { ...EDITOR_OPTIONS, gestureEnabled: false };
+// iOS 26 goes back on a swipe that starts anywhere, which includes a finger moving along a chart.
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function SignedInStack() {
   return (
@@ -31,7 +33,11 @@ export function SignedInStack() {
         component={ExercisePickerScreen}
         options={EDITOR_OPTIONS}
       />
-      <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+      <Stack.Screen
+        name="ExerciseDetail"
+        component={ExerciseDetailScreen}
+        options={CHART_SCREEN_OPTIONS}
+      />
       <Stack.Screen
         name="CustomExerciseEditor"
         component={CustomExerciseEditorScreen}
@@ -44,7 +50,7 @@ export function SignedInStack() {
         component={GuidedSessionScreen}
         options={SESSION_OPTIONS}
       />
-      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} options={CHART_SCREEN_OPTIONS} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="PlateSettings" component={PlateSettingsScreen} />

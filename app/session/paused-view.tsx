@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionState } from '@/lib/domain/session/session-state';
@@ -9,7 +10,6 @@ import { getRemainingSec } from '@/lib/domain/session/session-time';
 
 import { UpNextCard } from './rest/up-next-card';
 import { SessionBody, SessionFooter } from './session-layout';
-import { useAnnouncement } from './use-announcement';
 import { useSessionRunner } from './use-session';
 
 export function PausedView({ state }: { state: SessionState }) {

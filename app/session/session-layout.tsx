@@ -36,6 +36,8 @@ export function SessionFooter({ children }: { children: ReactNode }) {
   return (
     <ScreenFooter>
       <View
+        // Otherwise the view is removed when it becomes touchable, and its inputs are reattached.
+        collapsable={false}
         pointerEvents={isTouchable ? 'auto' : 'none'}
         className={isShortScreen ? 'gap-2' : 'gap-3'}
       >

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Button } from './button';
 import { mergeClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
@@ -17,6 +19,7 @@ interface BannerProps {
 
 export function Banner({ icon, message, title, tone = 'neutral', action, className }: BannerProps) {
   const { fill, border, color } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role="alert"

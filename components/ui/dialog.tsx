@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
+
 import { Button, type ButtonVariant } from './button';
 import { useOverlay } from './overlay';
 import { Text } from './text';
@@ -20,11 +22,15 @@ interface OpenDialog extends DialogOptions<string> {
 
 const useOpenDialog = create<OpenDialog | null>(() => null);
 
+export function cancelDialog() {
+  useOpenDialog.getState()?.onClose(null);
+}
+
 /** Resolves to the chosen value, or to `null` when the dialog is cancelled or replaced. */
 export function showDialog<Choice extends string>(
   options: DialogOptions<Choice>,
 ): Promise<Choice | null> {
-  useOpenDialog.getState()?.onClose(null);
+  cancelDialog();
   return new Promise((resolve) => {
     function onClose(value: string | null) {
       useOpenDialog.setState(null, true);
@@ -52,11 +58,14 @@ export async function askConfirmation({
 function Dialog({ title, message, choices, cancelLabel, onClose }: OpenDialog) {
   const { t } = useTranslation();
   const cancel = () => onClose(null);
+  const [questionRef, focusQuestion] = useScreenReaderFocus();
   useOverlay(true, cancel);
   return (
     <View
       role="alertdialog"
       aria-modal
+      // React Native's View does not pass `aria-modal` on to iOS.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={cancel}
       className="absolute inset-0 items-center justify-center bg-scrim/70 px-6 py-12"
@@ -64,14 +73,16 @@ function Dialog({ title, message, choices, cancelLabel, onClose }: OpenDialog) {
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={cancel} />
       <ScrollView className="w-full max-w-[360px] grow-0 rounded-sheet border border-border bg-card">
         <View className="gap-2 p-5">
-          <Text role="heading" variant="subheading" className="text-center">
-            {title}
-          </Text>
-          {message && (
-            <Text color="secondary" className="text-center">
-              {message}
+          <View ref={questionRef} accessible onLayout={focusQuestion} className="gap-2">
+            <Text role="heading" variant="subheading" className="text-center">
+              {title}
             </Text>
-          )}
+            {message && (
+              <Text color="secondary" className="text-center">
+                {message}
+              </Text>
+            )}
+          </View>
           <View className="gap-2 pt-3">
             {choices.map(({ value, ...buttonProps }) => (
               <Button key={value} {...buttonProps} onPress={() => onClose(value)} />

@@ -5,8 +5,11 @@ import { useServices } from '@/hooks/use-services';
 
 import { Icon } from './icon';
 
-/** Without it, a draggable list's pan gesture takes every touch, and a drag never ends. */
-export const DRAG_ACTIVATION_DISTANCE = 8;
+/**
+ * A draggable list's pan gesture prevents scrolling once it activates, so this must exceed the
+ * distance at which a scroll starts: 10 points on iOS and 8 on Android.
+ */
+export const DRAG_ACTIVATION_DISTANCE = 14;
 
 interface DragHandleProps {
   itemName: string;

@@ -1,9 +1,13 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Icon } from './icon';
 import { Text } from './text';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // On a phone the "alert" role announces nothing.
+  useAnnouncement(message ?? null);
   if (!message) return null;
   return (
     <View role="alert" className="flex-row items-center gap-1.5">

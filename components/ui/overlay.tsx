@@ -30,7 +30,8 @@ export function useOverlay(isOpen: boolean, onClose: () => void) {
 export function OverlayBackground({ children }: { children: ReactNode }) {
   const isCovered = useOverlayCount((count) => count > 0);
   return (
-    <View aria-hidden={isCovered} className="flex-1">
+    // A collapsable view exists only while it is hidden, which would detach every native screen.
+    <View aria-hidden={isCovered} collapsable={false} className="flex-1">
       {children}
     </View>
   );

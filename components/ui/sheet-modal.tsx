@@ -51,11 +51,13 @@ interface SheetModalProps {
   /** Turns off dragging the sheet away, and makes the backdrop ask first. */
   hasChanges: boolean;
   onClose: () => void;
+  /** Called once the sheet has slid in. */
+  onShown: () => void;
   children: ReactNode;
 }
 
 /** One opening of a sheet, from sliding in to sliding out. */
-export function SheetModal({ isOpen, hasChanges, onClose, children }: SheetModalProps) {
+export function SheetModal({ isOpen, hasChanges, onClose, onShown, children }: SheetModalProps) {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
@@ -86,6 +88,7 @@ export function SheetModal({ isOpen, hasChanges, onClose, children }: SheetModal
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={(index) => index === 0 && onShown()}
       onDismiss={() => setIsDismissed(true)}
       accessible={false}
       accessibilityRole="none"

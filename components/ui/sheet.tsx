@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 import { spacing } from '@/theme.config';
 
 import { confirmDiscard, SetSheetHasChangesContext } from './discard-changes';
@@ -11,6 +12,7 @@ import { useOverlay } from './overlay';
 import { SheetModal } from './sheet-modal';
 import { Text } from './text';
 import { IsInsideSheetContext } from './text-input';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 /** The handle, and a strip of backdrop above it that can be tapped. */
 const TOP_CLEARANCE = 56;
@@ -25,14 +27,23 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function SheetContent({ title, header, children }: Omit<SheetProps, 'isOpen' | 'onClose'>) {
+interface SheetContentProps extends Omit<SheetProps, 'isOpen'> {
+  headerRef: Ref<View>;
+}
+
+function SheetContent({ title, header, headerRef, onClose, children }: SheetContentProps) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
   const paddingBottom = spacing.screen + (keyboardHeight > 0 ? 0 : insets.bottom);
   return (
-    <View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom }}>
-      <View className="px-4 pb-2">
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={{ maxHeight, paddingBottom }}
+    >
+      <View ref={headerRef} accessible className="px-4 pb-2">
         {header ?? (
           <Text role="heading" variant="subheading">
             {title}
@@ -47,9 +58,13 @@ function SheetContent({ title, header, children }: Omit<SheetProps, 'isOpen' | '
 export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) {
   const { t } = useTranslation();
   const [hasChanges, setHasChanges] = useState(false);
-  useOverlay(isOpen, async () => {
+  const [headerRef, focusHeader] = useScreenReaderFocus();
+
+  async function requestClose() {
     if (!hasChanges || (await confirmDiscard(t))) onClose();
-  });
+  }
+
+  useOverlay(isOpen, requestClose);
   // The last open content stays while the sheet slides out, whatever the caller renders by then.
   const [shown, setShown] = useState({ openCount: 0, isOpen: false, title, header, children });
   const hasNewContent =
@@ -63,8 +78,19 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
 
   if (shown.openCount === 0) return null;
   return (
-    <SheetModal key={shown.openCount} isOpen={isOpen} hasChanges={hasChanges} onClose={onClose}>
-      <SheetContent title={shown.title} header={shown.header}>
+    <SheetModal
+      key={shown.openCount}
+      isOpen={isOpen}
+      hasChanges={hasChanges}
+      onClose={onClose}
+      onShown={focusHeader}
+    >
+      <SheetContent
+        title={shown.title}
+        header={shown.header}
+        headerRef={headerRef}
+        onClose={requestClose}
+      >
         <SetSheetHasChangesContext value={setHasChanges}>
           {shown.children}
         </SetSheetHasChangesContext>
@@ -74,9 +100,18 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
 }
 
 export function SheetBody({ children }: { children: ReactNode }) {
+  const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0 px-4">
-      {children}
+    <ScrollView
+      ref={scrollRef}
+      onLayout={revealFocusedInput}
+      keyboardShouldPersistTaps="handled"
+      className="shrink grow-0"
+    >
+      {/* Padding on the scroll view itself shifts its content on iOS in a right-to-left layout. */}
+      <View ref={contentRef} className="px-4">
+        {children}
+      </View>
     </ScrollView>
   );
 }

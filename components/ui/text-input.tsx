@@ -1,5 +1,9 @@
 import { createContext, use, type Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 
 import { useIsRightToLeft } from '@/hooks/use-preferences';
 import { useServices } from '@/hooks/use-services';
@@ -30,7 +34,10 @@ export function TextInput({ variant = 'row', weight, style, ...props }: TextInpu
   return (
     <Input
       placeholderTextColor={palette.muted}
-      selectionColor={palette.accent}
+      // Android paints the selection in exactly this colour, where iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? `${palette.accent}55` : palette.accent}
+      selectionHandleColor={palette.accent}
+      cursorColor={palette.accent}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={textStyles[variant].maxScale}
       style={[

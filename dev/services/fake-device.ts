@@ -14,6 +14,7 @@ import { createFakeKeepAwake } from './fake-keep-awake';
 import { createFakeMediaStore } from './fake-media-store';
 import { createFakeNotifier } from './fake-notifier';
 import { createFakePreferenceStore } from './fake-preference-store';
+import { createFakeScreenReader } from './fake-screen-reader';
 import { createFakeSoundPlayer } from './fake-sound-player';
 import { createFakeSystemSettings } from './fake-system-settings';
 import { createFakeTokenStore } from './fake-token-store';
@@ -32,6 +33,7 @@ export function createFakeDevice(clock = createFakeClock()) {
     soundPlayer: createFakeSoundPlayer(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    screenReader: createFakeScreenReader(),
     preferenceStore: createFakePreferenceStore(),
     deviceLocale: createFakeDeviceLocale(),
     layoutDirection: { apply: async () => undefined },

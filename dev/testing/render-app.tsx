@@ -27,7 +27,7 @@ export async function mountApp({
   await device.tokenStore.save(getFixedCredentials(device.clock.getNow()));
   prepare?.({ api, device });
 
-  render(<App services={{ ...device, ...fakeInputs, api, sqlStorage }} />);
+  render(<App services={{ ...fakeInputs, ...device, api, sqlStorage }} />);
   return { api, device };
 }
 

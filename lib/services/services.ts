@@ -15,6 +15,7 @@ import type { LayoutDirection } from './layout-direction';
 import type { MediaStore } from './media-store';
 import type { Notifier } from './notifier';
 import type { PreferenceStore } from './preference-store';
+import type { ScreenReader } from './screen-reader';
 import type { SheetTextInputProps } from './sheet-text-input';
 import type { SocialSignIn } from './social-sign-in';
 import type { SoundPlayer } from './sound-player';
@@ -42,6 +43,7 @@ export interface Services {
   soundPlayer: SoundPlayer;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  screenReader: ScreenReader;
   preferenceStore: PreferenceStore;
   deviceLocale: DeviceLocale;
   layoutDirection: LayoutDirection;

@@ -6,11 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
 import { usePalette, type ColorName } from '@/components/ui/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { getRemainingMs, getRemainingSec, MS_PER_SEC } from '@/lib/domain/session/session-time';
 
-import { useAnnouncement } from '../use-announcement';
 import { useClockValue } from '../use-clock-value';
 
 const MAX_RING_SIZE = 280;

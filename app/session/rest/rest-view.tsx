@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { CurrentSet } from '@/lib/domain/session/current-set';
 import { REST_EXTENSION_SEC } from '@/lib/domain/session/timer-transitions';
@@ -10,7 +11,6 @@ import { REST_EXTENSION_SEC } from '@/lib/domain/session/timer-transitions';
 import { LastSetCard } from '../last-set-card';
 import { SessionBody, SessionFooter } from '../session-layout';
 import type { SessionViewProps } from '../session-view-props';
-import { useAnnouncement } from '../use-announcement';
 import { useSessionRunner } from '../use-session';
 import { AlertPrompt } from './alert-prompt';
 import { Countdown } from './countdown';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
@@ -10,7 +11,6 @@ import { joinDetails } from '@/lib/i18n/set-formatters';
 import { SessionBody } from '../session-layout';
 import type { SessionViewProps } from '../session-view-props';
 import { formatSetOfCount } from '../set-labels';
-import { useAnnouncement } from '../use-announcement';
 import { ExerciseStage } from './exercise-stage';
 import { ExerciseTitle } from './exercise-title';
 import { SetAdvice, useSetAdvice } from './set-advice';

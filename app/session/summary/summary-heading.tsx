@@ -4,12 +4,11 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Session } from '@/lib/api/generated/types.gen';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 import { durationsMs } from '@/theme.config';
-
-import { useAnnouncement } from '../use-announcement';
 
 export function SummaryHeading({ session }: { session: Session }) {
   const { t } = useTranslation();

@@ -20,6 +20,7 @@ import { fakeInputs } from '../fake-inputs';
 import { createFakeKeepAwake } from '../fake-keep-awake';
 import { createFakeMediaStore } from '../fake-media-store';
 import { createFakeNotifier } from '../fake-notifier';
+import { createFakeScreenReader } from '../fake-screen-reader';
 import { createFakeSoundPlayer } from '../fake-sound-player';
 import { createFakeSystemSettings } from '../fake-system-settings';
 import { BrowserAnimatedImage } from './browser-animated-image';
@@ -73,6 +74,7 @@ export function createBrowserServices(): Services {
     sqlStorage: expoSqlStorage,
     tokenStore: browserTokenStore,
     connectivity: expoConnectivity,
+    screenReader: createFakeScreenReader(),
     preferenceStore: AsyncStorage,
     deviceLocale: expoDeviceLocale,
     layoutDirection: browserLayoutDirection,

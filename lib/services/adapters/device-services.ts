@@ -18,6 +18,7 @@ import { createNativeLayoutDirection } from './layout-direction';
 import { createExpoMediaStore } from './media-store';
 import type { SoundFileName } from './notification-requests';
 import { createExpoNotifier } from './notifier';
+import { nativeScreenReader } from './screen-reader';
 import { createExpoSoundPlayer } from './sound-player';
 import { expoSqlStorage } from './sql-storage';
 import { createExpoSystemSettings } from './system-settings';
@@ -41,6 +42,7 @@ export function createDeviceServices({ restSound }: { restSound: SoundFileName }
     soundPlayer: createExpoSoundPlayer(),
     haptics: expoHaptics,
     keepAwake: expoKeepAwake,
+    screenReader: nativeScreenReader,
     preferenceStore: AsyncStorage,
     deviceLocale: expoDeviceLocale,
     layoutDirection: createNativeLayoutDirection(AsyncStorage),
