@@ -64,16 +64,19 @@ const durationsMs = { fast: 120, normal: 200, slow: 320 };
 
 /**
  * `weight` selects a font family; "numeric" is the condensed face for large numbers.
- * `maxScale` limits how far the system's font size setting enlarges the style.
+ * `maxScale` limits how far the system's font size setting enlarges the style. The compact styles
+ * grow less, for text that cannot scroll or wrap: headers, buttons, inputs and a running session.
  */
 const textStyles = /** @type {const} */ ({
   title: { fontSize: 28, lineHeight: 34, weight: 'extraBold', tracking: -0.5, maxScale: 1.3 },
   heading: { fontSize: 22, lineHeight: 28, weight: 'bold', tracking: -0.3, maxScale: 1.4 },
   subheading: { fontSize: 18, lineHeight: 24, weight: 'bold', tracking: -0.2, maxScale: 1.6 },
   row: { fontSize: 16, lineHeight: 22, weight: 'semiBold', tracking: 0, maxScale: 2 },
+  rowCompact: { fontSize: 16, lineHeight: 21, weight: 'semiBold', tracking: 0, maxScale: 1.5 },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular', tracking: 0, maxScale: 2 },
   control: { fontSize: 14, lineHeight: 20, weight: 'semiBold', tracking: 0, maxScale: 1.4 },
   secondary: { fontSize: 13, lineHeight: 18, weight: 'regular', tracking: 0, maxScale: 2 },
+  secondaryCompact: { fontSize: 13, lineHeight: 17, weight: 'regular', tracking: 0, maxScale: 1.4 },
   caption: { fontSize: 12, lineHeight: 16, weight: 'semiBold', tracking: 0, maxScale: 1.3 },
   label: { fontSize: 11, lineHeight: 16, weight: 'bold', tracking: 1, maxScale: 1.5 },
   tab: { fontSize: 10.5, lineHeight: 14, weight: 'semiBold', tracking: 0, maxScale: 1.1 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useExercise } from '@/hooks/use-exercises';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 
 import { ExerciseThumbnail } from './exercise-thumbnail';
 import { Text } from './ui/text';
@@ -21,13 +22,12 @@ export function ExerciseLine({
   endAccessory,
 }: ExerciseLineProps) {
   const exercise = useExercise(exerciseId);
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-3">
-      <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />
+      {!isLargeText && <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />}
       <View className="flex-1">
-        <Text variant="row" numberOfLines={2}>
-          {exercise.name}
-        </Text>
+        <Text variant="row">{exercise.name}</Text>
         {detail ? (
           <Text variant="secondary" color="muted">
             {detail}

@@ -145,7 +145,7 @@ test.describe('a session', () => {
     await page.getByRole('radio', { name: /Sunday,? 8 March/ }).tap();
     await app.getButton('Save').tap();
 
-    await expect(app.getText(/^Sunday,? 8 March 2026/)).toBeVisible();
+    await expect(app.getText(/^Sunday,? 8\sMarch\s2026/)).toBeVisible();
   });
 
   test('takes another duration', async ({ app, t }) => {

@@ -117,7 +117,7 @@ test.describe('in week 2 of an active program', () => {
     await addActiveProgram({ account, catalog, doneCount: 1 });
     await page.clock.install({ time: '2027-01-12T09:00:00Z' });
     await app.open(account);
-    await expect(app.getText(/^Week 2 of 4/)).toBeVisible();
+    await expect(app.getText(/^Week 2\sof\s4/)).toBeVisible();
   });
 
   test('starting another plan asks to stop it', async ({ app, account }) => {

@@ -131,7 +131,7 @@ test.describe('with a workout of three exercises', () => {
     await app.getButton('Barbell Back Squat').tap();
     await app.getField('Load').fill('13,75');
     await app.getButton('Save').tap();
-    await expect(app.getText(/13\.75 kg/)).toBeVisible();
+    await expect(app.getText(/13\.75\skg/)).toBeVisible();
     await expect(app.page.getByRole('dialog')).toBeHidden();
     await app.getButton('Save').tap();
 

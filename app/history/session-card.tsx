@@ -68,7 +68,7 @@ export function SessionCard({ item }: { item: HistoryItem }) {
           {summary}
         </Text>
         {exerciseNames.size > 0 && (
-          <Text variant="secondary" color="muted" numberOfLines={1}>
+          <Text variant="secondaryCompact" color="muted" numberOfLines={1}>
             {formatList([...exerciseNames])}
           </Text>
         )}

@@ -47,7 +47,7 @@ export function AccountCard() {
             {displayName ?? t('profile.name.add')}
           </Text>
           {email && (
-            <Text variant="secondary" color="muted" numberOfLines={2}>
+            <Text variant="secondaryCompact" color="muted" numberOfLines={2}>
               {email}
             </Text>
           )}

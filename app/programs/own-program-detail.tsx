@@ -56,7 +56,7 @@ function SlotPreviewSheet({ preview, progress, onClose }: SlotPreviewSheetProps)
       <Button
         label={t('programs.editWorkout')}
         variant="secondary"
-        className="flex-1 px-2"
+        className="shrink grow px-2"
         onPress={() => {
           onClose();
           navigation.navigate('WorkoutEditor', { workoutId: workout?.id });
@@ -65,7 +65,7 @@ function SlotPreviewSheet({ preview, progress, onClose }: SlotPreviewSheetProps)
       {slot && slot.week === progress?.currentWeek?.week && (
         <Button
           label={t('today.startWorkout')}
-          className="flex-1 px-2"
+          className="shrink grow px-2"
           onPress={() => {
             onClose();
             void startWorkout(slot.workoutId, slot);

@@ -40,13 +40,13 @@ export function ActiveProgramFooter({
       <Button
         label={t('programs.stop.action')}
         variant="destructive"
-        className="flex-1 px-2"
+        className="shrink grow px-2"
         onPress={confirmStop}
       />
       {nextSlot && (
         <Button
           label={t('today.startWorkout')}
-          className="flex-1 px-2"
+          className="shrink grow px-2"
           onPress={() => startWorkout(nextSlot.workoutId, nextSlot)}
         />
       )}
@@ -83,14 +83,14 @@ export function InactiveProgramFooter({
         <Button
           label={t('programs.finished.choosePlan')}
           variant="secondary"
-          className="flex-1 px-2"
+          className="shrink grow px-2"
           onPress={() => navigation.navigate('Tabs', { screen: 'Programs' }, { pop: true })}
         />
       )}
       <Button
         label={t(ownProgress ? 'programs.restartProgram' : 'programs.startProgram')}
         isLoading={start.isPending}
-        className="flex-1 px-2"
+        className="shrink grow px-2"
         onPress={confirmStart}
       />
     </View>

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { GridCell } from '@/lib/domain/program/program-grid';
+import { abbreviateLongWords } from '@/lib/i18n/line-breaks';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 interface SlotCellProps {
@@ -47,7 +48,7 @@ export function SlotCell({ cell: { week, weekday }, workout, onPress }: SlotCell
             ]}
           />
           <Text variant="tab" numberOfLines={3} className="text-center">
-            {workout.name}
+            {abbreviateLongWords(workout.name)}
           </Text>
         </View>
       ) : (

@@ -35,7 +35,7 @@ export function SlotRow({ weekday, workout, isDone = false, onPress, onStart }: 
         onPress={() => workout && onPress(workout)}
         className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 active:opacity-60"
       >
-        <Text variant="secondary" color="muted" className="min-w-9">
+        <Text variant="secondaryCompact" color="muted" className="min-w-10">
           {formatWeekday(weekday, 'short')}
         </Text>
         <Text variant="control" numberOfLines={2} className="flex-1">

@@ -81,7 +81,7 @@ export function TimelineWeek(props: TimelineWeekProps) {
         >
           <View className="flex-1">
             <Text variant="row">{title}</Text>
-            <Text variant="secondary" color="muted" numberOfLines={2}>
+            <Text variant="secondaryCompact" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
           </View>

@@ -32,11 +32,11 @@ export function ReminderRow({
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 py-2.5">
       <View className="shrink grow">
-        <Text variant="row" color={isActive ? 'foreground' : 'secondary'}>
+        <Text variant="rowCompact" color={isActive ? 'foreground' : 'secondary'}>
           {weekday}
         </Text>
         {workoutNames.length > 0 && (
-          <Text variant="secondary" color="muted" numberOfLines={1} className="max-w-36">
+          <Text variant="secondaryCompact" color="muted" numberOfLines={1} className="max-w-36">
             {formatList(workoutNames)}
           </Text>
         )}

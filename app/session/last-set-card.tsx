@@ -33,12 +33,12 @@ export function LastSetCard({ state, onOpenSheet, caption }: LastSetCardProps) {
   return (
     <Card
       className={mergeClassNames(
-        'flex-row items-center py-1 pe-2 ps-3',
+        'flex-row flex-wrap items-center justify-end py-1 pe-2 ps-3',
         isRecord && 'border-warning/edge',
       )}
     >
       <Icon name={isRecord ? 'trophy' : 'check-circle'} color={isRecord ? 'warning' : 'success'} />
-      <View accessible className="flex-1 ps-2.5">
+      <View accessible className="min-w-20 flex-1 ps-2.5">
         <Text variant="control">
           {formatSet(slot.log, getSessionExercise(state.exercises, exerciseId).trackingType)}
         </Text>
@@ -46,18 +46,20 @@ export function LastSetCard({ state, onOpenSheet, caption }: LastSetCardProps) {
           {isRecord ? t('session.newRecord', { count: 1 }) : (caption ?? formatSlot(t, slot))}
         </Text>
       </View>
-      <Button
-        label={t('common.edit')}
-        variant="text"
-        size="small"
-        onPress={() => onOpenSheet({ type: 'set_editor', setLogId })}
-      />
-      <Button
-        label={t('common.undo')}
-        variant="text"
-        size="small"
-        onPress={() => dispatch({ type: 'undo_set', setLogId })}
-      />
+      <View className="flex-row">
+        <Button
+          label={t('common.edit')}
+          variant="text"
+          size="small"
+          onPress={() => onOpenSheet({ type: 'set_editor', setLogId })}
+        />
+        <Button
+          label={t('common.undo')}
+          variant="text"
+          size="small"
+          onPress={() => dispatch({ type: 'undo_set', setLogId })}
+        />
+      </View>
     </Card>
   );
 }

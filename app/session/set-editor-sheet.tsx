@@ -46,12 +46,12 @@ function SetEditor({ set, onSave, removal }: SetEditorProps) {
         />
       </SheetBody>
       <SheetFooter>
-        {removal && <Button {...removal} variant="destructive" className="flex-1" />}
+        {removal && <Button {...removal} variant="destructive" className="shrink grow" />}
         <Button
           label={t('common.save')}
           isDisabled={!changes}
           onPress={() => onSave({ ...amounts, ...changes, ...details })}
-          className="flex-[1.5]"
+          className="shrink grow-[2]"
         />
       </SheetFooter>
     </>

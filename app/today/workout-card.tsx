@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStartWorkout } from '@/app/programs/use-start-workout';
 import { Button } from '@/components/ui/button';
@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useWorkoutSummary, WorkoutExerciseList } from '@/components/workout-exercise-list';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useUpcomingTargets } from '@/hooks/use-upcoming-targets';
 import type { PlannedWorkout } from '@/lib/domain/day-plan';
@@ -43,7 +44,7 @@ export function WorkoutCard(props: WorkoutCardProps) {
   const summary = useWorkoutSummary(workout.exercises);
   const upcomingTargets = useUpcomingTargets(workout.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // Where the exercises would push the button out of view, it comes before them.
   const isButtonFirst = useIsShortScreen() || fontScale > 1;
   const hiddenCount = workout.exercises.length - COLLAPSED_EXERCISE_COUNT;

@@ -66,7 +66,7 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {!isLoading && icon && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
       <Text
-        variant={isLarge ? 'row' : 'control'}
+        variant={isLarge ? 'rowCompact' : 'control'}
         weight={variant === 'primary' ? 'bold' : 'semiBold'}
         color={color}
         className="shrink text-center"

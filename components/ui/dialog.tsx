@@ -71,8 +71,8 @@ function Dialog({ title, message, choices, cancelLabel, onClose }: OpenDialog) {
       className="absolute inset-0 items-center justify-center bg-scrim/70 px-6 py-12"
     >
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={cancel} />
-      <ScrollView className="w-full max-w-[360px] grow-0 rounded-sheet border border-border bg-card">
-        <View className="gap-2 p-5">
+      <View className="w-full max-w-[360px] shrink gap-5 rounded-sheet border border-border bg-card p-5">
+        <ScrollView className="shrink grow-0">
           <View ref={questionRef} accessible onLayout={focusQuestion} className="gap-2">
             <Text role="heading" variant="subheading" className="text-center">
               {title}
@@ -83,16 +83,16 @@ function Dialog({ title, message, choices, cancelLabel, onClose }: OpenDialog) {
               </Text>
             )}
           </View>
-          <View className="gap-2 pt-3">
-            {choices.map(({ value, ...buttonProps }) => (
-              <Button key={value} {...buttonProps} onPress={() => onClose(value)} />
-            ))}
-            {cancelLabel !== null && (
-              <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={cancel} />
-            )}
-          </View>
+        </ScrollView>
+        <View className="gap-2">
+          {choices.map(({ value, ...buttonProps }) => (
+            <Button key={value} {...buttonProps} onPress={() => onClose(value)} />
+          ))}
+          {cancelLabel !== null && (
+            <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={cancel} />
+          )}
         </View>
-      </ScrollView>
+      </View>
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/use-font-scale';
+
 import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
 import { IconBadge } from './icon-badge';
@@ -47,9 +49,10 @@ function Picture({ picture }: Pick<EmptyStateProps, 'picture'>) {
 }
 
 export function EmptyState({ picture, title, message, action, secondaryAction }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="grow items-center justify-center gap-4 px-5 py-3">
-      <Picture picture={picture} />
+      {!isLargeText && <Picture picture={picture} />}
       <View className="gap-1.5">
         <Text role="heading" variant="heading" className="text-center">
           {title}

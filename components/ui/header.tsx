@@ -17,7 +17,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps) {
     <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-3">
       <View className="flex-1">
         {overline && (
-          <Text variant="secondary" color="muted">
+          <Text variant="secondaryCompact" color="muted">
             {overline}
           </Text>
         )}
@@ -50,7 +50,7 @@ export function Header({ title, dismissal = 'back', action }: HeaderProps) {
         />
       </View>
       {title && (
-        <Text role="heading" variant="row" numberOfLines={2} className="shrink text-center">
+        <Text role="heading" variant="rowCompact" numberOfLines={2} className="shrink text-center">
           {title}
         </Text>
       )}

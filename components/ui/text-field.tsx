@@ -46,6 +46,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          variant={props.multiline ? 'row' : 'rowCompact'}
           weight="regular"
           style={[props.multiline ? MULTILINE_STYLE : ONE_LINE_STYLE, style]}
           onFocus={() => setIsFocused(true)}

@@ -22,7 +22,7 @@ export interface TextInputProps extends Omit<NativeProps, 'className'> {
 }
 
 /** The bare input behind every field. Inside a sheet it is one that the sheet follows. */
-export function TextInput({ variant = 'row', weight, style, ...props }: TextInputProps) {
+export function TextInput({ variant = 'rowCompact', weight, style, ...props }: TextInputProps) {
   const { SheetTextInput } = useServices();
   const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
   const palette = usePalette();

@@ -2,6 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useIsRightToLeft } from '@/hooks/use-preferences';
 import { setParagraphDirection } from '@/lib/i18n/bidi';
+import { bindDetailNumbers } from '@/lib/i18n/line-breaks';
 import { textStyles } from '@/theme.config';
 
 import { mergeClassNames } from './class-names';
@@ -13,6 +14,11 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
+}
+
+function prepareText(text: string, isRightToLeft: boolean): string {
+  const boundText = bindDetailNumbers(text);
+  return isRightToLeft ? setParagraphDirection(boundText) : boundText;
 }
 
 export function Text({
@@ -35,7 +41,7 @@ export function Text({
       maxFontSizeMultiplier={textStyles[variant].maxScale}
       {...props}
     >
-      {isRightToLeft && typeof children === 'string' ? setParagraphDirection(children) : children}
+      {typeof children === 'string' ? prepareText(children, isRightToLeft) : children}
     </NativeText>
   );
 }

@@ -46,5 +46,6 @@ export function createFakeDevice(clock = createFakeClock()) {
     },
     crashReporter: createFakeCrashReporter(),
     appVersion: '1.0.0',
+    getFontScale: () => 1,
   } satisfies Partial<Services>;
 }

@@ -194,7 +194,7 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
   await selectHistoryTab(app, t, 'records');
   await capture('history-records');
   await page
-    .getByRole('button', { name: t('progress.openExercise', { name: '' }) })
+    .getByRole('button', { name: new RegExp(t('progress.openExercise', { name: '.+' })) })
     .first()
     .tap();
   await scrollToTop(page.getByRole('tablist'));

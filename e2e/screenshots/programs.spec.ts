@@ -55,7 +55,7 @@ test('active program', async ({ app, page, account, catalog, appLocale, t, captu
   await capture('programs-active');
 
   await openProgram(app, program.name);
-  await expect(app.getText(workouts[1]!.name).last()).toBeVisible();
+  await expect(app.getButton(t('programs.startNamed', { name: workouts[1]!.name }))).toBeVisible();
   await capture('programs-timeline');
 
   await app.getText(workouts[1]!.name).last().tap();

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { durationsMs, textStyles } from '@/theme.config';
+import { durationsMs } from '@/theme.config';
 
 const SCREENSHOT_DIRECTORY = 'screenshots';
 
@@ -18,27 +18,6 @@ const ACCESSIBILITY_RULES = [
   'label',
   'nested-interactive',
 ];
-
-/** A browser has no system font size, so this applies one with each text style's own limit. */
-function enlargeText(page: Page, fontScale: number) {
-  const limits = Object.values(textStyles).map(
-    (style) => [style.fontSize, style.maxScale] as const,
-  );
-  return page.evaluate(
-    ([scale, maxScaleBySize]) => {
-      const maxScales = new Map<number, number>(maxScaleBySize);
-      for (const { style } of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-        const maxScale = maxScales.get(parseFloat(style.fontSize));
-        const isIcon = style.fontFamily.includes('material');
-        if (!maxScale || isIcon || style.fontSize.startsWith('calc')) continue;
-        const factor = `var(--font-scale, ${Math.min(scale, maxScale)})`;
-        style.fontSize = `calc(${style.fontSize} * ${factor})`;
-        if (style.lineHeight) style.lineHeight = `calc(${style.lineHeight} * ${factor})`;
-      }
-    },
-    [fontScale, limits] as const,
-  );
-}
 
 /** Playwright can scroll a clipped container to reach a control that is still sliding in. */
 function resetClippedScroll(page: Page) {
@@ -65,10 +44,9 @@ async function expectNoAccessibilityViolations(page: Page, sceneName: string) {
 interface CaptureOptions {
   variant: string;
   sceneName: string;
-  fontScale: number;
 }
 
-export async function captureScene(page: Page, { variant, sceneName, fontScale }: CaptureOptions) {
+export async function captureScene(page: Page, { variant, sceneName }: CaptureOptions) {
   await page.waitForTimeout(durationsMs.slow);
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
@@ -77,7 +55,6 @@ export async function captureScene(page: Page, { variant, sceneName, fontScale }
       return image.complete;
     }),
   );
-  if (fontScale > 1) await enlargeText(page, fontScale);
   await page.waitForTimeout(durationsMs.slow);
   await resetClippedScroll(page);
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${variant}/${sceneName}.png` });

@@ -7,6 +7,7 @@ import type { Preferences } from '@/lib/preferences';
 
 import { AppPage } from './app-page';
 import { captureScene } from './capture';
+import { emulateFontScale } from './font-scale';
 import { createTestAccount, type TestAccount } from './test-account';
 import { loadTestCatalog, type TestCatalog } from './test-catalog';
 
@@ -36,13 +37,14 @@ export const test = base.extend<TestFixtures, { catalog: TestCatalog }>({
   t: ({ appLocale }, provide) => provide(createI18n(appLocale).t),
   account: async ({ appLocale }, provide) => provide(await createTestAccount(appLocale)),
 
-  createDevice: async ({ browser, t, appLocale, theme }, provide) => {
+  createDevice: async ({ browser, t, appLocale, theme, fontScale }, provide) => {
     const preferences = { locale: appLocale, theme, weightUnit: 'kg', soundOn: true } as const;
     const devices: AppPage[] = [];
     const ownPages: Page[] = [];
     await provide(async (givenPage) => {
       const page = givenPage ?? (await browser.newPage());
       if (!givenPage) ownPages.push(page);
+      if (fontScale > 1) await emulateFontScale(page, fontScale);
       const device = new AppPage(page, t, preferences);
       devices.push(device);
       return device;
@@ -53,9 +55,9 @@ export const test = base.extend<TestFixtures, { catalog: TestCatalog }>({
   },
   app: async ({ page, createDevice }, provide) => provide(await createDevice(page)),
 
-  capture: ({ page, fontScale }, provide, testInfo) => {
+  capture: ({ page }, provide, testInfo) => {
     const variant = testInfo.project.name.replace('screenshots-', '');
-    return provide((sceneName) => captureScene(page, { variant, sceneName, fontScale }));
+    return provide((sceneName) => captureScene(page, { variant, sceneName }));
   },
 });
 

@@ -53,6 +53,8 @@ export interface Services {
   socialSignIn: SocialSignIn;
   crashReporter: CrashReporter;
   appVersion: string;
+  /** Returns the system's font size setting, where 1 is the default size. */
+  getFontScale: () => number;
   AnimatedImage: ComponentType<AnimatedImageProps>;
   /** The text input for bottom sheets, which follow the keyboard only for their own input. */
   SheetTextInput: ComponentType<SheetTextInputProps>;

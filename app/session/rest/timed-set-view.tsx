@@ -42,13 +42,13 @@ export function TimedSetView({ state, set }: { state: SessionState; set: Current
             label={t('common.cancel')}
             variant="secondary"
             onPress={() => dispatch({ type: 'cancel_timed_set' })}
-            className="flex-1"
+            className="shrink grow"
           />
           <Button
             label={t('session.setDone')}
             icon="check"
             onPress={() => dispatch({ type: 'complete_set', set: set.key, setLogId: createId() })}
-            className="flex-[1.5]"
+            className="shrink grow-[2]"
           />
         </View>
       </SessionFooter>

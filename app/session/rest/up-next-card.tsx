@@ -23,10 +23,10 @@ export function UpNextCard({ set }: { set: CurrentSet }) {
         <Text variant="label" color="muted">
           {t('session.rest.upNext')}
         </Text>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="rowCompact" numberOfLines={3}>
           {exercise.name}
         </Text>
-        <Text variant="secondary" color="muted">
+        <Text variant="secondaryCompact" color="muted">
           {joinDetails(formatSetOfCount(t, set), formatSet(set.values, set.entry.trackingType))}
         </Text>
       </View>

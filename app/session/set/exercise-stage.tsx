@@ -14,13 +14,7 @@ function Caption({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row items-center gap-2 px-3 pb-2.5">
       <Icon name={icon} size={18} color="brand" />
-      <Text
-        variant="secondary"
-        color="onStage"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className="flex-1"
-      >
+      <Text variant="secondaryCompact" color="onStage" numberOfLines={2} className="flex-1">
         {text}
       </Text>
     </View>

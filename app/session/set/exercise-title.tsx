@@ -37,7 +37,7 @@ export function ExerciseTitle({ state, entry, subtitle }: ExerciseTitleProps) {
         <Text
           role="heading"
           variant={isCompact ? 'subheading' : 'heading'}
-          numberOfLines={2}
+          numberOfLines={3}
           className="text-center"
         >
           {name}

@@ -70,7 +70,7 @@ export function SetAdvice({ icon, tone, message, onDismiss }: Advice) {
       )}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="secondary" color="secondary" className="flex-1 py-1">
+      <Text variant="secondaryCompact" color="secondary" className="flex-1 py-1.5">
         {message}
       </Text>
       {onDismiss && (

@@ -43,14 +43,14 @@ export function SetForm({ set }: { set: CurrentSet }) {
           icon={isTimed ? undefined : 'check'}
           variant={isTimed ? 'secondary' : 'primary'}
           onPress={() => submitSet('complete_set')}
-          className="flex-1"
+          className="shrink grow"
         />
         {isTimed && (
           <Button
             label={t('session.startTimer')}
             icon="timer-outline"
             onPress={() => submitSet('start_timed_set')}
-            className="flex-[1.5]"
+            className="shrink grow-[2]"
           />
         )}
       </View>

@@ -83,9 +83,9 @@ export function OverviewSheet({
           variant="dashed"
           isDisabled={!canAddExercise(state)}
           onPress={closeAndAddExercises}
-          className="flex-[2]"
+          className="flex-1 px-2"
         />
-        <Button label={t('common.done')} onPress={close} className="flex-1" />
+        <Button label={t('common.done')} onPress={close} className="px-6" />
       </SheetFooter>
     </Sheet>
   );

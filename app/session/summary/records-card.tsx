@@ -17,7 +17,7 @@ function RecordLine({ set, records }: { set: SetLog; records: BrokenRecord[] }) 
   return (
     <View accessible>
       <Text variant="control">{joinDetails(name, formatSet(set, trackingType))}</Text>
-      <Text variant="secondary" color="secondary">
+      <Text variant="secondaryCompact" color="secondary">
         {joinDetails(...records.map(({ type }) => t(`progress.metrics.${type}`)))}
       </Text>
     </View>

@@ -84,5 +84,6 @@ export function createBrowserServices(): Services {
     socialSignIn: createDevSocialSignIn(baseUrl, randomUUID),
     crashReporter: consoleCrashReporter,
     appVersion,
+    getFontScale: () => globalThis.heftwellFontScale ?? 1,
   };
 }

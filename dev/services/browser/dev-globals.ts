@@ -19,4 +19,6 @@ declare global {
   var heftwellDev: HeftwellDev;
   /** Replaces the API's address if it is set before the app loads. */
   var heftwellApiUrl: string | undefined;
+  /** Stands in for the system's font size setting if it is set before the app loads. */
+  var heftwellFontScale: number | undefined;
 }

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { systemClock } from '../clock';
 import type { Services } from '../services';
@@ -50,6 +50,7 @@ export function createDeviceServices({ restSound }: { restSound: SoundFileName }
     filePicker: expoFilePicker,
     mediaStore: createExpoMediaStore(),
     appVersion,
+    getFontScale: () => PixelRatio.getFontScale(),
     AnimatedImage: ExpoAnimatedImage,
     // Its ref is a React Native TextInput at run time, but is typed as gesture-handler's wrapper.
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
