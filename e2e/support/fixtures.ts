@@ -33,6 +33,7 @@ export const test = base.extend<TestFixtures, { catalog: TestCatalog }>({
   fontScale: [1, { option: true }],
   locale: ({ appLocale }, provide) => provide(appLocale === 'en' ? 'en-GB' : appLocale),
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
   catalog: [async ({}, provide) => provide(await loadTestCatalog()), { scope: 'worker' }],
   t: ({ appLocale }, provide) => provide(createI18n(appLocale).t),
   account: async ({ appLocale }, provide) => provide(await createTestAccount(appLocale)),
