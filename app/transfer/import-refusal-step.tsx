@@ -18,12 +18,12 @@ interface ImportRefusalStepProps {
 export function ImportRefusalStep({ state, onPickFile }: ImportRefusalStepProps) {
   const { t } = useTranslation();
   const { code, line, reason, value } = state;
-  const isCatalogMissing = code === 'catalogMissing';
+  const isNotSynced = code === 'notSynced';
   return (
     <>
       <CenteredBody>
         <StepHeading
-          icon={isCatalogMissing ? 'cloud-off-outline' : 'file-alert-outline'}
+          icon={isNotSynced ? 'cloud-off-outline' : 'file-alert-outline'}
           tone="warning"
           title={t(`transfer.refusals.${code}.title`)}
           message={t(`transfer.refusals.${code}.message`, { maxSize: MAX_FILE_SIZE_MB })}
@@ -36,7 +36,7 @@ export function ImportRefusalStep({ state, onPickFile }: ImportRefusalStepProps)
       </CenteredBody>
       <ScreenFooter>
         <Button
-          label={t(isCatalogMissing ? 'common.retry' : 'transfer.import.chooseAnotherFile')}
+          label={t(isNotSynced ? 'common.retry' : 'transfer.import.chooseAnotherFile')}
           onPress={onPickFile}
         />
       </ScreenFooter>

@@ -9,7 +9,7 @@ export interface ImportFile {
 }
 
 export type RefusalCode =
-  Exclude<ImportErrorCode, 'unitRequired'> | 'catalogMissing' | 'unreadableFile';
+  Exclude<ImportErrorCode, 'unitRequired'> | 'notSynced' | 'unreadableFile';
 
 export interface ProgressState {
   step: 'progress';

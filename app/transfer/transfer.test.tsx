@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readImportFixture } from '@/dev/testing/import-fixtures';
 import { renderApp } from '@/dev/testing/render-app';
+import { buildSession } from '@/dev/testing/row-builders';
 import * as storeImportModule from '@/lib/import/store-import';
 
 async function pressButton(name: string | RegExp) {
@@ -9,15 +10,17 @@ async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-async function openFromProfile(name: RegExp) {
-  const { device } = await renderApp();
+type AppOptions = Parameters<typeof renderApp>[0];
+
+async function openFromProfile(name: RegExp, options?: AppOptions) {
+  const { device } = await renderApp(options);
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
   await pressButton(name);
   return device;
 }
 
-async function previewHevyFile() {
-  const device = await openFromProfile(/^Import/);
+async function previewHevyFile(options?: AppOptions) {
+  const device = await openFromProfile(/^Import/, options);
   device.filePicker.setNextFile({ name: 'hevy.csv', content: readImportFixture('hevy.csv') });
   await pressButton('Choose a file');
 }
@@ -30,6 +33,17 @@ it('imports a file that states its unit without asking for it', async () => {
   await pressButton('Import 2 sessions');
 
   expect(await screen.findByText('Import complete')).toBeTruthy();
+});
+
+it("refuses to import before the account's history has arrived", async () => {
+  await previewHevyFile({
+    prepare: ({ api }) => {
+      api.addRows('sessions', [buildSession()]);
+      api.failRequests('network', 'GET /v1/sync/sessions');
+    },
+  });
+
+  expect(await screen.findByText('Connect once to import')).toBeTruthy();
 });
 
 it('returns to the preview with a message when storing fails', async () => {

@@ -57,9 +57,10 @@ export function useImportFlow() {
       const text = decodeFileText(await pickedFile.readBytes());
       // Another device may have imported this log already. Offline, this returns at once.
       await sync.syncNow();
-      if (sync.store.getState().hasLoadedAccount)
+      // Sessions that have not arrived would count as new: overwritten now, and deleted by undo.
+      if (sync.store.getState().lastSyncedAt !== null)
         await previewFile({ name: pickedFile.name, text });
-      else setState({ step: 'refusal', code: 'catalogMissing' });
+      else setState({ step: 'refusal', code: 'notSynced' });
     } catch (error) {
       showRefusal(error);
     }

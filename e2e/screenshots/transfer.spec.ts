@@ -134,7 +134,7 @@ test('before the first sync', async ({ app, account, t, capture }) => {
   await app.getButton(t('common.back')).tap();
   await openTransferScreen(app, t, 'import');
   await chooseFile(app, t('transfer.import.chooseFile'), strongFile);
-  await expect(app.getText(t('transfer.refusals.catalogMissing.title'))).toBeVisible();
+  await expect(app.getText(t('transfer.refusals.notSynced.title'))).toBeVisible();
   await capture('transfer-refusal-offline');
 });
 
