@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/toast';
 import type { DatabaseReader, TableName, WriteTransaction } from '@/lib/db/database';
+import { InvalidRowError } from '@/lib/db/validation';
 
 import { useAccount } from './use-account';
 import { useServices } from './use-services';
@@ -36,7 +37,8 @@ export function useWriteErrorHandler() {
   const { crashReporter } = useServices();
   return (error: unknown) => {
     crashReporter.captureError(error);
-    showToast(t('common.saveFailed'), 'error');
+    const isInvalid = error instanceof InvalidRowError;
+    showToast(t(isInvalid ? 'common.saveInvalid' : 'common.saveFailed'), 'error');
   };
 }
 

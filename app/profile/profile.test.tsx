@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { interceptStatements } from '@/dev/testing/intercept-statements';
 import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
@@ -77,4 +77,27 @@ it('says that sync cannot write to a full disk', async () => {
   });
 
   expect(await screen.findByText('Can’t save on this phone')).toBeOnTheScreen();
+});
+
+it('sends a pasted message without the characters that cannot be stored', async () => {
+  const { api } = await openProfile();
+  await pressButton('Contact us');
+
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'a\0b\ud83d 💪');
+  await pressButton('Send');
+
+  await waitFor(() => expect(api.listFeedback()).toMatchObject([{ body: 'ab 💪' }]), {
+    timeout: 10_000,
+  });
+});
+
+it('does not blame storage for a row that this version cannot validate', async () => {
+  await openProfile({
+    prepare: ({ api }) => Object.assign(api.getUser(), { displayName: 'a'.repeat(61) }),
+  });
+  await screen.findByText('a'.repeat(61));
+
+  await userEvent.press(screen.getByRole('switch', { name: /sound/i }));
+
+  expect(await screen.findByText(/a value isn’t allowed/)).toBeOnTheScreen();
 });

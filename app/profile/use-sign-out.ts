@@ -1,21 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useRunningSessionId } from '@/app/session/use-session';
+import { useRunningSessionId, useSessionRunner } from '@/app/session/use-session';
 import { askConfirmation } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
 import { useAccount } from '@/hooks/use-account';
 import { useAuth } from '@/hooks/use-auth';
 import { useServices } from '@/hooks/use-services';
+import { getFinishCommand } from '@/lib/domain/session/finish-command';
 
 export function useSignOut() {
   const { t } = useTranslation();
   const auth = useAuth();
   const { sync } = useAccount();
-  const { crashReporter } = useServices();
+  const { clock, crashReporter } = useServices();
+  const runner = useSessionRunner();
   const hasRunningSession = useRunningSessionId() !== null;
+
+  /** No other device can end this device's session, so it would stay in progress for ever. */
+  async function finishSessionAndSignOut() {
+    const state = runner.store.getState();
+    if (state) await runner.dispatch(getFinishCommand(state, clock.getNow().getTime()));
+    return auth.signOut();
+  }
+
   const signOut = useMutation({
-    mutationFn: () => auth.signOut(),
+    mutationFn: finishSessionAndSignOut,
     onSuccess: ({ hasKeptUnsyncedRows }) => {
       if (hasKeptUnsyncedRows) showToast(t('profile.signOut.keptRows'));
     },

@@ -46,6 +46,21 @@ it('leads from a set through the rest to the summary, and announces each', async
   ]);
 });
 
+it('finishes the running session at sign-out', async () => {
+  const { api } = await startSession();
+  await pressFooterButton('Set done');
+  await userEvent.press(await screen.findByRole('button', { name: 'End workout' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Resume later' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out?');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await screen.findByLabelText('Email');
+  expect(api.listRows('sessions')).toMatchObject([{ status: 'completed' }]);
+});
+
 it('reorders exercises with the screen reader action of the drag handle', async () => {
   await startSession();
   await userEvent.press(screen.getByRole('button', { name: 'Workout overview' }));

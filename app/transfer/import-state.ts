@@ -8,8 +8,7 @@ export interface ImportFile {
   text: string;
 }
 
-export type RefusalCode =
-  Exclude<ImportErrorCode, 'unitRequired'> | 'notSynced' | 'unreadableFile';
+export type RefusalCode = Exclude<ImportErrorCode, 'unitRequired'> | 'notSynced' | 'unreadableFile';
 
 export interface ProgressState {
   step: 'progress';

@@ -7,6 +7,7 @@ import {
 
 import { useIsRightToLeft } from '@/hooks/use-preferences';
 import { useServices } from '@/hooks/use-services';
+import { toStorableText } from '@/lib/domain/storable-text';
 import { textStyles } from '@/theme.config';
 
 import type { FontWeight } from './fonts';
@@ -22,7 +23,13 @@ export interface TextInputProps extends Omit<NativeProps, 'className'> {
 }
 
 /** The bare input behind every field. Inside a sheet it is one that the sheet follows. */
-export function TextInput({ variant = 'rowCompact', weight, style, ...props }: TextInputProps) {
+export function TextInput({
+  variant = 'rowCompact',
+  weight,
+  style,
+  onChangeText,
+  ...props
+}: TextInputProps) {
   const { SheetTextInput } = useServices();
   const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
   const palette = usePalette();
@@ -45,6 +52,8 @@ export function TextInput({ variant = 'rowCompact', weight, style, ...props }: T
         { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
         style,
       ]}
+      // Pasted text, or an emoji cut in half by `maxLength`, would make every save fail.
+      onChangeText={(text) => onChangeText?.(toStorableText(text))}
       {...props}
     />
   );

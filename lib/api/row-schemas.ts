@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { isStorableText } from '@/lib/domain/storable-text';
 import { roundToDecimals } from '@/lib/domain/units';
 
 import {
@@ -19,14 +20,10 @@ import {
 const LOAD_DECIMAL_COUNT = 4;
 const MIN_DATE = '1900-01-01';
 const DATE_FIELD_PATTERN = /(At|Date)$/;
-/** With the `u` flag, the surrogate range matches only unpaired surrogates. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
 
 function isStorableValue(value: unknown, fieldName = ''): boolean {
   if (typeof value === 'string') {
-    return DATE_FIELD_PATTERN.test(fieldName)
-      ? value >= MIN_DATE
-      : !UNSTORABLE_CHARACTER_PATTERN.test(value);
+    return DATE_FIELD_PATTERN.test(fieldName) ? value >= MIN_DATE : isStorableText(value);
   }
   if (typeof value !== 'object' || value === null) return true;
   return Object.entries(value).every(([key, child]) => isStorableValue(child, key));
