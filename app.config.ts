@@ -82,6 +82,8 @@ function buildPlugins(): ExpoConfig['plugins'] {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Android's scrim behind its three buttons follows the system's theme instead of the app's.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     // With supportsRTL, iOS would reset the direction that the in-app language picker sets.
     ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -25,6 +26,7 @@ export function PreferencesProvider({ store, children }: PreferencesProviderProp
   const { locale, weightUnit, theme } = preferences;
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = theme === 'system' ? systemScheme : theme;
+  const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   const i18n = useMemo(() => createI18n(locale), [locale]);
   const formatters = useMemo(() => {
@@ -50,7 +52,8 @@ export function PreferencesProvider({ store, children }: PreferencesProviderProp
     <PreferencesContext value={store}>
       <I18nextProvider i18n={i18n}>
         <FormattersContext value={formatters}>
-          <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+          <StatusBar style={systemBarStyle} />
+          <NavigationBar style={systemBarStyle} />
           <ThemeProvider colorScheme={colorScheme}>{children}</ThemeProvider>
         </FormattersContext>
       </I18nextProvider>
