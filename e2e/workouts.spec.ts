@@ -213,11 +213,13 @@ test('the twentieth exercise can be dragged to the top twice', async ({
 });
 
 test('deleting a workout of a program names the program', async ({ app, account, catalog }) => {
-  const workout = buildCatalogWorkout(catalog, NAME_KEYS, { name: 'Legs' });
+  const program = buildProgram({ name: 'Winter block' });
+  const workout = buildCatalogWorkout(catalog, NAME_KEYS, { name: 'Legs', programId: program.id });
   const slots = [buildProgramSlot({ workoutId: workout.id })];
   await account.pushRows('workouts', [workout]);
-  await account.pushRows('programs', [buildProgram({ name: 'Winter block', slots })]);
+  await account.pushRows('programs', [{ ...program, slots }]);
   await openWorkouts(app, account);
+  await expect(app.page.getByRole('heading', { name: 'Winter block' })).toBeVisible();
 
   await app.getButton('Options for Legs').tap();
   await app.getButton('Delete').tap();
