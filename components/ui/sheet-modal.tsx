@@ -4,9 +4,9 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs } from '@/theme.config';
@@ -16,21 +16,35 @@ import { usePalette } from './theme';
 
 const ANIMATION = { duration: durationsMs.normal };
 
-/** With `onPress`, a tap leaves the sheet at its snap point. */
-function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }) {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <BottomSheetBackdrop
-      {...props}
       accessibilityLabel={t('common.close')}
       accessibilityHint=""
-      pressBehavior={props.onPress ? 0 : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}
+      {...props}
       style={[props.style, { backgroundColor: palette.scrim }]}
     />
+  );
+}
+
+/** Calls `onPress` instead of closing the sheet. */
+function GuardedBackdrop({ onPress, ...props }: BottomSheetBackdropProps & { onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Backdrop
+      {...props}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <Pressable role="button" aria-label={t('common.close')} onPress={onPress} className="flex-1" />
+    </Backdrop>
   );
 }
 
@@ -80,7 +94,7 @@ export function SheetModal({ isOpen, hasChanges, onClose, onShown, children }: S
       async function confirmAndDismiss() {
         if (await confirmDiscard(t)) modalRef.current?.dismiss();
       }
-      return <Backdrop {...props} onPress={confirmAndDismiss} />;
+      return <GuardedBackdrop {...props} onPress={confirmAndDismiss} />;
     },
     [t],
   );
