@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunningSessionId } from '@/app/session/use-session';
 import { useStartSession } from '@/app/session/use-start-session';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -13,6 +12,7 @@ import type { Session } from '@/lib/api/generated/types.gen';
 import { listSessionEntries, type LoggedSession } from '@/lib/domain/session-entries';
 
 import { EntryList } from './entry-list';
+import { RunningBanner } from './running-banner';
 import { SessionHeading } from './session-heading';
 import { SessionMenu } from './session-menu';
 
@@ -41,7 +41,6 @@ function MainAction({ session, isRunningHere }: { session: Session; isRunningHer
 }
 
 export function SessionDetail({ session, sets }: LoggedSession) {
-  const { t } = useTranslation();
   const isRunningHere = useRunningSessionId() === session.id;
   // The device that runs a session rewrites it, which would undo a correction, or be undone by one.
   const isEditable = session.status !== 'in_progress';
@@ -52,11 +51,7 @@ export function SessionDetail({ session, sets }: LoggedSession) {
       <ScreenBody>
         <SessionHeading session={session} entries={entries} />
         {!isEditable && (
-          <Banner
-            icon="timer-outline"
-            tone="accent"
-            message={t(`history.detail.${isRunningHere ? 'runningHere' : 'runningElsewhere'}`)}
-          />
+          <RunningBanner sessionId={session.id} isRunningHere={isRunningHere} />
         )}
         <EntryList sessionId={session.id} entries={entries} isEditable={isEditable} />
       </ScreenBody>
