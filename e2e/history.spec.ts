@@ -79,7 +79,12 @@ test.describe('the list', () => {
     await expect(getSessionCards(app, 'Push')).toHaveAccessibleName(/Tuesday,? 10 March/);
   });
 
-  test('shows another device’s running session read-only until it is finished here', async ({ app, account, squatId, t }) => {
+  test('shows another device’s running session read-only until it is finished here', async ({
+    app,
+    account,
+    squatId,
+    t,
+  }) => {
     const fields = { status: 'in_progress', endedAt: null } as const;
     await pushHistory(account, [buildLoggedSession(getPastDate(0), { [squatId]: [{}] }, fields)]);
     await app.open(account);

@@ -50,9 +50,7 @@ export function SessionDetail({ session, sets }: LoggedSession) {
       <Header action={isEditable && <SessionMenu session={session} entries={entries} />} />
       <ScreenBody>
         <SessionHeading session={session} entries={entries} />
-        {!isEditable && (
-          <RunningBanner sessionId={session.id} isRunningHere={isRunningHere} />
-        )}
+        {!isEditable && <RunningBanner sessionId={session.id} isRunningHere={isRunningHere} />}
         <EntryList sessionId={session.id} entries={entries} isEditable={isEditable} />
       </ScreenBody>
       <MainAction session={session} isRunningHere={isRunningHere} />

@@ -4,7 +4,15 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +41,10 @@ function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
 }
 
 /** Calls `onPress` instead of closing the sheet. */
-function GuardedBackdrop({ onPress, ...props }: BottomSheetBackdropProps & { onPress: () => void }) {
+function GuardedBackdrop({
+  onPress,
+  ...props
+}: BottomSheetBackdropProps & { onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <Backdrop
@@ -43,7 +54,12 @@ function GuardedBackdrop({ onPress, ...props }: BottomSheetBackdropProps & { onP
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <Pressable role="button" aria-label={t('common.close')} onPress={onPress} className="flex-1" />
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onPress}
+        className="flex-1"
+      />
     </Backdrop>
   );
 }

@@ -10,7 +10,11 @@ import {
 } from '@/lib/domain/session-entries';
 
 import { getLoggedSession } from './history-repository';
-import { correctSession, finishRemoteSession, type SessionCorrection } from './session-correction-repository';
+import {
+  correctSession,
+  finishRemoteSession,
+  type SessionCorrection,
+} from './session-correction-repository';
 import { deleteSession } from './session-repository';
 
 const exercise = describeCatalogExercise(buildExercise(), 'en');
@@ -90,7 +94,12 @@ describe('finishRemoteSession', () => {
   }
 
   it('completes a session in progress at its last set', async () => {
-    const session = { ...logged.session, status: 'in_progress' as const, endedAt: null, totalSec: 0 };
+    const session = {
+      ...logged.session,
+      status: 'in_progress' as const,
+      endedAt: null,
+      totalSec: 0,
+    };
 
     expect(await finishSession({ ...logged, session })).toMatchObject({
       status: 'completed',

@@ -131,3 +131,29 @@ it('adds five seconds to a hold', () => {
 
   expect(suggestion).toMatchObject({ field: 'actualSec', value: 35 });
 });
+
+describe('a first session with another rep target than 5', () => {
+  function suggestForReps(reps, load, context) {
+    const sets = buildSets(toLoadKg(load, context.weightUnit), [5, 5, 5]);
+    return getSuggestion(buildTarget({ reps }), [buildPerformance(sets)], context);
+  }
+
+  it.each([
+    [10, 100, 87.5, KG_BARBELL],
+    [12, 120, 100, KG_BARBELL],
+    [10, 225, 195, LB_BARBELL],
+  ])('for %d reps lowers %d to %d', (reps, load, expected, context) => {
+    expect(suggestForReps(reps, load, context)).toMatchObject({
+      reason: 'higher_rep_target',
+      value: toLoadKg(expected, context.weightUnit),
+    });
+  });
+
+  it.each([
+    ['fewer reps', 3, 100],
+    ['two more reps', 7, 100],
+    ['the empty bar', 12, 20],
+  ])('suggests nothing for %s', (_name, reps, load) => {
+    expect(suggestForReps(reps, load, KG_BARBELL)).toBeNull();
+  });
+});

@@ -2,22 +2,27 @@ import type { SetLog } from '@/lib/api/generated/types.gen';
 
 import {
   getComparablePerformances,
+  getLastPerformance,
   getMainSets,
   type Performance,
   type Target,
 } from './exercise-history';
 import { getBarLoad, roundLoad, type LoadContext } from './load-rounding';
+import { scaleLoadKg } from './load-scaling';
+import { getEpleyFactor } from './records';
 import { clampSetValue, HOLD_STEP_SEC } from './set-values';
 import { getLoadStep, toDisplayLoad, toLoadKg } from './units';
 import { isWorkingSet } from './volume';
 
 const MISS_COUNT_BEFORE_DELOAD = 3;
 const DELOAD_FRACTION = 0.1;
+/** Lifters usually have this many reps left at the end of a set. */
+const REPS_IN_RESERVE = 2;
 /** Without small plates, the next load that can be made is several steps away. */
 const MAX_STEP_COUNT = 10;
 
 export interface Suggestion {
-  reason: 'target_reached' | 'repeated_misses';
+  reason: 'target_reached' | 'repeated_misses' | 'higher_rep_target';
   field: 'loadKg' | 'actualReps' | 'actualSec';
   /** Last time's load of the hardest set, or reps or seconds of the weakest set. */
   previousValue: number;
@@ -90,6 +95,25 @@ function suggestLongerSet(last: Performance): Suggestion {
   return { reason: 'target_reached', field, previousValue, value };
 }
 
+/** Returns a lighter load of about equal effort if `target` asks for clearly more reps than `last`. */
+function suggestLoadForMoreReps(
+  target: Target,
+  last: Performance,
+  context: LoadContext,
+): Suggestion | null {
+  const { trackingType, reps } = target;
+  const previousValue = getHardestLoadKg(last);
+  const hardestSets = getMainSets(last.sets).filter(({ loadKg }) => loadKg === previousValue);
+  const lastReps = Math.max(0, ...hardestSets.map(({ actualReps }) => actualReps ?? 0));
+  if (trackingType !== 'weight_reps' || reps === null || reps <= lastReps + REPS_IN_RESERVE)
+    return null;
+  const fraction = getEpleyFactor(lastReps) / getEpleyFactor(reps);
+  const value = scaleLoadKg(previousValue, fraction, { ...context, trackingType });
+  return value < previousValue
+    ? { reason: 'higher_rep_target', field: 'loadKg', previousValue, value }
+    : null;
+}
+
 /** Returns what to change from last time, or null to repeat it. `performances` are newest first. */
 export function getSuggestion(
   target: Target,
@@ -98,7 +122,11 @@ export function getSuggestion(
 ): Suggestion | null {
   const comparablePerformances = getComparablePerformances(target, performances);
   const [last] = comparablePerformances;
-  if (!target.progressionEnabled || !last) return null;
+  if (!target.progressionEnabled) return null;
+  if (!last) {
+    const lastOfOtherTarget = getLastPerformance(target, performances);
+    return lastOfOtherTarget && suggestLoadForMoreReps(target, lastOfOtherTarget, context);
+  }
 
   const previousValue = getHardestLoadKg(last);
   const isReached = isTargetReached(last);

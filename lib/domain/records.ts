@@ -29,10 +29,15 @@ const RECORD_TYPES: Record<TrackingType, RecordType[]> = {
   duration: ['longest_hold'],
 };
 
+/** Returns the ratio of the one-rep maximum to the load that can be lifted for `reps`. */
+export function getEpleyFactor(reps: number): number {
+  return 1 + reps / 30;
+}
+
 /** Returns Epley's estimate, or null outside 1 to 12 reps. One rep is the load itself. */
 export function estimateOneRepMax(loadKg: number, reps: number): number | null {
   if (reps < 1 || reps > MAX_EPLEY_REPS) return null;
-  return reps === 1 ? loadKg : roundToDecimals(loadKg * (1 + reps / 30), 4);
+  return reps === 1 ? loadKg : roundToDecimals(loadKg * getEpleyFactor(reps), 4);
 }
 
 /** Returns what `set` scores for `type`, or null when it does not count. */

@@ -17,6 +17,7 @@ import { useSessionRunner } from '../use-session';
 const SUGGESTION_STYLES = {
   target_reached: { icon: 'trending-up', tone: 'success' },
   repeated_misses: { icon: 'trending-down', tone: 'warning' },
+  higher_rep_target: { icon: 'trending-down', tone: 'accent' },
 } as const;
 
 interface Advice {
