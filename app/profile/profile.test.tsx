@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { interceptStatements } from '@/dev/testing/intercept-statements';
 import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildWorkout } from '@/dev/testing/row-builders';
+import { buildReminder, buildWorkout } from '@/dev/testing/row-builders';
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -100,4 +100,22 @@ it('does not blame storage for a row that this version cannot validate', async (
   await userEvent.press(screen.getByRole('switch', { name: /sound/i }));
 
   expect(await screen.findByText(/a value isn’t allowed/)).toBeOnTheScreen();
+});
+
+it('cancels the reminders when the account is deleted', async () => {
+  const { device } = await openProfile({
+    prepare: ({ api, device }) => {
+      api.addRows('reminders', [buildReminder({ enabled: true })]);
+      device.notifier.setPermission('granted');
+    },
+  });
+  await waitFor(() => expect(device.notifier.getScheduled()).toHaveLength(1));
+  await pressButton('Delete account');
+
+  // The mocked sheet renders inside the screen that it hides from screen readers.
+  const options = { includeHiddenElements: true };
+  await userEvent.press(await screen.findByText(/^I understand/, options));
+  await userEvent.press(screen.getByText('Delete forever', options));
+
+  await waitFor(() => expect(device.notifier.getScheduled()).toEqual([]));
 });

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import type { Session, SetLog } from '@/lib/api/generated/types.gen';
+import { limits } from '@/lib/api/limits';
 import {
   accountSettingsSchema,
   customExerciseSchema,
@@ -10,6 +12,7 @@ import {
   workoutSchema,
 } from '@/lib/api/row-schemas';
 import { groupBy } from '@/lib/collections';
+import { MS_PER_SEC } from '@/lib/domain/session/session-time';
 import { EXPORT_FORMAT, EXPORT_FORMAT_VERSION } from '@/lib/export/export-document';
 import { forEachInSlices, type ProgressListener } from '@/lib/slices';
 import { ImportError } from './import-error';
@@ -48,6 +51,18 @@ function parseDocument(text: string): Record<string, unknown> {
   return document;
 }
 
+/** No device runs a restored session, so one in progress could never be ended or edited. */
+function abandonIfInProgress(session: Session, setLogs: readonly SetLog[]): Session {
+  if (session.status !== 'in_progress') return session;
+  const endedAt = setLogs.reduce(
+    (latest, { completedAt }) => (completedAt > latest ? completedAt : latest),
+    session.startedAt,
+  );
+  const elapsedSec = Math.floor((Date.parse(endedAt) - Date.parse(session.startedAt)) / MS_PER_SEC);
+  const totalSec = Math.min(elapsedSec, limits.session.totalSec.max);
+  return { ...session, status: 'abandoned', endedAt, totalSec };
+}
+
 /** Parses Heftwell's JSON export. One invalid row refuses the file, as rows refer to each other. */
 export async function parseBackup(
   text: string,
@@ -83,10 +98,10 @@ export async function parseBackup(
   );
   return {
     source: 'heftwell',
-    sessions: sessions.map((session) => ({
-      session,
-      setLogs: setLogsBySession.get(session.id) ?? [],
-    })),
+    sessions: sessions.map((session) => {
+      const ownSetLogs = setLogsBySession.get(session.id) ?? [];
+      return { session: abandonIfInProgress(session, ownSetLogs), setLogs: ownSetLogs };
+    }),
     customExercises: await parseTable('customExercises', customExerciseSchema),
     workouts: await parseTable('workouts', workoutSchema),
     programs: await parseTable('programs', programSchema),

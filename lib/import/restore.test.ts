@@ -44,7 +44,7 @@ const setArbitrary = fc.record({
 });
 const sessionArbitrary = fc.record({
   startedAt: fc.nat(2_000_000_000_000).map((time) => new Date(time).toISOString()),
-  status: fc.constantFrom(...zSessionStatus.options),
+  status: fc.constantFrom(...zSessionStatus.exclude(['in_progress']).options),
   note: fc.option(textArbitrary),
   sets: fc.array(setArbitrary, { maxLength: 6 }),
 });
@@ -154,4 +154,20 @@ it.each([
   ],
 ])('refuses %s', async (_description, text, code) => {
   await expect(importText(await createDatabase(), text)).rejects.toMatchObject({ code });
+});
+
+it('restores a session that was in progress as abandoned at its last set', async () => {
+  const data = buildTrainingData('text');
+  const startedAt = '2027-01-04T18:00:00.000Z';
+  const session = buildSession({ startedAt, status: 'in_progress', endedAt: null, totalSec: 0 });
+  const completedAt = '2027-01-04T18:10:00.000Z';
+  const setLogs = [buildSetLog({ sessionId: session.id, completedAt })];
+  const source = await createDatabase({ ...data, sessions: [session], setLogs });
+  const target = await createDatabase();
+
+  await importText(target, await exportText(source));
+
+  expect((await readTrainingData(target)).sessions).toMatchObject([
+    { status: 'abandoned', endedAt: completedAt, totalSec: 600 },
+  ]);
 });

@@ -118,6 +118,17 @@ describe('two devices', () => {
     expect(await tablet.database.read(listWorkouts)).toMatchObject([{ name: 'Later' }]);
   });
 
+  it('take an edit of a row whose updatedAt is far in the future', async () => {
+    const workout = buildWorkout({ updatedAt: '2999-01-01T00:00:00.000Z' });
+    api.addRows('workouts', [workout]);
+    await syncInTurn(phone, tablet);
+    await phone.database.write((tx) => saveWorkout(tx, { ...workout, name: 'Edited' }));
+
+    await syncInTurn(phone, tablet);
+
+    expect(await tablet.database.read(listWorkouts)).toMatchObject([{ name: 'Edited' }]);
+  });
+
   it("do not duplicate a weekday's reminder", async () => {
     for (const { database } of [phone, tablet]) {
       await database.write((tx) => saveReminder(tx, { weekday: 3, time: '18:00', enabled: true }));
