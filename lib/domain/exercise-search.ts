@@ -75,11 +75,12 @@ function createMatchers(terms: readonly string[]): ((entry: IndexEntry) => boole
 
 /** True if every term but one starts a word of `entry`, and that one does so after one edit. */
 function isMatchWithTypo(entry: IndexEntry, terms: readonly string[]): boolean {
-  const [unmatchedTerm, ...otherUnmatchedTerms] = terms.filter(
-    (term) => !entry.nameTokens.includes(` ${term}`) && !entry.keywordTokens.includes(` ${term}`),
+  const isPrefix = (term: string) => entry.words.some((word) => word.startsWith(term));
+  return terms.some(
+    (term) =>
+      entry.words.some((word) => isMistypedPrefix(term, word)) &&
+      terms.every((otherTerm) => otherTerm === term || isPrefix(otherTerm)),
   );
-  if (unmatchedTerm === undefined || otherUnmatchedTerms.length > 0) return false;
-  return entry.words.some((word) => isMistypedPrefix(unmatchedTerm, word));
 }
 
 /**

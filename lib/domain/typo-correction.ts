@@ -1,9 +1,12 @@
 /** A shorter term is one edit from too many unrelated words. */
 const MIN_TERM_LENGTH = 4;
 
-/** True if one inserted, deleted, replaced or transposed letter makes `term` a prefix of `word`. */
+/**
+ * True if one inserted, deleted, replaced or transposed letter makes `term` a prefix of `word`.
+ * The first letter must be right, which rules out most words without copying a string.
+ */
 export function isMistypedPrefix(term: string, word: string): boolean {
-  if (term.length < MIN_TERM_LENGTH) return false;
+  if (term.length < MIN_TERM_LENGTH || term[0] !== word[0]) return false;
   let index = 0;
   while (index < term.length && term[index] === word[index]) index += 1;
   const termRest = term.slice(index);
