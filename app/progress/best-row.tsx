@@ -43,7 +43,7 @@ export function BestRow({ best: { type, value, set, isRecord } }: { best: Curren
       />
       <View className="flex-1">
         <Text variant="control">{title}</Text>
-        <Text variant="secondary" color="muted">
+        <Text variant="secondaryCompact" color="muted">
           {detail}
         </Text>
       </View>
