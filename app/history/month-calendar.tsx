@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/use-today';
 import { listCalendarSessions } from '@/lib/db/history-repository';
 import { getMonth, getMonthWeeks } from '@/lib/domain/calendar-month';
 import { WEEKDAYS } from '@/lib/domain/local-date';
+import { capitalizeDate } from '@/lib/i18n/date-formatters';
 
 import { CalendarDay } from './calendar-day';
 
@@ -32,7 +33,7 @@ function MonthSwitcher({ month, onChangeMonth }: MonthSwitcherProps) {
         className="bg-transparent"
       />
       <Text role="heading" aria-live="polite" variant="row" className="flex-1 text-center">
-        {formatDate(month, 'monthYear')}
+        {capitalizeDate(formatDate(month, 'monthYear'))}
       </Text>
       <IconButton
         icon="chevron-right"

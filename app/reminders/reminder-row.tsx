@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
+import { capitalizeDate } from '@/lib/i18n/date-formatters';
 import { convertTimeToDate } from '@/lib/services/time-of-day';
 
 import type { DayReminder } from './use-reminder-week';
@@ -33,7 +34,7 @@ export function ReminderRow({
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 py-2.5">
       <View className="shrink grow">
         <Text variant="rowCompact" color={isActive ? 'foreground' : 'secondary'}>
-          {weekday}
+          {capitalizeDate(weekday)}
         </Text>
         {workoutNames.length > 0 && (
           <Text variant="secondaryCompact" color="muted" numberOfLines={1} className="max-w-36">

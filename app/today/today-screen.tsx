@@ -16,6 +16,7 @@ import { useToday } from '@/hooks/use-today';
 import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
 import { getSchedule } from '@/lib/db/schedule-repository';
 import { getWeekPlan } from '@/lib/domain/day-plan';
+import { capitalizeDate } from '@/lib/i18n/date-formatters';
 
 import { DayView } from './day-view';
 import { WeekStrip } from './week-strip';
@@ -42,8 +43,12 @@ export function TodayScreen() {
   return (
     <Screen isTab>
       <TabHeader
-        overline={formatDate(date, date === today ? 'weekdayDayMonth' : 'dayMonthYear')}
-        title={date === today ? t('common.tabs.Today') : formatDate(date, 'longWeekday')}
+        overline={capitalizeDate(
+          formatDate(date, date === today ? 'weekdayDayMonth' : 'dayMonthYear'),
+        )}
+        title={
+          date === today ? t('common.tabs.Today') : capitalizeDate(formatDate(date, 'longWeekday'))
+        }
         action={<StreakTag />}
       />
       <ScreenBody refreshControl={refreshControl}>

@@ -36,6 +36,11 @@ function toUtcWallClock(date: Date): Date {
   return new Date(date.getTime() - date.getTimezoneOffset() * 60_000);
 }
 
+/** Returns a date for use as a title: French, Spanish and Portuguese dates are in lower case. */
+export function capitalizeDate(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createDateFormatters(languageTag: string, is24Hour: boolean) {
   const cachedFormats = new Map<string, Intl.DateTimeFormat>();
 

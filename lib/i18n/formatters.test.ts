@@ -1,4 +1,5 @@
 import { createI18n } from './create-i18n';
+import { capitalizeDate } from './date-formatters';
 import { createFormatters } from './formatters';
 
 function createTestFormatters(options = {}) {
@@ -67,4 +68,10 @@ describe('where Intl ignores the requested numbering system', () => {
   it('writes a date with Western digits', () => {
     expect(formatters.formatDate('2027-01-13', 'dayMonthYear')).toBe('13 يناير 2027');
   });
+});
+
+it('capitalizes a French date for a title', () => {
+  const { formatDate } = createTestFormatters({ languageTag: 'fr' });
+
+  expect(capitalizeDate(formatDate('2027-01-11', 'weekdayDayMonth'))).toBe('Lundi 11 janvier');
 });
