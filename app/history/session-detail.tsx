@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunningSessionId } from '@/app/session/use-session';
 import { useStartSession } from '@/app/session/use-start-session';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -12,7 +13,6 @@ import type { Session } from '@/lib/api/generated/types.gen';
 import { listSessionEntries, type LoggedSession } from '@/lib/domain/session-entries';
 
 import { EntryList } from './entry-list';
-import { RunningBanner } from './running-banner';
 import { SessionHeading } from './session-heading';
 import { SessionMenu } from './session-menu';
 
@@ -41,6 +41,7 @@ function MainAction({ session, isRunningHere }: { session: Session; isRunningHer
 }
 
 export function SessionDetail({ session, sets }: LoggedSession) {
+  const { t } = useTranslation();
   const isRunningHere = useRunningSessionId() === session.id;
   // The device that runs a session rewrites it, which would undo a correction, or be undone by one.
   const isEditable = session.status !== 'in_progress';
@@ -50,7 +51,13 @@ export function SessionDetail({ session, sets }: LoggedSession) {
       <Header action={isEditable && <SessionMenu session={session} entries={entries} />} />
       <ScreenBody>
         <SessionHeading session={session} entries={entries} />
-        {!isEditable && <RunningBanner sessionId={session.id} isRunningHere={isRunningHere} />}
+        {!isEditable && (
+          <Banner
+            icon="timer-outline"
+            tone="accent"
+            message={t(`history.detail.${isRunningHere ? 'runningHere' : 'runningElsewhere'}`)}
+          />
+        )}
         <EntryList sessionId={session.id} entries={entries} isEditable={isEditable} />
       </ScreenBody>
       <MainAction session={session} isRunningHere={isRunningHere} />

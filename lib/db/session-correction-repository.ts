@@ -3,7 +3,6 @@ import {
   changeDuration,
   createMissedSetLog,
   extendPlan,
-  finishAtLastSet,
   moveToDate,
   type MissedSet,
 } from '@/lib/domain/session-corrections';
@@ -64,10 +63,4 @@ export async function correctSession(
       return saveSession(tx, extendPlan(session, correction));
     }
   }
-}
-
-/** Ends a session that no device may be running any more, as after a sign-out or a lost phone. */
-export async function finishRemoteSession(tx: WriteTransaction, sessionId: string): Promise<void> {
-  const stored = await getLoggedSession(tx, sessionId);
-  if (stored?.session.status === 'in_progress') await saveSession(tx, finishAtLastSet(stored));
 }

@@ -6,7 +6,6 @@ import { limits } from '@/lib/api/limits';
 
 import type { ExerciseInfo } from './exercise-info';
 import { parseLocalDate } from './local-date';
-import { clampToRange } from './number-input';
 import type { LoggedSession, SessionEntry } from './session-entries';
 import type { SetValues } from './set-values';
 import { isWorkingSet } from './volume';
@@ -131,12 +130,4 @@ export function createMissedSetLog(session: Session, { entry, values }: MissedSe
     note: null,
     completedAt: entry.sets.at(-1)?.completedAt ?? session.endedAt ?? session.startedAt,
   } satisfies Partial<SetLog>;
-}
-
-/** Completes a session at its last set. */
-export function finishAtLastSet({ session, sets }: LoggedSession): Session {
-  const startMs = Date.parse(session.startedAt);
-  const endMs = Math.max(startMs, ...sets.map(({ completedAt }) => Date.parse(completedAt)));
-  const totalSec = clampToRange(Math.floor((endMs - startMs) / 1000), limits.session.totalSec);
-  return changeDuration({ ...session, status: 'completed' }, totalSec);
 }
