@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useMediaSource } from '@/hooks/use-media-source';
 import { useServices } from '@/hooks/use-services';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 
 import { mergeClassNames } from './ui/class-names';
 import { Icon } from './ui/icon';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import { usePreference } from '@/hooks/use-preferences';
-import type { Suggestion } from '@/lib/domain/progression';
+import type { Suggestion } from '@/lib/domain/set/progression';
 import { toDisplayLoad } from '@/lib/domain/units';
 
 import { Tag } from './ui/tag';

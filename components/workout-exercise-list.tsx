@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
 import type { UpcomingTarget } from '@/lib/domain/session/upcoming-targets';
-import { estimateWorkout } from '@/lib/domain/workout-estimate';
+import { estimateWorkout } from '@/lib/domain/workout/workout-estimate';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { ExerciseLine } from './exercise-line';

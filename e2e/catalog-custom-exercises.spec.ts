@@ -1,4 +1,4 @@
-import { buildCustomExercise } from '@/dev/testing/row-builders';
+import { buildCustomExercise } from '@/dev/testing/builders/row-builders';
 
 import {
   getCatalogRow,

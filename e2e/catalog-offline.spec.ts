@@ -1,4 +1,4 @@
-import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/builders/row-builders';
 
 import type { AppPage } from './support/app-page';
 import { getCatalogRow, openCatalog, openExerciseDetail } from './support/catalog-steps';

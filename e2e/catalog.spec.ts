@@ -1,5 +1,5 @@
 import { runSql } from '@/dev/api/postgres';
-import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/builders/row-builders';
 
 import {
   applyFilter,

@@ -1,4 +1,4 @@
-import { buildLoggedSession } from '@/dev/testing/logged-sessions';
+import { buildLoggedSession } from '@/dev/testing/builders/logged-sessions';
 
 import { pickExercises } from './support/catalog-steps';
 import { expect, test as base } from './support/fixtures';

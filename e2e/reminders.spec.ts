@@ -1,5 +1,5 @@
-import { buildReminder } from '@/dev/testing/row-builders';
-import { getReminderId } from '@/lib/db/reminder-repository';
+import { buildReminder } from '@/dev/testing/builders/row-builders';
+import { getReminderId } from '@/lib/db/account/reminder-repository';
 
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import type { TFunction } from 'i18next';
 
+import { buildSession, buildSetLog, buildWorkout } from '@/dev/testing/builders/row-builders';
 import { createStrongCsv, readImportFixture } from '@/dev/testing/import-fixtures';
-import { buildSession, buildSetLog, buildWorkout } from '@/dev/testing/row-builders';
 
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';

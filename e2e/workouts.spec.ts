@@ -1,4 +1,4 @@
-import { buildProgram, buildProgramSlot } from '@/dev/testing/row-builders';
+import { buildProgram, buildProgramSlot } from '@/dev/testing/builders/row-builders';
 
 import type { AppPage } from './support/app-page';
 import { getExerciseSearchField, pickExercises } from './support/catalog-steps';

@@ -1,4 +1,4 @@
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 
 import { createRequiredContext } from './create-required-context';
 

@@ -1,5 +1,5 @@
 import { limits } from '@/lib/api/limits';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import type { NumberRange } from '@/lib/domain/number-input';
 import { getLoadStep, toDisplayLoad, toLoadKg } from '@/lib/domain/units';
 

@@ -1,5 +1,5 @@
 import type { User } from '@/lib/api/generated/types.gen';
-import { updateUser } from '@/lib/db/user-repository';
+import { updateUser } from '@/lib/db/account/user-repository';
 
 import { createRequiredContext } from './create-required-context';
 import { useDatabaseMutation } from './use-database';

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 
-import { ExerciseBrowser } from './exercise-browser';
 import { ExerciseRow } from './exercise-row';
-import { useExerciseSearch } from './use-exercise-search';
+import { ExerciseBrowser } from './search/exercise-browser';
+import { useExerciseSearch } from './search/use-exercise-search';
 
 export function CatalogScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import {
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/builders/row-builders';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
 const exercise = buildExercise({
   animationPath: '/media/animations/bench-press.webp',

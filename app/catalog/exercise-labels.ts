@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** Returns the names of the primary muscle and of the main equipment, where they are set. */

@@ -6,7 +6,7 @@ import { DifficultyBars } from '@/components/difficulty-bars';
 import { ExerciseLine } from '@/components/exercise-line';
 import { Tag } from '@/components/ui/tag';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 
 import { formatExerciseSummary, getExerciseLabels } from './exercise-labels';
 

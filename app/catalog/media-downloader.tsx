@@ -4,7 +4,7 @@ import { useSyncStatus } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercises } from '@/hooks/use-exercises';
 import { useServices } from '@/hooks/use-services';
-import { listWorkoutExerciseIds } from '@/lib/db/exercise-usage-repository';
+import { listWorkoutExerciseIds } from '@/lib/db/exercise/exercise-usage-repository';
 import { downloadMedia, listOfflinePaths, pruneMedia } from '@/lib/media/offline-media';
 
 /** Keeps the media that the lifter needs offline on the device. It draws nothing. */

@@ -5,7 +5,7 @@ import { mergeClassNames } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { CalendarSession } from '@/lib/db/history-repository';
+import type { CalendarSession } from '@/lib/db/history/history-repository';
 import { parseLocalDate } from '@/lib/domain/local-date';
 
 const MAX_DOT_COUNT = 3;

@@ -4,13 +4,13 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { HISTORY_TABLES } from '@/app/progress/history-tables';
 import { ProgressTab } from '@/app/progress/progress-tab';
 import { RecordsTab } from '@/app/progress/records-tab';
-import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
+import { SyncBanner } from '@/components/sync-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDatabaseQuery } from '@/hooks/use-database';
-import { hasHistory } from '@/lib/db/history-repository';
+import { hasHistory } from '@/lib/db/history/history-repository';
 
 import { HistorySkeleton, NoHistory } from './no-history';
 import { SessionsTab } from './sessions-tab';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLoggedSession, getHistoryRows } from '@/dev/testing/logged-sessions';
+import { buildLoggedSession, getHistoryRows } from '@/dev/testing/builders/logged-sessions';
+import { buildExercise } from '@/dev/testing/builders/row-builders';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildExercise } from '@/dev/testing/row-builders';
 import { toLocalDate } from '@/lib/domain/local-date';
 
 const exercise = buildExercise();

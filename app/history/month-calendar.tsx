@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-today';
-import { listCalendarSessions } from '@/lib/db/history-repository';
-import { getMonth, getMonthWeeks } from '@/lib/domain/calendar-month';
+import { listCalendarSessions } from '@/lib/db/history/history-repository';
+import { getMonth, getMonthWeeks } from '@/lib/domain/history/calendar-month';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 import { capitalizeDate } from '@/lib/i18n/date-formatters';
 

@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { HistoryItem } from '@/lib/db/history-repository';
+import type { HistoryItem } from '@/lib/db/history/history-repository';
+import { sumSetCounts, sumVolumeKg } from '@/lib/domain/history/training-totals';
 import { getWeekday, parseLocalDate } from '@/lib/domain/local-date';
-import { sumSetCounts, sumVolumeKg } from '@/lib/domain/training-totals';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { StatusTag } from './status-tag';

@@ -7,8 +7,8 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
-import type { HistoryFilter } from '@/lib/db/history-repository';
-import { getMonth } from '@/lib/domain/calendar-month';
+import type { HistoryFilter } from '@/lib/db/history/history-repository';
+import { getMonth } from '@/lib/domain/history/calendar-month';
 
 import { SessionCard } from './session-card';
 import { useHistoryPages } from './use-history-pages';

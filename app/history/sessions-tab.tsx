@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
-import { getLastDateOfMonth, getMonth } from '@/lib/domain/calendar-month';
+import { getLastDateOfMonth, getMonth } from '@/lib/domain/history/calendar-month';
 import { truncateText } from '@/lib/domain/truncate-text';
 
 import { MonthCalendar } from './month-calendar';

@@ -7,7 +7,7 @@ import {
   listHistoryPage,
   type HistoryCursor,
   type HistoryFilter,
-} from '@/lib/db/history-repository';
+} from '@/lib/db/history/history-repository';
 
 export function useHistoryPages(filter: HistoryFilter) {
   const { database } = useAccount();

@@ -1,18 +1,18 @@
-import { CustomExerciseEditorScreen } from '@/app/catalog/custom-exercise-editor-screen';
-import { ExerciseDetailScreen } from '@/app/catalog/exercise-detail-screen';
-import { ExercisePickerScreen } from '@/app/catalog/exercise-picker-screen';
+import { ExerciseDetailScreen } from '@/app/catalog/detail/exercise-detail-screen';
+import { CustomExerciseEditorScreen } from '@/app/catalog/editor/custom-exercise-editor-screen';
+import { ExercisePickerScreen } from '@/app/catalog/picker/exercise-picker-screen';
+import { SessionDetailScreen } from '@/app/history/detail/session-detail-screen';
 import { HistoryScreen } from '@/app/history/history-screen';
-import { SessionDetailScreen } from '@/app/history/session-detail-screen';
 import { PlateSettingsScreen } from '@/app/plates/plate-settings-screen';
 import { ContactScreen } from '@/app/profile/contact-screen';
 import { SyncStatusScreen } from '@/app/profile/sync-status-screen';
-import { ProgramDetailScreen } from '@/app/programs/program-detail-screen';
-import { ProgramEditorScreen } from '@/app/programs/program-editor-screen';
+import { ProgramDetailScreen } from '@/app/programs/detail/program-detail-screen';
+import { ProgramEditorScreen } from '@/app/programs/editor/program-editor-screen';
 import { RemindersScreen } from '@/app/reminders/reminders-screen';
 import { GuidedSessionScreen } from '@/app/session/guided-session-screen';
 import { ExportScreen } from '@/app/transfer/export-screen';
-import { ImportScreen } from '@/app/transfer/import-screen';
-import { WorkoutEditorScreen } from '@/app/workouts/workout-editor-screen';
+import { ImportScreen } from '@/app/transfer/import/import-screen';
+import { WorkoutEditorScreen } from '@/app/workouts/editor/workout-editor-screen';
 
 import { Stack, STACK_OPTIONS } from './stack';
 import { Tabs } from './tabs';

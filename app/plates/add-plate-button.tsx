@@ -7,13 +7,13 @@ import { StepperRow } from '@/components/ui/stepper-row';
 import { Text } from '@/components/ui/text';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { isInRange } from '@/lib/domain/number-input';
 import {
   addPlateSize,
   hasPlateSize,
   PLATE_LOAD_RANGE,
   type PlateSetDraft,
-} from '@/lib/domain/plate-editing';
+} from '@/lib/domain/load/plate-editing';
+import { isInRange } from '@/lib/domain/number-input';
 
 /** The most common plate that a standard set lacks. */
 const SUGGESTED_LOADS: Record<WeightUnit, number> = { kg: 0.5, lb: 1.25 };

@@ -16,7 +16,7 @@ import {
   removePlateSize,
   setPairCount,
   type PlateSetDraft,
-} from '@/lib/domain/plate-editing';
+} from '@/lib/domain/load/plate-editing';
 
 interface PlateListProps {
   unit: WeightUnit;

@@ -13,7 +13,7 @@ import { StepperRow } from '@/components/ui/stepper-row';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { zWeightUnit } from '@/lib/api/generated/zod.gen';
-import { BAR_LOAD_RANGE, getMaxLoad, isValidPlateSet } from '@/lib/domain/plate-editing';
+import { BAR_LOAD_RANGE, getMaxLoad, isValidPlateSet } from '@/lib/domain/load/plate-editing';
 import { getLoadStep } from '@/lib/domain/units';
 
 import { AddPlateButton } from './add-plate-button';

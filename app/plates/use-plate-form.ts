@@ -7,8 +7,8 @@ import { showToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useUpdateUser, useUser } from '@/hooks/use-user';
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
-import { isValidPlateSet, type PlateSetDraft } from '@/lib/domain/plate-editing';
-import { STANDARD_PLATE_SETTINGS } from '@/lib/domain/plates';
+import { isValidPlateSet, type PlateSetDraft } from '@/lib/domain/load/plate-editing';
+import { STANDARD_PLATE_SETTINGS } from '@/lib/domain/load/plates';
 
 /** Edits the plate sets of both units, one at a time, and saves them together. */
 export function usePlateForm() {

@@ -9,7 +9,7 @@ import { useSyncStatus } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import { listFailedRowDetails, type FailedRowDetails } from '@/lib/db/failed-row-repository';
+import { listFailedRowDetails, type FailedRowDetails } from '@/lib/db/sync/failed-row-repository';
 
 /** A refused import can fail thousands of rows at once. */
 const MAX_LISTED_ROW_COUNT = 20;

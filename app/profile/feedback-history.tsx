@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useSyncStatus } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
-import { listFeedback, type LocalFeedbackMessage } from '@/lib/db/feedback-repository';
+import { listFeedback, type LocalFeedbackMessage } from '@/lib/db/account/feedback-repository';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { useRetryFailedRows } from './sync-state';

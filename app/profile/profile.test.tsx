@@ -1,9 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
+import { buildReminder, buildWorkout } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildReminder, buildWorkout } from '@/dev/testing/row-builders';
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));

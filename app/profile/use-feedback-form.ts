@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTextValidators } from '@/hooks/use-text-validators';
 import type { FeedbackMessage } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { queueFeedback } from '@/lib/db/feedback-repository';
+import { queueFeedback } from '@/lib/db/account/feedback-repository';
 
 const DEFAULT_VALUES: Pick<FeedbackMessage, 'category' | 'body'> = {
   category: 'question',

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { buildCuratedProgram, buildExercise } from '@/dev/testing/builders/row-builders';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildCuratedProgram, buildExercise } from '@/dev/testing/row-builders';
 
 it('shows the first workout of a started plan on Today', async () => {
   const plan = buildCuratedProgram();

@@ -1,10 +1,13 @@
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
-import { listCuratedPrograms } from '@/lib/db/catalog-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getLatestProgress, PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
-import { listPrograms } from '@/lib/db/program-repository';
-import { listWorkouts } from '@/lib/db/workout-repository';
+import { listCuratedPrograms } from '@/lib/db/exercise/catalog-repository';
+import {
+  getLatestProgress,
+  PROGRAM_PROGRESS_TABLES,
+} from '@/lib/db/planning/enrolled-program-repository';
+import { listPrograms } from '@/lib/db/planning/program-repository';
+import { listWorkouts } from '@/lib/db/planning/workout-repository';
 import { isProgramActive } from '@/lib/domain/program/program-progress';
 
 async function readLibrary(db: DatabaseReader, today: string, programId?: string) {

@@ -1,8 +1,8 @@
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercises } from '@/hooks/use-exercises';
 import type { Session } from '@/lib/api/generated/types.gen';
-import { addExerciseTotals } from '@/lib/db/history-repository';
-import { sumSetCounts, sumVolumeKg } from '@/lib/domain/training-totals';
+import { addExerciseTotals } from '@/lib/db/history/history-repository';
+import { sumSetCounts, sumVolumeKg } from '@/lib/domain/history/training-totals';
 
 /** Returns the working sets and the volume of `sessions` together, or null while loading. */
 export function useSessionTotals(sessions: readonly Session[]) {

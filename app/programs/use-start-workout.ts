@@ -1,7 +1,10 @@
 import { useStartSession } from '@/app/session/use-start-session';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
-import { getLatestProgress, PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
+import {
+  getLatestProgress,
+  PROGRAM_PROGRESS_TABLES,
+} from '@/lib/db/planning/enrolled-program-repository';
 import { listOpenSlots, type ScheduledSlot } from '@/lib/domain/program/program-progress';
 
 /**

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import { usePreference } from '@/hooks/use-preferences';
-import type { CurrentBest } from '@/lib/domain/current-records';
-import { toDisplayValue } from '@/lib/domain/exercise-progress';
+import type { CurrentBest } from '@/lib/domain/history/current-records';
+import { toDisplayValue } from '@/lib/domain/history/exercise-progress';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { useMetricFormatters } from './use-metric-formatters';

@@ -6,7 +6,7 @@ import { ExerciseLine } from '@/components/exercise-line';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { useExercises } from '@/hooks/use-exercises';
-import type { TrainedExercise } from '@/lib/db/progress-overview-repository';
+import type { TrainedExercise } from '@/lib/db/history/progress-overview-repository';
 
 import { ExerciseChart } from './exercise-chart';
 import { ExerciseChooserSheet } from './exercise-chooser-sheet';

@@ -13,7 +13,7 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercise } from '@/hooks/use-exercises';
 import { usePreference } from '@/hooks/use-preferences';
 import { useToday } from '@/hooks/use-today';
-import { listDailyMetrics } from '@/lib/db/exercise-progress-repository';
+import { listDailyMetrics } from '@/lib/db/history/exercise-progress-repository';
 import {
   filterByRange,
   getDefaultRange,
@@ -23,7 +23,7 @@ import {
   type DailyMetrics,
   type Metric,
   type ProgressRange,
-} from '@/lib/domain/exercise-progress';
+} from '@/lib/domain/history/exercise-progress';
 
 import { HISTORY_TABLES } from './history-tables';
 import { MetricChart } from './metric-chart';

@@ -9,7 +9,7 @@ import { Sheet, SheetBody } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { TrainedExercise } from '@/lib/db/progress-overview-repository';
+import type { TrainedExercise } from '@/lib/db/history/progress-overview-repository';
 
 import { useExerciseMatches } from './use-exercise-matches';
 

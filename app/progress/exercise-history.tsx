@@ -15,8 +15,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import {
   listRecentPerformances,
   type ExercisePerformance,
-} from '@/lib/db/exercise-history-repository';
-import { numberSets } from '@/lib/domain/session-entries';
+} from '@/lib/db/history/exercise-history-repository';
+import { numberSets } from '@/lib/domain/history/session-entries';
 
 import { HISTORY_TABLES } from './history-tables';
 import { SetLine } from './set-line';

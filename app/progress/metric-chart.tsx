@@ -6,7 +6,11 @@ import { EmptyChart } from '@/components/charts/empty-chart';
 import { LineChart } from '@/components/charts/line-chart';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
-import { isImprovement, type Metric, type ProgressPoint } from '@/lib/domain/exercise-progress';
+import {
+  isImprovement,
+  type Metric,
+  type ProgressPoint,
+} from '@/lib/domain/history/exercise-progress';
 
 import { useMetricFormatters } from './use-metric-formatters';
 

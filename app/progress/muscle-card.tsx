@@ -10,8 +10,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
+import { countSetsByMuscle, type SessionTotals } from '@/lib/domain/history/training-totals';
 import { addLocalDays } from '@/lib/domain/local-date';
-import { countSetsByMuscle, type SessionTotals } from '@/lib/domain/training-totals';
 
 const PERIODS = ['week', 'month'] as const;
 const DAY_COUNTS = { week: 7, month: 30 };

@@ -10,8 +10,8 @@ import { useExercises } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 import { useToday } from '@/hooks/use-today';
-import { getProgressOverview } from '@/lib/db/progress-overview-repository';
-import { countSessionsInMonth, getWeekTotals } from '@/lib/domain/training-totals';
+import { getProgressOverview } from '@/lib/db/history/progress-overview-repository';
+import { countSessionsInMonth, getWeekTotals } from '@/lib/domain/history/training-totals';
 
 import { ExerciseChartCard } from './exercise-chart-card';
 import { HISTORY_TABLES } from './history-tables';

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { NumberedSet } from '@/lib/domain/session-entries';
+import type { NumberedSet } from '@/lib/domain/history/session-entries';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** Returns a set's name ("Set 2"), its values ("60 kg × 8") and its optional details. */

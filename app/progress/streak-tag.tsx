@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Tag } from '@/components/ui/tag';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
-import { getWeekStreak } from '@/lib/db/streak-repository';
+import { getWeekStreak } from '@/lib/db/history/streak-repository';
 
 /** Opens Progress. It shows the week streak once there is one. */
 export function StreakTag() {

@@ -1,7 +1,7 @@
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { useExercises } from '@/hooks/use-exercises';
-import { getRecordCandidates } from '@/lib/db/record-repository';
-import { listExerciseBests } from '@/lib/domain/current-records';
+import { getRecordCandidates } from '@/lib/db/history/record-repository';
+import { listExerciseBests } from '@/lib/domain/history/current-records';
 
 import { HISTORY_TABLES } from './history-tables';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useExercises } from '@/hooks/use-exercises';
-import { createSearchIndex, searchExercises } from '@/lib/domain/exercise-search';
+import { createSearchIndex, searchExercises } from '@/lib/domain/exercise/exercise-search';
 import { getSearchWords } from '@/lib/domain/search-words';
 
 /** Returns the ids of the exercises whose names match `text`, or null while it is blank. */

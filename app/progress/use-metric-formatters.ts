@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/use-formatters';
-import type { Metric } from '@/lib/domain/exercise-progress';
+import type { Metric } from '@/lib/domain/history/exercise-progress';
 
 /** Returns formatters for the values of a metric, which are already in the lifter's unit. */
 export function useMetricFormatters() {

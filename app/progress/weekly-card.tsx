@@ -9,8 +9,8 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatters } from '@/hooks/use-formatters';
 import { usePreference } from '@/hooks/use-preferences';
-import { toDisplayValue } from '@/lib/domain/exercise-progress';
-import type { WeekTotals } from '@/lib/domain/training-totals';
+import { toDisplayValue } from '@/lib/domain/history/exercise-progress';
+import type { WeekTotals } from '@/lib/domain/history/training-totals';
 
 const MEASURES = ['sessions', 'volume'] as const;
 type Measure = (typeof MEASURES)[number];

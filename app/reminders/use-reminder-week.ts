@@ -2,12 +2,12 @@ import { useDatabaseMutation, useDatabaseQuery } from '@/hooks/use-database';
 import { useToday } from '@/hooks/use-today';
 import { useUpdateUser } from '@/hooks/use-user';
 import type { Reminder } from '@/lib/api/generated/types.gen';
+import { listReminders, saveReminder } from '@/lib/db/account/reminder-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
-import { listReminders, saveReminder } from '@/lib/db/reminder-repository';
-import { getSchedule } from '@/lib/db/schedule-repository';
-import { listWeekdayWorkouts } from '@/lib/domain/day-plan';
+import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/planning/enrolled-program-repository';
+import { getSchedule } from '@/lib/db/planning/schedule-repository';
 import { WEEKDAYS } from '@/lib/domain/local-date';
+import { listWeekdayWorkouts } from '@/lib/domain/program/day-plan';
 
 import { useNotificationPermission } from './use-notification-permission';
 

@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import {
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/builders/row-builders';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './session-layout';
 

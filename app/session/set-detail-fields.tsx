@@ -6,7 +6,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { zSetType } from '@/lib/api/generated/zod.gen';
-import type { SetValues } from '@/lib/domain/set-values';
+import type { SetValues } from '@/lib/domain/set/set-values';
 
 const RPE_CHOICES = [6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
 

@@ -7,7 +7,7 @@ import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { SetValues } from '@/lib/domain/set-values';
+import type { SetValues } from '@/lib/domain/set/set-values';
 
 import { SetDetailFields, type SetDetails } from './set-detail-fields';
 import { useAmountInputs } from './use-amount-inputs';

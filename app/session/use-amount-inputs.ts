@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { StepperProps } from '@/components/ui/stepper';
 import { useLoadField } from '@/hooks/use-load-field';
 import { limits } from '@/lib/api/limits';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import { isInRange } from '@/lib/domain/number-input';
-import type { SetAmounts } from '@/lib/domain/set-values';
-import { HOLD_STEP_SEC } from '@/lib/domain/set-values';
+import type { SetAmounts } from '@/lib/domain/set/set-values';
+import { HOLD_STEP_SEC } from '@/lib/domain/set/set-values';
 
 const HOLD_RANGE = { min: 1, max: limits.setLog.durationSec.max };
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { ExercisesContext, type ExerciseDirectory } from '@/hooks/use-exercises';
 import { usePreference } from '@/hooks/use-preferences';
-import { listExercises } from '@/lib/db/catalog-repository';
-import { listCustomExercises } from '@/lib/db/custom-exercise-repository';
+import { listExercises } from '@/lib/db/exercise/catalog-repository';
+import { listCustomExercises } from '@/lib/db/exercise/custom-exercise-repository';
 import {
   describeCatalogExercise,
   describeCustomExercise,
   describeUnknownExercise,
-} from '@/lib/domain/exercise-info';
+} from '@/lib/domain/exercise/exercise-info';
 
 import { FailureScreen } from './failure-screen';
 

@@ -1,8 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
+import {
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/builders/row-builders';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
 import { mountApp, renderApp } from '@/dev/testing/render-app';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 
 const injectedError = new Error('Injected failure');

@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { usePreferencesStore } from '@/hooks/use-preferences';
 import { UserContext } from '@/hooks/use-user';
-import { getUser, isPlaceholderUser } from '@/lib/db/user-repository';
+import { getUser, isPlaceholderUser } from '@/lib/db/account/user-repository';
 
 import { FailureScreen } from './failure-screen';
 

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { RepeatWeekBanner } from '@/app/programs/repeat-week-banner';
 import { useRunningSessionId } from '@/app/session/use-session';
 import { SectionLabel } from '@/components/ui/section-label';
+import { useFormatters } from '@/hooks/use-formatters';
 import {
   getDayPlan,
   getNextWorkout,
   listMissedWorkouts,
   type PlannedWorkout,
   type Schedule,
-} from '@/lib/domain/day-plan';
+} from '@/lib/domain/program/day-plan';
 import { isReturningFromBreak } from '@/lib/domain/program/program-progress';
-import { useFormatters } from '@/hooks/use-formatters';
 
 import { DoneCard } from './done-card';
 import { MissedWorkoutCard } from './missed-workout-card';

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { PlannedWorkout } from '@/lib/domain/day-plan';
+import type { PlannedWorkout } from '@/lib/domain/program/day-plan';
 
 export function MissedWorkoutCard({ planned }: { planned: PlannedWorkout }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet, SheetBody } from '@/components/ui/sheet';
 import { WorkoutDot } from '@/components/workout-dot';
-import { listWorkoutsByProgram } from '@/lib/domain/workout-groups';
+import { listWorkoutsByProgram } from '@/lib/domain/workout/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 /** Starts an empty session, or any workout whether or not it is scheduled. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StreakTag } from '@/app/progress/streak-tag';
 import { ResumeCard } from '@/app/session/resume-card';
-import { SyncBanner } from '@/components/sync-banner';
 import { QueryView } from '@/components/query-view';
+import { SyncBanner } from '@/components/sync-banner';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
@@ -13,9 +13,9 @@ import { useDatabaseQuery } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 import { useToday } from '@/hooks/use-today';
-import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/enrolled-program-repository';
-import { getSchedule } from '@/lib/db/schedule-repository';
-import { getWeekPlan } from '@/lib/domain/day-plan';
+import { PROGRAM_PROGRESS_TABLES } from '@/lib/db/planning/enrolled-program-repository';
+import { getSchedule } from '@/lib/db/planning/schedule-repository';
+import { getWeekPlan } from '@/lib/domain/program/day-plan';
 import { capitalizeDate } from '@/lib/i18n/date-formatters';
 
 import { DayView } from './day-view';

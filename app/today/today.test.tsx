@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp } from '@/dev/testing/render-app';
 import {
   buildExercise,
   buildSession,
   buildWorkout,
   buildWorkoutExercise,
-} from '@/dev/testing/row-builders';
+} from '@/dev/testing/builders/row-builders';
+import { renderApp } from '@/dev/testing/render-app';
 import { toLocalDate } from '@/lib/domain/local-date';
 
 it('shows no duration for a session whose totalSec is 0', async () => {

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
-import type { DayPlan } from '@/lib/domain/day-plan';
 import { getWeekday, parseLocalDate } from '@/lib/domain/local-date';
+import type { DayPlan } from '@/lib/domain/program/day-plan';
 
 const MAX_DOT_COUNT = 3;
 

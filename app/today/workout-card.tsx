@@ -11,7 +11,7 @@ import { useWorkoutSummary, WorkoutExerciseList } from '@/components/workout-exe
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useUpcomingTargets } from '@/hooks/use-upcoming-targets';
-import type { PlannedWorkout } from '@/lib/domain/day-plan';
+import type { PlannedWorkout } from '@/lib/domain/program/day-plan';
 import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 

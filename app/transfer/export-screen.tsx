@@ -14,7 +14,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSyncStatus } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database';
-import { countUserData } from '@/lib/db/user-data-repository';
+import { countUserData } from '@/lib/db/account/user-data-repository';
 import type { ExportFileType } from '@/lib/export/export-file';
 
 import { CountSummary } from './count-summary';

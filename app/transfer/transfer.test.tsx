@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildSession } from '@/dev/testing/builders/row-builders';
 import { readImportFixture } from '@/dev/testing/import-fixtures';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildSession } from '@/dev/testing/row-builders';
 import * as storeImportModule from '@/lib/import/store-import';
 
 async function pressButton(name: string | RegExp) {

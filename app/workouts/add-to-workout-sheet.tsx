@@ -6,10 +6,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useDatabaseMutation, useDatabaseQuery } from '@/hooks/use-database';
 import type { Workout } from '@/lib/api/generated/types.gen';
-import { getWorkout, saveWorkout } from '@/lib/db/workout-repository';
-import { applyExerciseSettings, type ExerciseSettings } from '@/lib/domain/workout-editing';
+import { getWorkout, saveWorkout } from '@/lib/db/planning/workout-repository';
+import { applyExerciseSettings, type ExerciseSettings } from '@/lib/domain/workout/workout-editing';
 
-import { ExerciseSettingsSheet } from './exercise-settings-sheet';
+import { ExerciseSettingsSheet } from './settings/exercise-settings-sheet';
 import { useNewExerciseReader } from './use-new-exercise-reader';
 import { WorkoutChoices } from './workout-choices';
 

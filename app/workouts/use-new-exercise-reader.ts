@@ -1,12 +1,15 @@
 import { usePreference } from '@/hooks/use-preferences';
 import { useServices } from '@/hooks/use-services';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
-import { getCatalogExercise } from '@/lib/db/catalog-repository';
-import { getCustomExercise } from '@/lib/db/custom-exercise-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getStartingTargets } from '@/lib/db/last-sets-repository';
-import { describeCatalogExercise, describeCustomExercise } from '@/lib/domain/exercise-info';
-import { createWorkoutExercise } from '@/lib/domain/workout-editing';
+import { getCatalogExercise } from '@/lib/db/exercise/catalog-repository';
+import { getCustomExercise } from '@/lib/db/exercise/custom-exercise-repository';
+import { getStartingTargets } from '@/lib/db/history/last-sets-repository';
+import {
+  describeCatalogExercise,
+  describeCustomExercise,
+} from '@/lib/domain/exercise/exercise-info';
+import { createWorkoutExercise } from '@/lib/domain/workout/workout-editing';
 
 /** Returns a read that gives an unsaved workout exercise with the defaults for this lifter. */
 export function useNewExerciseReader() {

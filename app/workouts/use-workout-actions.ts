@@ -6,9 +6,9 @@ import { useDatabaseMutation } from '@/hooks/use-database';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Program, Workout } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { deleteWorkout, saveWorkout } from '@/lib/db/workout-repository';
+import { deleteWorkout, saveWorkout } from '@/lib/db/planning/workout-repository';
 import { truncateText } from '@/lib/domain/truncate-text';
-import { findProgramsUsingWorkout } from '@/lib/domain/workout-groups';
+import { findProgramsUsingWorkout } from '@/lib/domain/workout/workout-groups';
 import { STORED_TEXT_OPTIONS } from '@/lib/i18n/create-i18n';
 
 export function useWorkoutActions(programs: readonly Program[]) {

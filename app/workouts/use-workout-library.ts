@@ -1,6 +1,6 @@
 import { useDatabaseQuery } from '@/hooks/use-database';
-import { listPrograms } from '@/lib/db/program-repository';
-import { listWorkouts } from '@/lib/db/workout-repository';
+import { listPrograms } from '@/lib/db/planning/program-repository';
+import { listWorkouts } from '@/lib/db/planning/workout-repository';
 
 /** Reads the lifter's workouts, and the programs that group or use them. */
 export function useWorkoutLibrary() {

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import type { Workout } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
-import { listWorkoutsByProgram } from '@/lib/domain/workout-groups';
+import { listWorkoutsByProgram } from '@/lib/domain/workout/workout-groups';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { useWorkoutLibrary } from './use-workout-library';

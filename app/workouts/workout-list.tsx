@@ -9,7 +9,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 import type { Program, Workout } from '@/lib/api/generated/types.gen';
-import { groupWorkouts } from '@/lib/domain/workout-groups';
+import { groupWorkouts } from '@/lib/domain/workout/workout-groups';
 
 import { SwipeToDelete } from './swipe-to-delete';
 import { useWorkoutActions } from './use-workout-actions';

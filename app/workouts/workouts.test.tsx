@@ -1,7 +1,11 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import {
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/builders/row-builders';
 import { renderApp } from '@/dev/testing/render-app';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
 
 const squat = buildExercise({ nameKey: 'squat', names: { en: 'Squat' } });
 const press = buildExercise({ nameKey: 'press', names: { en: 'Press' } });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import * as rows from '@/dev/testing/row-builders';
+import * as rows from '@/dev/testing/builders/row-builders';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import { zCatalog, zSyncStatus, zUser } from '@/lib/api/generated/zod.gen';
 

@@ -1,6 +1,6 @@
 import type { Catalog, FeedbackMessage, User } from '@/lib/api/generated/types.gen';
-import type { RemoteRow } from '@/lib/db/replication-repository';
 import type { SyncedTableName } from '@/lib/db/schema/sync';
+import type { RemoteRow } from '@/lib/db/sync/replication-repository';
 import type { Clock } from '@/lib/services/clock';
 
 export interface Account {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
 
-import * as rows from '@/dev/testing/row-builders';
+import * as rows from '@/dev/testing/builders/row-builders';
 import { createApiClient } from '@/lib/api/api-client';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import type { SyncedTableName } from '@/lib/db/schema/sync';

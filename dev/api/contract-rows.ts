@@ -1,4 +1,4 @@
-import * as rows from '@/dev/testing/row-builders';
+import * as rows from '@/dev/testing/builders/row-builders';
 import type { SyncedTableName } from '@/lib/db/schema/sync';
 import type { SyncedRow } from '@/lib/db/synced-tables';
 

@@ -2,7 +2,7 @@ import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'ax
 
 import type { Catalog } from '@/lib/api/generated/types.gen';
 import type { SyncedTableName } from '@/lib/db/schema/sync';
-import { getNextTimestamp } from '@/lib/db/sync-progress-repository';
+import { getNextTimestamp } from '@/lib/db/sync/sync-progress-repository';
 import { type SyncedRow, syncedTables } from '@/lib/db/synced-tables';
 import { type Clock, systemClock } from '@/lib/services/clock';
 

@@ -1,6 +1,6 @@
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
+import { getPlanVolumeKg, isWorkingSet } from '@/lib/domain/set/volume';
 import { roundToDecimals } from '@/lib/domain/units';
-import { getPlanVolumeKg, isWorkingSet } from '@/lib/domain/volume';
 import { parseLog } from '@/lib/import/csv/parse-log';
 import { decodeFileText } from '@/lib/import/file-text';
 import { buildLogRows } from '@/lib/import/log-rows';

@@ -5,23 +5,23 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 
 import { FIXED_USER } from '@/dev/api/fixed-user';
-import { createDirectorySqlStorage } from '@/dev/testing/node-sql-storage';
-import * as builders from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import * as builders from '@/dev/testing/builders/row-builders';
+import { createDirectorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import journal from '@/drizzle/meta/_journal.json';
-import { saveActiveSession } from '@/lib/db/active-session-repository';
-import { saveCatalog } from '@/lib/db/catalog-repository';
-import { saveCustomExercise } from '@/lib/db/custom-exercise-repository';
+import { queueFeedback } from '@/lib/db/account/feedback-repository';
+import { saveReminder } from '@/lib/db/account/reminder-repository';
+import { updateUser } from '@/lib/db/account/user-repository';
 import { getDatabaseFileName, type WriteTransaction } from '@/lib/db/database';
-import { saveEnrollment } from '@/lib/db/enrollment-repository';
-import { queueFeedback } from '@/lib/db/feedback-repository';
-import { saveProgram } from '@/lib/db/program-repository';
-import { saveReminder } from '@/lib/db/reminder-repository';
-import { saveSession } from '@/lib/db/session-repository';
-import { saveSetLog } from '@/lib/db/set-log-repository';
-import { updateSyncProgress } from '@/lib/db/sync-progress-repository';
-import { updateUser } from '@/lib/db/user-repository';
-import { saveWorkout } from '@/lib/db/workout-repository';
+import { saveCatalog } from '@/lib/db/exercise/catalog-repository';
+import { saveCustomExercise } from '@/lib/db/exercise/custom-exercise-repository';
+import { saveActiveSession } from '@/lib/db/history/active-session-repository';
+import { saveSession } from '@/lib/db/history/session-repository';
+import { saveSetLog } from '@/lib/db/history/set-log-repository';
+import { saveEnrollment } from '@/lib/db/planning/enrollment-repository';
+import { saveProgram } from '@/lib/db/planning/program-repository';
+import { saveWorkout } from '@/lib/db/planning/workout-repository';
+import { updateSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 
 // Writes a file in the newest migration's format, for lib/db/migrate.test.ts.
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { getAccount } from '@/lib/api/generated/sdk.gen';
+import { getUser } from '@/lib/db/account/user-repository';
 import type { UserDatabase } from '@/lib/db/database';
-import { listMatchingSetLogs } from '@/lib/db/set-log-repository';
+import { listMatchingSetLogs } from '@/lib/db/history/set-log-repository';
+import { countUnsyncedRows } from '@/lib/db/sync/unsynced-row-repository';
 import { type SyncedRow, type SyncedTable, syncedTables } from '@/lib/db/synced-tables';
-import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
-import { getUser } from '@/lib/db/user-repository';
 import { tableEndpoints } from '@/lib/sync/table-endpoints';
 
 import type { EditLog } from './edit-log';

@@ -1,15 +1,15 @@
-import * as builders from '@/dev/testing/row-builders';
-import { saveCustomExercise } from '@/lib/db/custom-exercise-repository';
+import * as builders from '@/dev/testing/builders/row-builders';
+import { getReminderId, saveReminder } from '@/lib/db/account/reminder-repository';
 import type { WriteTransaction } from '@/lib/db/database';
-import { startEnrollment } from '@/lib/db/enrollment-repository';
-import { deleteProgram, listPrograms, saveProgram } from '@/lib/db/program-repository';
-import { getReminderId, saveReminder } from '@/lib/db/reminder-repository';
-import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
-import { deleteSetLog, listMatchingSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
+import { saveCustomExercise } from '@/lib/db/exercise/custom-exercise-repository';
+import { deleteSession, listSessions, saveSession } from '@/lib/db/history/session-repository';
+import { deleteSetLog, listMatchingSetLogs, saveSetLog } from '@/lib/db/history/set-log-repository';
+import { startEnrollment } from '@/lib/db/planning/enrollment-repository';
+import { deleteProgram, listPrograms, saveProgram } from '@/lib/db/planning/program-repository';
+import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 import { deleteRows } from '@/lib/db/synced-rows';
 import * as tables from '@/lib/db/synced-tables';
 import { reminderTable } from '@/lib/db/synced-tables';
-import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
 
 import type { Random } from './random';
 

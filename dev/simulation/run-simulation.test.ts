@@ -1,8 +1,8 @@
 import { getIds } from '@/lib/collections';
-import * as replication from '@/lib/db/replication-repository';
-import * as syncProgress from '@/lib/db/sync-progress-repository';
+import * as replication from '@/lib/db/sync/replication-repository';
+import * as syncProgress from '@/lib/db/sync/sync-progress-repository';
+import { markSynced } from '@/lib/db/sync/unsynced-row-repository';
 import * as transaction from '@/lib/db/transaction';
-import { markSynced } from '@/lib/db/unsynced-row-repository';
 
 import { runSimulation } from './run-simulation';
 

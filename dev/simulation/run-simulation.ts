@@ -6,7 +6,7 @@ import { createInMemoryApi } from '@/dev/api/in-memory-api';
 import { createFakeClock } from '@/dev/services/fake-clock';
 import { createApiClient } from '@/lib/api/api-client';
 import { signIn, signUp } from '@/lib/api/generated/sdk.gen';
-import { updateUser } from '@/lib/db/user-repository';
+import { updateUser } from '@/lib/db/account/user-repository';
 
 import { assertConvergence } from './assert-convergence';
 import { createEditLog } from './edit-log';

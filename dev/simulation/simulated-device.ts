@@ -1,5 +1,5 @@
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
 import { createApiClient } from '@/lib/api/api-client';
 import { ApiRequestError, isUnauthorizedError } from '@/lib/api/api-request-error';
 import { signIn, signOut } from '@/lib/api/generated/sdk.gen';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import type { Exercise } from '@/lib/api/generated/types.gen';
 
-import { buildExercise } from './row-builders';
+import { buildExercise } from './builders/row-builders';
 
 const PRINT_EXERCISES = `
   import { loadCatalogContent } from './content/load-content.ts';

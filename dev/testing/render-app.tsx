@@ -7,7 +7,7 @@ import { createFakeDevice } from '@/dev/services/fake-device';
 import { fakeInputs } from '@/dev/services/fake-inputs';
 import type { SqlStorage } from '@/lib/services/sql-storage';
 
-import { createMemorySqlStorage } from './node-sql-storage';
+import { createMemorySqlStorage } from './database/node-sql-storage';
 
 interface RenderAppOptions {
   catalog?: CatalogRows;

@@ -1,18 +1,18 @@
 import { createFakeDevice } from '@/dev/services/fake-device';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
-import { saveWorkout } from '@/lib/db/workout-repository';
+import { listSetLogs } from '@/lib/db/history/set-log-repository';
+import { saveWorkout } from '@/lib/db/planning/workout-repository';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionState } from '@/lib/domain/session/session-state';
-import type { SetValues } from '@/lib/domain/set-values';
-import { listSetLogs } from '@/lib/db/set-log-repository';
-import { createSessionRunner } from '@/lib/session/session-runner';
+import type { SetValues } from '@/lib/domain/set/set-values';
 import type { SqlStorage } from '@/lib/services/sql-storage';
+import { createSessionRunner } from '@/lib/session/session-runner';
 
-import { buildExerciseInfo } from './exercise-fixtures';
-import { interceptStatements } from './intercept-statements';
-import { createMemorySqlStorage } from './node-sql-storage';
-import { buildWorkout, buildWorkoutExercise } from './row-builders';
-import { createTestDatabase } from './test-database';
+import { buildExerciseInfo } from './builders/exercise-fixtures';
+import { buildWorkout, buildWorkoutExercise } from './builders/row-builders';
+import { interceptStatements } from './database/intercept-statements';
+import { createMemorySqlStorage } from './database/node-sql-storage';
+import { createTestDatabase } from './database/test-database';
 
 /** Returns SQLite storage whose commits fail while `isFull()` holds, as on a full disk. */
 function createFallibleStorage(isFull: () => boolean): SqlStorage {

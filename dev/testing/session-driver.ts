@@ -1,15 +1,15 @@
 import type { Workout } from '@/lib/api/generated/types.gen';
-import type { ExerciseHistory } from '@/lib/domain/exercise-history';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 import { reduceSession } from '@/lib/domain/session/reduce-session';
 import type { SessionCommand } from '@/lib/domain/session/session-action';
 import type { SessionAlert, SessionEffect } from '@/lib/domain/session/session-effects';
 import type { SessionExercise, SessionState } from '@/lib/domain/session/session-state';
 import { startSession } from '@/lib/domain/session/start-session';
-import type { SetValues } from '@/lib/domain/set-values';
+import type { ExerciseHistory } from '@/lib/domain/set/exercise-history';
+import type { SetValues } from '@/lib/domain/set/set-values';
 
-import { buildWorkout, createTestId } from './row-builders';
-import { buildTarget } from './training-fixtures';
+import { buildWorkout, createTestId } from './builders/row-builders';
+import { buildTarget } from './builders/training-fixtures';
 
 export const START_MS = Date.UTC(2027, 0, 11, 18);
 

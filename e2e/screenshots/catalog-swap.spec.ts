@@ -1,4 +1,4 @@
-import { getLocalized } from '@/lib/domain/exercise-info';
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import { expect } from '../support/fixtures';
 import { test } from '../support/session-steps';

@@ -2,8 +2,8 @@ import {
   buildCustomExercise,
   buildWorkout,
   buildWorkoutExercise,
-} from '@/dev/testing/row-builders';
-import { getLocalized } from '@/lib/domain/exercise-info';
+} from '@/dev/testing/builders/row-builders';
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import {
   applyFilter,

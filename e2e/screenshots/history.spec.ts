@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { buildLoggedSession } from '@/dev/testing/logged-sessions';
-import { buildPlanEntry } from '@/dev/testing/row-builders';
+import { buildLoggedSession } from '@/dev/testing/builders/logged-sessions';
+import { buildPlanEntry } from '@/dev/testing/builders/row-builders';
 
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';

@@ -1,4 +1,4 @@
-import { getLocalized } from '@/lib/domain/exercise-info';
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import { expect, test } from '../support/fixtures';
 import { addActiveProgram } from '../support/program-rows';

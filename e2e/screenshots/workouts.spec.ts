@@ -1,4 +1,4 @@
-import { getLocalized } from '@/lib/domain/exercise-info';
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import { getExerciseSearchField } from '../support/catalog-steps';
 import { expect, test } from '../support/fixtures';

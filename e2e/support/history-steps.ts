@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { getHistoryRows } from '@/dev/testing/logged-sessions';
-import type { LoggedSession } from '@/lib/domain/session-entries';
+import { getHistoryRows } from '@/dev/testing/builders/logged-sessions';
+import type { LoggedSession } from '@/lib/domain/history/session-entries';
 
 import type { AppPage } from './app-page';
 import type { TestAccount } from './test-account';

@@ -3,9 +3,9 @@ import {
   buildProgram,
   buildProgramSlot,
   createTestId,
-} from '@/dev/testing/row-builders';
+} from '@/dev/testing/builders/row-builders';
 import type { Locale } from '@/lib/api/generated/types.gen';
-import { getLocalized } from '@/lib/domain/exercise-info';
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 import { getSlotDate, listWeekNumbers } from '@/lib/domain/program/program-calendar';
 
 import type { TestAccount } from './test-account';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
+import { buildWorkout, buildWorkoutExercise } from '@/dev/testing/builders/row-builders';
 import type { Workout, WorkoutExercise } from '@/lib/api/generated/types.gen';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 

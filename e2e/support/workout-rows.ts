@@ -4,7 +4,7 @@ import {
   buildSetLog,
   buildWorkout,
   buildWorkoutExercise,
-} from '@/dev/testing/row-builders';
+} from '@/dev/testing/builders/row-builders';
 import type { Session, Workout } from '@/lib/api/generated/types.gen';
 
 import type { TestAccount } from './test-account';

@@ -1,13 +1,13 @@
 import type { User } from '@/lib/api/generated/types.gen';
+import { applyRemoteUser, ensureUserExists, getUser } from '@/lib/db/account/user-repository';
 import {
   type DatabaseServices,
   openUserDatabase,
   type UserDatabase,
   type WriteTransaction,
 } from '@/lib/db/database';
-import { restartReplication } from '@/lib/db/replication-repository';
-import { markPending } from '@/lib/db/unsynced-row-repository';
-import { applyRemoteUser, ensureUserExists, getUser } from '@/lib/db/user-repository';
+import { restartReplication } from '@/lib/db/sync/replication-repository';
+import { markPending } from '@/lib/db/sync/unsynced-row-repository';
 
 async function recordSignIn(tx: WriteTransaction, remoteUser: User): Promise<void> {
   await restartReplication(tx);

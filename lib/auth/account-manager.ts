@@ -5,7 +5,7 @@ import { isUnauthorizedError } from '@/lib/api/api-request-error';
 import * as sdk from '@/lib/api/generated/sdk.gen';
 import type { AuthResult, User } from '@/lib/api/generated/types.gen';
 import { getDatabaseFileName } from '@/lib/db/database';
-import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
+import { countUnsyncedRows } from '@/lib/db/sync/unsynced-row-repository';
 import type { StoredCredentials } from '@/lib/services/token-store';
 import { createTaskQueue } from '@/lib/task-queue';
 

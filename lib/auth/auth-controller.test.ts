@@ -3,12 +3,12 @@ import { RESET_CODE } from '@/dev/api/auth-routes';
 import { FIXED_LOGIN, FIXED_TOKEN, FIXED_USER, getFixedCredentials } from '@/dev/api/fixed-user';
 import { createInMemoryApi, type InMemoryApi } from '@/dev/api/in-memory-api';
 import { createFakeClock } from '@/dev/services/fake-clock';
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { buildWorkout } from '@/dev/testing/row-builders';
-import { createSignedInDevice, createTestDevice, getOpenAccount } from '@/dev/testing/test-account';
-import { getUser, updateUser } from '@/lib/db/user-repository';
-import { listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
+import { buildWorkout } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createSignedInDevice, createTestDevice, getOpenAccount } from '@/dev/testing/test-device';
+import { getUser, updateUser } from '@/lib/db/account/user-repository';
+import { listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 
 import type { AuthController } from './auth-controller';
 

@@ -1,15 +1,15 @@
 import { sql } from 'drizzle-orm';
 
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { buildSession, buildSetLog, buildWorkout } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { buildSession, buildSetLog, buildWorkout } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 
 import type { UserDatabase, WriteTransaction } from './database';
-import { saveSession } from './session-repository';
-import { listSetLogs, saveSetLog, saveSetLogs } from './set-log-repository';
-import { countUnsyncedRows } from './unsynced-row-repository';
-import { listWorkouts, saveWorkout } from './workout-repository';
+import { saveSession } from './history/session-repository';
+import { listSetLogs, saveSetLog, saveSetLogs } from './history/set-log-repository';
+import { listWorkouts, saveWorkout } from './planning/workout-repository';
+import { countUnsyncedRows } from './sync/unsynced-row-repository';
 
 let database: UserDatabase;
 beforeEach(async () => {

@@ -1,22 +1,22 @@
-import { createTestId } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { createTestId } from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 
-import {
-  clearActiveSession,
-  getActiveSession,
-  saveActiveSession,
-} from './active-session-repository';
-import type { UserDatabase } from './database';
-import { getDeviceValue, setDeviceValue } from './device-value-repository';
+import { getDeviceValue, setDeviceValue } from './account/device-value-repository';
 import {
   getReminderId,
   listReminders,
   saveReminder,
   setReminderNotificationId,
-} from './reminder-repository';
+} from './account/reminder-repository';
+import type { UserDatabase } from './database';
+import {
+  clearActiveSession,
+  getActiveSession,
+  saveActiveSession,
+} from './history/active-session-repository';
+import { countUnsyncedRows } from './sync/unsynced-row-repository';
 import { deleteRows } from './synced-rows';
 import { reminderTable } from './synced-tables';
-import { countUnsyncedRows } from './unsynced-row-repository';
 
 let database: UserDatabase;
 beforeEach(async () => {

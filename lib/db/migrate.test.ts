@@ -4,20 +4,20 @@ import path from 'node:path';
 
 import { FIXED_USER } from '@/dev/api/fixed-user';
 import { createFakeClock } from '@/dev/services/fake-clock';
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createDirectorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { createTestId } from '@/dev/testing/row-builders';
+import { createTestId } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createDirectorySqlStorage } from '@/dev/testing/database/node-sql-storage';
 import migrations from '@/drizzle/migrations';
 
-import { getActiveSession } from './active-session-repository';
-import { listCuratedPrograms, listExercises } from './catalog-repository';
+import { listFeedback } from './account/feedback-repository';
+import { getUser } from './account/user-repository';
 import { type DatabaseReader, getDatabaseFileName, openUserDatabase } from './database';
-import { listFeedback } from './feedback-repository';
-import { listMatchingSetLogs } from './set-log-repository';
-import { getSyncProgress } from './sync-progress-repository';
+import { listCuratedPrograms, listExercises } from './exercise/catalog-repository';
+import { getActiveSession } from './history/active-session-repository';
+import { listMatchingSetLogs } from './history/set-log-repository';
+import { getSyncProgress } from './sync/sync-progress-repository';
+import { countUnsyncedRows } from './sync/unsynced-row-repository';
 import { syncedTables } from './synced-tables';
-import { countUnsyncedRows } from './unsynced-row-repository';
-import { getUser } from './user-repository';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../dev/testing/database-fixtures');
 const formatNames = migrations.journal.entries.map(({ tag }) => tag);

@@ -1,13 +1,13 @@
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { buildSession, buildSetLog, createTestId } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { buildSession, buildSetLog, createTestId } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 
 import type { WriteTransaction } from './database';
-import { getBestSets, listRecentPerformances } from './exercise-history-repository';
-import { applyPulledPage, listPendingRows } from './replication-repository';
-import { listSessions, listSessionsBetweenDates } from './session-repository';
-import { listSetLogs, saveSetLog } from './set-log-repository';
+import { getBestSets, listRecentPerformances } from './history/exercise-history-repository';
+import { listSessions, listSessionsBetweenDates } from './history/session-repository';
+import { listSetLogs, saveSetLog } from './history/set-log-repository';
+import { applyPulledPage, listPendingRows } from './sync/replication-repository';
 import { setLogTable } from './synced-tables';
 
 type Task = (tx: WriteTransaction) => Promise<unknown>;

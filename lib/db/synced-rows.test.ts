@@ -1,12 +1,12 @@
 import { createFakeClock } from '@/dev/services/fake-clock';
-import * as builders from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import * as builders from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 
 import type { UserDatabase } from './database';
-import { updateSyncProgress } from './sync-progress-repository';
+import { updateSyncProgress } from './sync/sync-progress-repository';
+import { countUnsyncedRows } from './sync/unsynced-row-repository';
 import { deleteRows, getLiveRow, listLiveRows, saveRow, saveRows } from './synced-rows';
 import * as tables from './synced-tables';
-import { countUnsyncedRows } from './unsynced-row-repository';
 import { InvalidRowError } from './validation';
 
 const NOW = '2027-01-11T12:00:00.000Z';

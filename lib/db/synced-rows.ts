@@ -4,9 +4,9 @@ import { getIds } from '@/lib/collections';
 
 import { isOneOf } from './bulk';
 import type { DatabaseReader, WriteTransaction } from './database';
-import { getCorrectedTime, getNextTimestamp } from './sync-progress-repository';
+import { getCorrectedTime, getNextTimestamp } from './sync/sync-progress-repository';
+import { markPending } from './sync/unsynced-row-repository';
 import { type SyncedRow, type SyncedTable } from './synced-tables';
-import { markPending } from './unsynced-row-repository';
 import { parseRow } from './validation';
 
 /** A row before it is saved. A complete row is accepted too. */

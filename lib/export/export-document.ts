@@ -1,6 +1,6 @@
-import { listExercises } from '@/lib/db/catalog-repository';
+import { getUserData } from '@/lib/db/account/user-data-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getUserData } from '@/lib/db/user-data-repository';
+import { listExercises } from '@/lib/db/exercise/catalog-repository';
 
 export const EXPORT_FORMAT = 'heftwell';
 /** Increase it when an older app would restore a new file wrongly, and keep reading older files. */

@@ -1,14 +1,14 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { buildExercise, buildSetLog, buildUser } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
-import { buildTrainingData, saveTrainingData } from '@/dev/testing/user-data-fixtures';
-import { saveCatalog } from '@/lib/db/catalog-repository';
+import { buildExercise, buildSetLog, buildUser } from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
+import { buildTrainingData, saveTrainingData } from '@/dev/testing/builders/user-data-fixtures';
+import { saveCatalog } from '@/lib/db/exercise/catalog-repository';
 import type { UserDatabase } from '@/lib/db/database';
-import { queueFeedback } from '@/lib/db/feedback-repository';
-import { deleteSession } from '@/lib/db/session-repository';
+import { queueFeedback } from '@/lib/db/account/feedback-repository';
+import { deleteSession } from '@/lib/db/history/session-repository';
 import { syncedTables } from '@/lib/db/synced-tables';
-import { getUserData } from '@/lib/db/user-data-repository';
+import { getUserData } from '@/lib/db/account/user-data-repository';
 import { createExportFile } from './export-file';
 
 const NOW = new Date(2027, 0, 11, 9);

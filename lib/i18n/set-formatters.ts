@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { TrackingType, WorkoutExercise } from '@/lib/api/generated/types.gen';
 import { groupAdjacent } from '@/lib/collections';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
-import type { SetAmounts } from '@/lib/domain/set-values';
-import type { WorkoutEstimate } from '@/lib/domain/workout-estimate';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
+import type { SetAmounts } from '@/lib/domain/set/set-values';
+import type { WorkoutEstimate } from '@/lib/domain/workout/workout-estimate';
 
 import type { QuantityFormatters } from './quantity-formatters';
 

@@ -1,7 +1,7 @@
-import { listExercises } from '@/lib/db/catalog-repository';
-import { listCustomExercises } from '@/lib/db/custom-exercise-repository';
+import { getLiveIds } from '@/lib/db/account/import-repository';
 import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
-import { getLiveIds } from '@/lib/db/import-repository';
+import { listExercises } from '@/lib/db/exercise/catalog-repository';
+import { listCustomExercises } from '@/lib/db/exercise/custom-exercise-repository';
 import { sessionTable } from '@/lib/db/synced-tables';
 import { toLocalDate } from '@/lib/domain/local-date';
 import { forEachInSlices } from '@/lib/slices';

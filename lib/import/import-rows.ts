@@ -7,8 +7,8 @@ import type {
   SetLog,
   Workout,
 } from '@/lib/api/generated/types.gen';
+import type { UserChanges } from '@/lib/db/account/user-repository';
 import type { Draft } from '@/lib/db/synced-rows';
-import type { UserChanges } from '@/lib/db/user-repository';
 import type { LogSource } from './imported-log';
 
 export type ImportSource = LogSource | 'heftwell';

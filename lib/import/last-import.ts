@@ -1,7 +1,7 @@
 import { getIds, splitIntoBatches } from '@/lib/collections';
+import { getDeviceValue, setDeviceValue } from '@/lib/db/account/device-value-repository';
+import { getUsedExerciseIds } from '@/lib/db/account/import-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { getDeviceValue, setDeviceValue } from '@/lib/db/device-value-repository';
-import { getUsedExerciseIds } from '@/lib/db/import-repository';
 import { deleteRows } from '@/lib/db/synced-rows';
 import {
   customExerciseTable,

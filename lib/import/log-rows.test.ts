@@ -1,5 +1,5 @@
+import { buildExercise } from '@/dev/testing/builders/row-builders';
 import { createStrongCsv, type StrongRow } from '@/dev/testing/import-fixtures';
-import { buildExercise } from '@/dev/testing/row-builders';
 import type { TrackingType } from '@/lib/api/generated/types.gen';
 import { parseLog } from './csv/parse-log';
 import { buildLogRows } from './log-rows';

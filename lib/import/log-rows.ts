@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import type { SessionPlanEntry, TrackingType } from '@/lib/api/generated/types.gen';
 import { toLocalDate } from '@/lib/domain/local-date';
-import { isWorkingSet } from '@/lib/domain/volume';
+import { isWorkingSet } from '@/lib/domain/set/volume';
 import { forEachInSlices } from '@/lib/slices';
 import { getCustomExerciseId, getSessionId, getSetLogId } from './import-ids';
 import type { ImportRows, SessionWithSets } from './import-rows';

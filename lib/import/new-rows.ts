@@ -1,6 +1,6 @@
+import { getLiveIds } from '@/lib/db/account/import-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getActiveEnrollment } from '@/lib/db/enrollment-repository';
-import { getLiveIds } from '@/lib/db/import-repository';
+import { getActiveEnrollment } from '@/lib/db/planning/enrollment-repository';
 import {
   customExerciseTable,
   enrollmentTable,

@@ -1,20 +1,25 @@
 import fc from 'fast-check';
 import { readImportFixture } from '@/dev/testing/import-fixtures';
-import { buildSession, buildSetLog, buildUser, createTestId } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import {
+  buildSession,
+  buildSetLog,
+  buildUser,
+  createTestId,
+} from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import {
   buildTrainingData,
   importText,
   readTrainingData,
   saveTrainingData,
   type TrainingData,
-} from '@/dev/testing/user-data-fixtures';
+} from '@/dev/testing/builders/user-data-fixtures';
 import { zSessionStatus, zSetType } from '@/lib/api/generated/zod.gen';
 import type { UserDatabase } from '@/lib/db/database';
-import { getActiveEnrollment } from '@/lib/db/enrollment-repository';
-import { deleteSession } from '@/lib/db/session-repository';
-import { getUser } from '@/lib/db/user-repository';
-import { deleteWorkout } from '@/lib/db/workout-repository';
+import { getActiveEnrollment } from '@/lib/db/planning/enrollment-repository';
+import { deleteSession } from '@/lib/db/history/session-repository';
+import { getUser } from '@/lib/db/account/user-repository';
+import { deleteWorkout } from '@/lib/db/planning/workout-repository';
 import { createExportFile } from '@/lib/export/export-file';
 import { undoLastImport } from './last-import';
 

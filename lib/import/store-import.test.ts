@@ -1,11 +1,15 @@
+import {
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@/dev/testing/builders/row-builders';
+import { importText, readTrainingData } from '@/dev/testing/builders/user-data-fixtures';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import { createStrongCsv, readImportFixture } from '@/dev/testing/import-fixtures';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
-import { importText, readTrainingData } from '@/dev/testing/user-data-fixtures';
-import { saveCatalog } from '@/lib/db/catalog-repository';
-import { listSessions, saveSession } from '@/lib/db/session-repository';
-import { countUnsyncedRows } from '@/lib/db/unsynced-row-repository';
-import { saveWorkout } from '@/lib/db/workout-repository';
+import { saveCatalog } from '@/lib/db/exercise/catalog-repository';
+import { listSessions, saveSession } from '@/lib/db/history/session-repository';
+import { saveWorkout } from '@/lib/db/planning/workout-repository';
+import { countUnsyncedRows } from '@/lib/db/sync/unsynced-row-repository';
 import { changeMatch, copyMatches, previewImport } from './import-preview';
 import { getLastImport, undoLastImport } from './last-import';
 import { storeImport } from './store-import';

@@ -1,6 +1,7 @@
 import { splitIntoBatches } from '@/lib/collections';
+import { saveWholeSessions } from '@/lib/db/account/import-repository';
+import { updateUser } from '@/lib/db/account/user-repository';
 import type { UserDatabase, WriteTransaction } from '@/lib/db/database';
-import { saveWholeSessions } from '@/lib/db/import-repository';
 import { saveRows } from '@/lib/db/synced-rows';
 import {
   customExerciseTable,
@@ -9,7 +10,6 @@ import {
   reminderTable,
   workoutTable,
 } from '@/lib/db/synced-tables';
-import { updateUser } from '@/lib/db/user-repository';
 import { yieldToEventLoop, type ProgressListener } from '@/lib/slices';
 import { getKnownExercises, type ImportPreview } from './import-preview';
 import { countImportRows, isEmptyImport, type ImportCounts, type ImportRows } from './import-rows';

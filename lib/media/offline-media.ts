@@ -1,4 +1,4 @@
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import type { Services } from '@/lib/services/services';
 
 type ExerciseMedia = Pick<ExerciseInfo, 'id' | 'animationPath' | 'thumbnailPath' | 'isListed'>;

@@ -1,13 +1,13 @@
 import { createInMemoryApi } from '@/dev/api/in-memory-api';
 import { createFakeClock } from '@/dev/services/fake-clock';
-import { buildSlotSession, buildWeeklySlots } from '@/dev/testing/program-fixtures';
-import { buildCuratedProgram, buildProgram } from '@/dev/testing/row-builders';
-import { createSignedInDevice } from '@/dev/testing/test-account';
-import { createTestDatabase } from '@/dev/testing/test-database';
-import { getLatestProgress } from '@/lib/db/enrolled-program-repository';
-import { listEnrollments } from '@/lib/db/enrollment-repository';
-import { listPrograms, saveProgram } from '@/lib/db/program-repository';
-import { saveSession } from '@/lib/db/session-repository';
+import { buildSlotSession, buildWeeklySlots } from '@/dev/testing/builders/program-fixtures';
+import { buildCuratedProgram, buildProgram } from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
+import { createSignedInDevice } from '@/dev/testing/test-device';
+import { saveSession } from '@/lib/db/history/session-repository';
+import { getLatestProgress } from '@/lib/db/planning/enrolled-program-repository';
+import { listEnrollments } from '@/lib/db/planning/enrollment-repository';
+import { listPrograms, saveProgram } from '@/lib/db/planning/program-repository';
 
 import {
   completeExpiredEnrollment,

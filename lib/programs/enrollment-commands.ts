@@ -1,7 +1,11 @@
 import type { ProgramEnrollment } from '@/lib/api/generated/types.gen';
 import type { WriteTransaction } from '@/lib/db/database';
-import { getLatestProgress } from '@/lib/db/enrolled-program-repository';
-import { getEnrollment, saveEnrollment, startEnrollment } from '@/lib/db/enrollment-repository';
+import { getLatestProgress } from '@/lib/db/planning/enrolled-program-repository';
+import {
+  getEnrollment,
+  saveEnrollment,
+  startEnrollment,
+} from '@/lib/db/planning/enrollment-repository';
 import { addLocalDays, DAYS_PER_WEEK, parseLocalDate, toLocalDate } from '@/lib/domain/local-date';
 import { getRepeatableWeek } from '@/lib/domain/program/program-progress';
 

@@ -1,5 +1,3 @@
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { interceptStatements } from '@/dev/testing/intercept-statements';
 import {
   buildCuratedProgram,
   buildExercise,
@@ -11,15 +9,17 @@ import {
   buildWorkout,
   buildWorkoutExercise,
   createTestId,
-} from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
-import { listCuratedPrograms, saveCatalog } from '@/lib/db/catalog-repository';
+} from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import type { UserDatabase } from '@/lib/db/database';
-import { getActiveEnrollment } from '@/lib/db/enrollment-repository';
-import { listPrograms } from '@/lib/db/program-repository';
-import { saveSession } from '@/lib/db/session-repository';
-import { saveSetLog } from '@/lib/db/set-log-repository';
-import { listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
+import { listCuratedPrograms, saveCatalog } from '@/lib/db/exercise/catalog-repository';
+import { saveSession } from '@/lib/db/history/session-repository';
+import { saveSetLog } from '@/lib/db/history/set-log-repository';
+import { getActiveEnrollment } from '@/lib/db/planning/enrollment-repository';
+import { listPrograms } from '@/lib/db/planning/program-repository';
+import { listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 import { toLoadKg } from '@/lib/domain/units';
 
 import {

@@ -1,9 +1,14 @@
 import type { CuratedProgram, Program, ProgramEnrollment } from '@/lib/api/generated/types.gen';
-import { listExercisesByIds } from '@/lib/db/catalog-repository';
+import { getUser } from '@/lib/db/account/user-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { deleteProgram, getProgram, listPrograms, saveProgram } from '@/lib/db/program-repository';
-import { getUser } from '@/lib/db/user-repository';
-import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
+import { listExercisesByIds } from '@/lib/db/exercise/catalog-repository';
+import {
+  deleteProgram,
+  getProgram,
+  listPrograms,
+  saveProgram,
+} from '@/lib/db/planning/program-repository';
+import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 import {
   copyBundle,
   listExclusiveWorkouts,

@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createFakeDevice } from '@/dev/services/fake-device';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
+import { getReminderId, listReminders, saveReminder } from '@/lib/db/account/reminder-repository';
+import { updateUser, type UserChanges } from '@/lib/db/account/user-repository';
 import type { UserDatabase } from '@/lib/db/database';
-import { getReminderId, listReminders, saveReminder } from '@/lib/db/reminder-repository';
 import { deleteRows } from '@/lib/db/synced-rows';
 import { reminderTable } from '@/lib/db/synced-tables';
-import { updateUser, type UserChanges } from '@/lib/db/user-repository';
 import { createI18n } from '@/lib/i18n/create-i18n';
 import type { LocalNotification } from '@/lib/services/notifier';
 

@@ -1,6 +1,6 @@
+import { listReminders, setReminderNotificationId } from '@/lib/db/account/reminder-repository';
+import { getUser } from '@/lib/db/account/user-repository';
 import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
-import { listReminders, setReminderNotificationId } from '@/lib/db/reminder-repository';
-import { getUser } from '@/lib/db/user-repository';
 import { WEEKDAYS } from '@/lib/domain/local-date';
 import type { Services } from '@/lib/services/services';
 import { createTaskQueue } from '@/lib/task-queue';

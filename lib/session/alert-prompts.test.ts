@@ -1,6 +1,6 @@
 import { createFakeNotifier } from '@/dev/services/fake-notifier';
 import { createFakeSystemSettings } from '@/dev/services/fake-system-settings';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import type { NotificationPermission } from '@/lib/services/notifier';
 
 import { getAlertPrompt, markPromptAnswered } from './alert-prompts';

@@ -1,5 +1,5 @@
+import { getDeviceValue, setDeviceValue } from '@/lib/db/account/device-value-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { getDeviceValue, setDeviceValue } from '@/lib/db/device-value-repository';
 import type { Services } from '@/lib/services/services';
 
 const ANSWERED_PROMPTS_KEY = 'answeredAlertPrompts';

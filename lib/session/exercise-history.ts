@@ -1,7 +1,7 @@
 import { getIds } from '@/lib/collections';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getBestSets, getRecentPerformances } from '@/lib/db/exercise-history-repository';
-import type { ExerciseHistory } from '@/lib/domain/exercise-history';
+import { getBestSets, getRecentPerformances } from '@/lib/db/history/exercise-history-repository';
+import type { ExerciseHistory } from '@/lib/domain/set/exercise-history';
 
 /** Covers the three misses that precede a deload, even when three rep targets alternate. */
 const RECENT_SESSION_COUNT = 10;

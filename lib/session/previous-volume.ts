@@ -1,8 +1,8 @@
 import type { Session } from '@/lib/api/generated/types.gen';
 import type { DatabaseReader } from '@/lib/db/database';
-import { listSessions } from '@/lib/db/session-repository';
-import { listSetLogs } from '@/lib/db/set-log-repository';
-import { getPlanVolumeKg } from '@/lib/domain/volume';
+import { listSessions } from '@/lib/db/history/session-repository';
+import { listSetLogs } from '@/lib/db/history/set-log-repository';
+import { getPlanVolumeKg } from '@/lib/domain/set/volume';
 
 /** Leaves room for abandoned sessions before the last completed one. */
 const SEARCHED_SESSION_COUNT = 10;

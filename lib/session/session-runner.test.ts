@@ -1,6 +1,6 @@
 import { startRunnerHarness } from '@/dev/testing/runner-harness';
-import { getSession, listSessions } from '@/lib/db/session-repository';
-import { saveWorkout } from '@/lib/db/workout-repository';
+import { getSession, listSessions } from '@/lib/db/history/session-repository';
+import { saveWorkout } from '@/lib/db/planning/workout-repository';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionCommand } from '@/lib/domain/session/session-action';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { TableName, UserDatabase } from '@/lib/db/database';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import { reduceSession } from '@/lib/domain/session/reduce-session';
 import type { SessionAction, SessionCommand } from '@/lib/domain/session/session-action';
 import type { SessionEffect } from '@/lib/domain/session/session-effects';

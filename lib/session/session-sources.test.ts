@@ -1,6 +1,6 @@
-import { buildExerciseInfo } from '@/dev/testing/exercise-fixtures';
-import { buildUser, createTestId } from '@/dev/testing/row-builders';
-import { createTestDatabase } from '@/dev/testing/test-database';
+import { buildExerciseInfo } from '@/dev/testing/builders/exercise-fixtures';
+import { buildUser, createTestId } from '@/dev/testing/builders/row-builders';
+import { createTestDatabase } from '@/dev/testing/database/test-database';
 import { toLoadKg } from '@/lib/domain/units';
 
 import { loadInsertion } from './session-sources';

@@ -1,9 +1,9 @@
+import { getUser } from '@/lib/db/account/user-repository';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getStartingTargets } from '@/lib/db/last-sets-repository';
-import { getSession } from '@/lib/db/session-repository';
-import { getUser } from '@/lib/db/user-repository';
-import { getWorkout } from '@/lib/db/workout-repository';
-import type { ExerciseInfo } from '@/lib/domain/exercise-info';
+import { getStartingTargets } from '@/lib/db/history/last-sets-repository';
+import { getSession } from '@/lib/db/history/session-repository';
+import { getWorkout } from '@/lib/db/planning/workout-repository';
+import type { ExerciseInfo } from '@/lib/domain/exercise/exercise-info';
 import type { EntryTargets } from '@/lib/domain/session/session-action';
 import type { SessionSource, StartSessionInput } from '@/lib/domain/session/start-session';
 

@@ -1,8 +1,8 @@
-import { buildSession, buildSetLog } from '@/dev/testing/row-builders';
+import { buildSession, buildSetLog } from '@/dev/testing/builders/row-builders';
 import { startRunnerHarness } from '@/dev/testing/runner-harness';
-import { deleteSession, listSessions, saveSession } from '@/lib/db/session-repository';
-import { deleteSetLog, saveSetLog } from '@/lib/db/set-log-repository';
-import { updateSyncProgress } from '@/lib/db/sync-progress-repository';
+import { deleteSession, listSessions, saveSession } from '@/lib/db/history/session-repository';
+import { deleteSetLog, saveSetLog } from '@/lib/db/history/set-log-repository';
+import { updateSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 import { sessionTable } from '@/lib/db/synced-tables';
 import { getCurrentSet } from '@/lib/domain/session/current-set';
 

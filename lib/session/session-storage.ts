@@ -1,12 +1,12 @@
+import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
 import {
   clearActiveSession,
   getActiveSession,
   saveActiveSession,
-} from '@/lib/db/active-session-repository';
-import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { deleteSession, getSession, saveSession } from '@/lib/db/session-repository';
-import { deleteSetLog, listSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
-import { getSyncProgress } from '@/lib/db/sync-progress-repository';
+} from '@/lib/db/history/active-session-repository';
+import { deleteSession, getSession, saveSession } from '@/lib/db/history/session-repository';
+import { deleteSetLog, listSetLogs, saveSetLog } from '@/lib/db/history/set-log-repository';
+import { getSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 import { getRowVersions } from '@/lib/db/synced-rows';
 import { sessionTable } from '@/lib/db/synced-tables';
 import type { SessionEffect } from '@/lib/domain/session/session-effects';

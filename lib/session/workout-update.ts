@@ -1,6 +1,6 @@
 import type { Workout } from '@/lib/api/generated/types.gen';
 import type { DatabaseReader } from '@/lib/db/database';
-import { getWorkout } from '@/lib/db/workout-repository';
+import { getWorkout } from '@/lib/db/planning/workout-repository';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { getUpdatedWorkoutExercises } from '@/lib/domain/session/workout-changes';
 

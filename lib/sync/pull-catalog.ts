@@ -1,6 +1,6 @@
 import { getCatalog } from '@/lib/api/generated/sdk.gen';
-import { saveCatalog } from '@/lib/db/catalog-repository';
-import { getSyncProgress, updateSyncProgress } from '@/lib/db/sync-progress-repository';
+import { saveCatalog } from '@/lib/db/exercise/catalog-repository';
+import { getSyncProgress, updateSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 
 import type { SyncContext } from './sync-context';
 

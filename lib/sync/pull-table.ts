@@ -1,5 +1,5 @@
-import { applyPulledPage, type RemoteRow } from '@/lib/db/replication-repository';
-import { getSyncProgress } from '@/lib/db/sync-progress-repository';
+import { applyPulledPage, type RemoteRow } from '@/lib/db/sync/replication-repository';
+import { getSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 import type { SyncedTable } from '@/lib/db/synced-tables';
 
 import type { SyncContext } from './sync-context';

@@ -1,7 +1,7 @@
 import { ApiRequestError, isRefusalError } from '@/lib/api/api-request-error';
 import { sendFeedback } from '@/lib/api/generated/sdk.gen';
-import { listFeedback } from '@/lib/db/feedback-repository';
-import { markFailed, markSynced } from '@/lib/db/unsynced-row-repository';
+import { listFeedback } from '@/lib/db/account/feedback-repository';
+import { markFailed, markSynced } from '@/lib/db/sync/unsynced-row-repository';
 
 import type { SyncContext } from './sync-context';
 

@@ -4,7 +4,7 @@ import {
   applyPushOutcomes,
   listPendingRows,
   type PushResult,
-} from '@/lib/db/replication-repository';
+} from '@/lib/db/sync/replication-repository';
 import type { SyncedRow, SyncedTable } from '@/lib/db/synced-tables';
 
 import type { SyncContext } from './sync-context';

@@ -10,15 +10,15 @@ import {
   buildSession,
   buildSetLog,
   buildWorkout,
-} from '@/dev/testing/row-builders';
-import { createSignedInDevice, createTestDevice, getOpenAccount } from '@/dev/testing/test-account';
-import { listCuratedPrograms, listExercises } from '@/lib/db/catalog-repository';
-import { listFeedback, queueFeedback } from '@/lib/db/feedback-repository';
-import { listReminders, saveReminder } from '@/lib/db/reminder-repository';
-import { listSessions, saveSession, saveSessions } from '@/lib/db/session-repository';
-import { listMatchingSetLogs, saveSetLog } from '@/lib/db/set-log-repository';
-import { getUser, updateUser } from '@/lib/db/user-repository';
-import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
+} from '@/dev/testing/builders/row-builders';
+import { createSignedInDevice, createTestDevice, getOpenAccount } from '@/dev/testing/test-device';
+import { listFeedback, queueFeedback } from '@/lib/db/account/feedback-repository';
+import { listReminders, saveReminder } from '@/lib/db/account/reminder-repository';
+import { getUser, updateUser } from '@/lib/db/account/user-repository';
+import { listCuratedPrograms, listExercises } from '@/lib/db/exercise/catalog-repository';
+import { listSessions, saveSession, saveSessions } from '@/lib/db/history/session-repository';
+import { listMatchingSetLogs, saveSetLog } from '@/lib/db/history/set-log-repository';
+import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 
 type Device = Awaited<ReturnType<typeof createSignedInDevice>>;
 

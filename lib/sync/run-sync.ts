@@ -1,5 +1,5 @@
 import { getSyncStatus } from '@/lib/api/generated/sdk.gen';
-import { updateSyncProgress } from '@/lib/db/sync-progress-repository';
+import { updateSyncProgress } from '@/lib/db/sync/sync-progress-repository';
 import { historyTables, planningTables, syncedTables } from '@/lib/db/synced-tables';
 
 import { pullCatalog } from './pull-catalog';

@@ -1,8 +1,8 @@
 import { isRefusalError } from '@/lib/api/api-request-error';
 import { getAccount, updateAccount } from '@/lib/api/generated/sdk.gen';
 import { accountSettingsSchema } from '@/lib/api/row-schemas';
-import { listPendingIds, markFailed } from '@/lib/db/unsynced-row-repository';
-import { applyRemoteUser, getUser, isPlaceholderUser } from '@/lib/db/user-repository';
+import { applyRemoteUser, getUser, isPlaceholderUser } from '@/lib/db/account/user-repository';
+import { listPendingIds, markFailed } from '@/lib/db/sync/unsynced-row-repository';
 
 import type { SyncContext } from './sync-context';
 

@@ -1,12 +1,12 @@
 import { createInMemoryApi, type InMemoryApi } from '@/dev/api/in-memory-api';
-import { interceptStatements } from '@/dev/testing/intercept-statements';
-import { createMemorySqlStorage } from '@/dev/testing/node-sql-storage';
-import { buildSetLog, buildWorkout } from '@/dev/testing/row-builders';
-import { createSignedInDevice } from '@/dev/testing/test-account';
-import { queueFeedback } from '@/lib/db/feedback-repository';
-import { saveSetLog } from '@/lib/db/set-log-repository';
-import { listFailedRowDetails } from '@/lib/db/failed-row-repository';
-import { listWorkouts, saveWorkout } from '@/lib/db/workout-repository';
+import { buildSetLog, buildWorkout } from '@/dev/testing/builders/row-builders';
+import { interceptStatements } from '@/dev/testing/database/intercept-statements';
+import { createMemorySqlStorage } from '@/dev/testing/database/node-sql-storage';
+import { createSignedInDevice } from '@/dev/testing/test-device';
+import { queueFeedback } from '@/lib/db/account/feedback-repository';
+import { saveSetLog } from '@/lib/db/history/set-log-repository';
+import { listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
+import { listFailedRowDetails } from '@/lib/db/sync/failed-row-repository';
 
 let api: InMemoryApi;
 let device: Awaited<ReturnType<typeof createSignedInDevice>>;

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '@/lib/api/api-client';
 import { ApiRequestError, isOutageError, isUnauthorizedError } from '@/lib/api/api-request-error';
 import type { DatabaseReader, UserDatabase } from '@/lib/db/database';
-import { getSyncProgress } from '@/lib/db/sync-progress-repository';
-import { countUnsyncedRows, markFailedRowsPending } from '@/lib/db/unsynced-row-repository';
+import { getSyncProgress } from '@/lib/db/sync/sync-progress-repository';
+import { countUnsyncedRows, markFailedRowsPending } from '@/lib/db/sync/unsynced-row-repository';
 import type { Services } from '@/lib/services/services';
 
 import { runSync } from './run-sync';

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import * as sdk from '@/lib/api/generated/sdk.gen';
-import type { PushResult, RemoteRow } from '@/lib/db/replication-repository';
 import type { SyncedTableName } from '@/lib/db/schema/sync';
+import type { PushResult, RemoteRow } from '@/lib/db/sync/replication-repository';
 import type { SyncedRow } from '@/lib/db/synced-tables';
 
 interface TableEndpoints {

@@ -7,10 +7,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TONES, type Tone } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { Suggestion } from '@/lib/domain/progression';
 import type { CurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { getSetAdvice } from '@/lib/domain/session/set-advice';
+import type { Suggestion } from '@/lib/domain/set/progression';
 
 import { useSessionRunner } from '../use-session';
 

@@ -5,7 +5,7 @@ import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { CurrentSet } from '@/lib/domain/session/current-set';
-import { isInSuperset } from '@/lib/domain/supersets';
+import { isInSuperset } from '@/lib/domain/workout/supersets';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { SessionBody } from '../session-layout';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useUser } from '@/hooks/use-user';
-import { getBarLoad } from '@/lib/domain/load-rounding';
-import { calculatePlates, getPlateSet, type PlateLoading } from '@/lib/domain/plates';
+import { getBarLoad } from '@/lib/domain/load/load-rounding';
+import { calculatePlates, getPlateSet, type PlateLoading } from '@/lib/domain/load/plates';
 import type { CurrentSet } from '@/lib/domain/session/current-set';
 import { toDisplayLoad } from '@/lib/domain/units';
 

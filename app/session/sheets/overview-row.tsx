@@ -8,7 +8,7 @@ import { DragHandle } from '@/components/ui/drag-handle';
 import { IconButton } from '@/components/ui/icon-button';
 import { useExercise } from '@/hooks/use-exercises';
 import type { EntryProgress } from '@/lib/domain/session/session-selectors';
-import { isInSuperset } from '@/lib/domain/supersets';
+import { isInSuperset } from '@/lib/domain/workout/supersets';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { LoggedSetChip } from '../logged-set-chip';

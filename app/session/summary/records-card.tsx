@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { SetLog } from '@/lib/api/generated/types.gen';
-import type { BrokenRecord } from '@/lib/domain/records';
+import type { BrokenRecord } from '@/lib/domain/history/records';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 function RecordLine({ set, records }: { set: SetLog; records: BrokenRecord[] }) {

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { getEntryLogs } from '@/lib/domain/session/session-plan';
 import { getSessionSummary } from '@/lib/domain/session/session-selectors';
 import type { SessionState } from '@/lib/domain/session/session-state';
-import { isWorkingSet } from '@/lib/domain/volume';
+import { isWorkingSet } from '@/lib/domain/set/volume';
 
 import { LastSetCard } from '../last-set-card';
 import { SessionFooter } from '../session-layout';

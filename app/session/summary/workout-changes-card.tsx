@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useDatabaseMutation, useDatabaseQuery } from '@/hooks/use-database';
 import { useServices } from '@/hooks/use-services';
-import { saveWorkout } from '@/lib/db/workout-repository';
+import { saveWorkout } from '@/lib/db/planning/workout-repository';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { loadUpdatedWorkout } from '@/lib/session/workout-update';
 

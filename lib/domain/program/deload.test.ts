@@ -1,10 +1,10 @@
-import { buildWorkout } from '@/dev/testing/row-builders';
+import { buildWorkout } from '@/dev/testing/builders/row-builders';
+import { buildPerformance, buildSets, buildTarget } from '@/dev/testing/builders/training-fixtures';
 import { buildSessionExercise, START_MS } from '@/dev/testing/session-driver';
-import { buildPerformance, buildSets, buildTarget } from '@/dev/testing/training-fixtures';
 import type { WeightUnit, Workout } from '@/lib/api/generated/types.gen';
 
-import type { Performance } from '../exercise-history';
 import { getUpcomingTargets } from '../session/upcoming-targets';
+import type { Performance } from '../set/exercise-history';
 import { toDisplayLoad, toLoadKg } from '../units';
 
 const deloadTarget = buildTarget({ loadKg: 20, reps: 3, progressionEnabled: false });

@@ -1,10 +1,10 @@
 import type { Workout, WorkoutExercise } from '@/lib/api/generated/types.gen';
 
-import { getMainSets } from '../exercise-history';
-import type { LoadSettings } from '../load-rounding';
-import { scaleLoadKg } from '../load-scaling';
-import { getHardestLoadKg } from '../progression';
+import type { LoadSettings } from '../load/load-rounding';
+import { scaleLoadKg } from '../load/load-scaling';
 import type { SessionExercise } from '../session/session-state';
+import { getMainSets } from '../set/exercise-history';
+import { getHardestLoadKg } from '../set/progression';
 
 const DELOAD_FRACTION = 0.8;
 

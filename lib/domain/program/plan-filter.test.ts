@@ -1,5 +1,5 @@
-import { buildWeeklySlots } from '@/dev/testing/program-fixtures';
-import { buildCuratedProgram, buildProgramSlot } from '@/dev/testing/row-builders';
+import { buildWeeklySlots } from '@/dev/testing/builders/program-fixtures';
+import { buildCuratedProgram, buildProgramSlot } from '@/dev/testing/builders/row-builders';
 import type { Equipment } from '@/lib/api/generated/types.gen';
 
 import { EMPTY_PLAN_FILTER, filterPlans, getEquipmentSetup, type PlanFilter } from './plan-filter';

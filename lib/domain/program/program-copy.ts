@@ -6,11 +6,11 @@ import type {
   WorkoutExercise,
 } from '@/lib/api/generated/types.gen';
 
-import { getLastPerformance, getMainSets } from '../exercise-history';
-import { getLocalized } from '../exercise-info';
-import { getDefaultLoadKg, type LoadSettings } from '../load-rounding';
-import { getHardestLoadKg } from '../progression';
+import { getLocalized } from '../exercise/exercise-info';
+import { getDefaultLoadKg, type LoadSettings } from '../load/load-rounding';
 import type { SessionExercise } from '../session/session-state';
+import { getLastPerformance, getMainSets } from '../set/exercise-history';
+import { getHardestLoadKg } from '../set/progression';
 import { getDeloadKg, getWorkingPerformance, isDeloadWorkout } from './deload';
 
 type Unsaved<Row> = Omit<Row, 'updatedAt' | 'deletedAt'>;

@@ -8,7 +8,7 @@ import type {
   Workout,
 } from '@/lib/api/generated/types.gen';
 
-import { getLocalized, type ExerciseInfo } from '../exercise-info';
+import { getLocalized, type ExerciseInfo } from '../exercise/exercise-info';
 import { listWeekNumbers } from './program-calendar';
 
 export type WorkoutOutline = Pick<Workout, 'id' | 'name' | 'exercises'>;

@@ -3,8 +3,8 @@ import {
   buildSlotSession,
   buildWeeklySlots,
   WORKOUT_A,
-} from '@/dev/testing/program-fixtures';
-import { buildProgramSlot } from '@/dev/testing/row-builders';
+} from '@/dev/testing/builders/program-fixtures';
+import { buildProgramSlot } from '@/dev/testing/builders/row-builders';
 
 import {
   getNextSlot,

@@ -1,9 +1,9 @@
 import type { SessionPlanEntry, SetLog } from '@/lib/api/generated/types.gen';
 
-import { getPrefill } from '../prefill';
-import type { Suggestion } from '../progression';
-import type { SetValues } from '../set-values';
-import { getWarmupSet } from '../warmup';
+import { getPrefill } from '../set/prefill';
+import type { Suggestion } from '../set/progression';
+import type { SetValues } from '../set/set-values';
+import { getWarmupSet } from '../set/warmup';
 import {
   findEntry,
   getEntryLogs,

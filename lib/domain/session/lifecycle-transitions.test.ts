@@ -1,5 +1,5 @@
+import { buildPerformance, buildTarget } from '@/dev/testing/builders/training-fixtures';
 import { buildSessionExercise, SessionDriver, START_MS } from '@/dev/testing/session-driver';
-import { buildPerformance, buildTarget } from '@/dev/testing/training-fixtures';
 
 import { getPhase, getSessionSummary } from './session-selectors';
 import { getElapsedSec, isSessionStale } from './session-time';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTestId } from '@/dev/testing/row-builders';
+import { createTestId } from '@/dev/testing/builders/row-builders';
 import { buildSessionExercise, SessionDriver } from '@/dev/testing/session-driver';
 
 import { getEntryProgress, getPhase } from './session-selectors';

@@ -1,7 +1,7 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
-import type { LoadSettings } from '../load-rounding';
-import type { SetValues } from '../set-values';
+import type { LoadSettings } from '../load/load-rounding';
+import type { SetValues } from '../set/set-values';
 import type { SessionExercise, SetKey } from './session-state';
 
 /** The targets of an exercise that joins a running session. */

@@ -1,6 +1,6 @@
 import type { SessionPlanEntry, SetLog } from '@/lib/api/generated/types.gen';
 
-import { isWorkingSet } from '../volume';
+import { isWorkingSet } from '../set/volume';
 import type { EntryState, SessionExercise, SessionState, SetKey } from './session-state';
 
 /** One planned set of an entry, logged or pending. */

@@ -1,4 +1,4 @@
-import { getBests, getBrokenRecords, getNewRecords, type BrokenRecord } from '../records';
+import { getBests, getBrokenRecords, getNewRecords, type BrokenRecord } from '../history/records';
 import { getSessionExercise } from './session-plan';
 import type { SessionState } from './session-state';
 

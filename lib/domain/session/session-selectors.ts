@@ -1,7 +1,7 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
-import type { BrokenRecord } from '../records';
-import { getPlanVolumeKg } from '../volume';
+import type { BrokenRecord } from '../history/records';
+import { getPlanVolumeKg } from '../set/volume';
 import { getCurrentSlot } from './current-set';
 import { countWorkingLogs, getSlots, isPlanDone, type SetSlot } from './session-plan';
 import { getSessionRecords } from './session-records';

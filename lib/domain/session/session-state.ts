@@ -1,8 +1,8 @@
 import type { Equipment, Session, SetLog, TrackingType } from '@/lib/api/generated/types.gen';
 
-import type { ExerciseHistory } from '../exercise-history';
-import type { LoadSettings } from '../load-rounding';
-import type { SetValues } from '../set-values';
+import type { LoadSettings } from '../load/load-rounding';
+import type { ExerciseHistory } from '../set/exercise-history';
+import type { SetValues } from '../set/set-values';
 
 /** What a session needs to know about an exercise. `history` excludes the session itself. */
 export interface SessionExercise {

@@ -1,10 +1,10 @@
-import { SessionDriver } from '@/dev/testing/session-driver';
 import {
   buildPerformance,
   buildSet,
   buildSets,
   buildTarget,
-} from '@/dev/testing/training-fixtures';
+} from '@/dev/testing/builders/training-fixtures';
+import { SessionDriver } from '@/dev/testing/session-driver';
 import type { SetLog } from '@/lib/api/generated/types.gen';
 
 import { getSetAdvice } from './set-advice';

@@ -1,4 +1,4 @@
-import type { Suggestion } from '../progression';
+import type { Suggestion } from '../set/progression';
 import type { CurrentSet } from './current-set';
 import type { SessionState } from './session-state';
 

@@ -1,6 +1,6 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
-import { getSupersetBlocks } from '../supersets';
+import { getSupersetBlocks } from '../workout/supersets';
 import { countWorkingLogs, getPendingSlots, hasPendingSets } from './session-plan';
 import type { SessionState } from './session-state';
 

@@ -1,5 +1,5 @@
+import { buildPerformance, buildSets } from '@/dev/testing/builders/training-fixtures';
 import { SessionDriver } from '@/dev/testing/session-driver';
-import { buildPerformance, buildSets } from '@/dev/testing/training-fixtures';
 
 import { getSetRecords } from './session-records';
 import { getLastLoggedSlot, getPhase, getSessionSummary } from './session-selectors';

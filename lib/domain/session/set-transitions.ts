@@ -1,7 +1,7 @@
 import type { SetLog } from '@/lib/api/generated/types.gen';
 
-import { clampSetValues, type SetValues } from '../set-values';
-import { isWorkingSet } from '../volume';
+import { clampSetValues, type SetValues } from '../set/set-values';
+import { isWorkingSet } from '../set/volume';
 import { getCurrentSet, getCurrentSlot, isCurrentSet, type CurrentSet } from './current-set';
 import { finishSession, reopenSession, resumeSession } from './lifecycle-transitions';
 import type { ActionOf } from './session-action';

@@ -1,6 +1,6 @@
 import type { Session, SessionPlanEntry, Workout } from '@/lib/api/generated/types.gen';
 
-import type { LoadSettings } from '../load-rounding';
+import type { LoadSettings } from '../load/load-rounding';
 import { toLocalDate } from '../local-date';
 import { applyDeload } from '../program/deload';
 import { getLastNote } from './note-transitions';

@@ -1,7 +1,7 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 
-import { getPrefill } from '../prefill';
-import type { Suggestion } from '../progression';
+import { getPrefill } from '../set/prefill';
+import type { Suggestion } from '../set/progression';
 import { getEntryState, getSessionExercise } from './session-plan';
 import { startSession, type StartSessionInput } from './start-session';
 

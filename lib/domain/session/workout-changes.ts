@@ -1,7 +1,7 @@
 import type { SessionPlanEntry, WorkoutExercise } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
 
-import { getMainSets } from '../exercise-history';
+import { getMainSets } from '../set/exercise-history';
 import { getEntryLogs } from './session-plan';
 import type { SessionState } from './session-state';
 

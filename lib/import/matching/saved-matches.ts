@@ -1,5 +1,5 @@
+import { getDeviceValue, setDeviceValue } from '@/lib/db/account/device-value-repository';
 import type { DatabaseReader, WriteTransaction } from '@/lib/db/database';
-import { getDeviceValue, setDeviceValue } from '@/lib/db/device-value-repository';
 import type { ExerciseMatch, KnownExercises } from './exercise-matches';
 
 const STORAGE_KEY = 'importMatches';
