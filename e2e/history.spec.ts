@@ -122,6 +122,7 @@ test.describe('a session', () => {
     await app.getButton('Delete').tap();
     await app.getButton('Delete set').tap();
 
+    await expect(app.getButton(/^Edit Set/)).toHaveCount(1);
     await expect(app.getButton(/^Edit Set/)).toHaveAccessibleName('Edit Set 1: 90 kg × 10');
   });
 
