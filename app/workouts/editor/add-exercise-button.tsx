@@ -1,3 +1,4 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -15,6 +16,13 @@ interface AddExerciseButtonProps {
   onAdd: (exercises: WorkoutExercise[]) => void;
 }
 
+const MUTATION_KEY = ['addWorkoutExercises'];
+
+/** The picker closes before the chosen exercises are read, so a save in between would omit them. */
+export function useIsAddingExercises(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
+
 export function AddExerciseButton({ exerciseCount, onAdd }: AddExerciseButtonProps) {
   const { t } = useTranslation();
   const { database } = useAccount();
@@ -30,6 +38,12 @@ export function AddExerciseButton({ exerciseCount, onAdd }: AddExerciseButtonPro
     );
   }
 
+  const addition = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: addExercises,
+    onError: handleError,
+  });
+
   if (exerciseCount >= max) {
     return (
       <Text variant="secondary" color="muted" className="text-center">
@@ -42,7 +56,7 @@ export function AddExerciseButton({ exerciseCount, onAdd }: AddExerciseButtonPro
       label={t('workouts.editor.addExercise')}
       variant="dashed"
       icon="plus"
-      onPress={() => addExercises().catch(handleError)}
+      onPress={() => addition.mutate()}
     />
   );
 }

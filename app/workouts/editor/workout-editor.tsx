@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { Workout } from '@/lib/api/generated/types.gen';
 import type { Draft } from '@/lib/db/synced-rows';
 
+import { useIsAddingExercises } from './add-exercise-button';
 import { EditorExerciseList } from './editor-exercise-list';
 import { useWorkoutForm } from './use-workout-form';
 import { WeekdayChips } from './weekday-chips';
@@ -22,6 +23,7 @@ interface WorkoutEditorProps {
 export function WorkoutEditor({ title, initialWorkout }: WorkoutEditorProps) {
   const { t } = useTranslation();
   const { form, isSaving } = useWorkoutForm(initialWorkout);
+  const isAddingExercises = useIsAddingExercises();
   const exercisesField = useField({ form, name: 'exercises' });
 
   const nameField = (
@@ -56,7 +58,7 @@ export function WorkoutEditor({ title, initialWorkout }: WorkoutEditorProps) {
           <Button
             label={t('common.save')}
             variant="text"
-            isDisabled={isSaving}
+            isDisabled={isSaving || isAddingExercises}
             onPress={() => form.handleSubmit()}
           />
         }
