@@ -75,12 +75,11 @@ function createMatchers(terms: readonly string[]): ((entry: IndexEntry) => boole
 
 /** True if every term but one starts a word of `entry`, and that one does so after one edit. */
 function isMatchWithTypo(entry: IndexEntry, terms: readonly string[]): boolean {
-  const isPrefix = (term: string) => entry.words.some((word) => word.startsWith(term));
-  return terms.some(
-    (term) =>
-      entry.words.some((word) => isMistypedPrefix(term, word)) &&
-      terms.every((otherTerm) => otherTerm === term || isPrefix(otherTerm)),
-  );
+  const isPrefix = (term: string) =>
+    entry.joinedText.includes(term) && entry.words.some((word) => word.startsWith(term));
+  const [mistypedTerm, ...otherMisses] = terms.filter((term) => !isPrefix(term));
+  if (mistypedTerm === undefined || otherMisses.length > 0) return false;
+  return entry.words.some((word) => isMistypedPrefix(mistypedTerm, word));
 }
 
 /**
