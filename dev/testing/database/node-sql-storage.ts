@@ -60,6 +60,7 @@ export function createDirectorySqlStorage(directory: string): SqlStorage {
       // As lib/services sets them on the phone.
       database.pragma('journal_mode = wal');
       database.pragma('synchronous = full');
+      database.pragma('cache_size = -32000');
       return createConnection(database, () => database.close());
     },
     async deleteDatabase(fileName) {
