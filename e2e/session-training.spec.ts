@@ -56,6 +56,8 @@ test('changes made in the overview can be saved to the workout', async ({
 
   await session.openOverview();
   await dragByTouch(app.getButton('Reorder Pull-Up'), { y: -90 });
+  const dragHandles = app.page.getByRole('button', { name: /^Reorder / });
+  await expect(dragHandles.first()).toHaveAccessibleName('Reorder Pull-Up');
   await session.openOptions('Dumbbell Lateral Raise');
   await app.getButton('Remove exercise').tap();
   await session.openOptions('Pull-Up');
@@ -63,6 +65,7 @@ test('changes made in the overview can be saved to the workout', async ({
   await session.openOptions('Barbell Bench Press');
   await app.getButton('Swap exercise').tap();
   await pickExercises(app, t, ['Push-Up']);
+  await expect(app.page.getByRole('heading', { name: 'Push-Up' })).toBeVisible();
   await session.completeSet();
   await session.chooseEnd('Finish early');
   await app.getButton('Update workout').tap();
