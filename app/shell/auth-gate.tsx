@@ -32,6 +32,7 @@ export function AuthGate() {
 
   useEffect(() => {
     void auth.restore();
+    return () => void auth.close();
   }, [auth]);
 
   return (
