@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { buildLoggedSession } from '@/dev/testing/builders/logged-sessions';
 import { buildPlanEntry } from '@/dev/testing/builders/row-builders';
+import { STORED_TEXT_OPTIONS } from '@/lib/i18n/bidi';
 
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
@@ -193,10 +194,8 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
 
   await selectHistoryTab(app, t, 'records');
   await capture('history-records');
-  await page
-    .getByRole('button', { name: new RegExp(t('progress.openExercise', { name: '.+' })) })
-    .first()
-    .tap();
+  const linkPattern = t('progress.openExercise', { name: '.+', ...STORED_TEXT_OPTIONS });
+  await app.getButton(new RegExp(linkPattern)).first().tap();
   await scrollToTop(page.getByRole('tablist'));
   await capture('history-exercise-progress');
   await page.getByRole('tab').last().tap();
