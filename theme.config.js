@@ -10,6 +10,8 @@ const sharedColors = {
   brand: '#2EBFBF',
   onBrand: '#06101F',
   scrim: '#02060F',
+  /** The tint behind warnings and records. The light theme's brown text would tint to grey. */
+  warningFill: '#FBBF24',
 };
 
 const palettes = {

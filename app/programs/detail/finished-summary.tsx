@@ -20,7 +20,7 @@ export function FinishedSummary({ progress }: { progress: ProgramProgress }) {
 
   return (
     <>
-      <Card className="flex-row items-center gap-3 border-warning/edge bg-warning/tint">
+      <Card className="flex-row items-center gap-3 border-warning/edge bg-warning-fill/tint">
         <Icon name="trophy" size={36} color="warning" />
         <View className="flex-1">
           <Text role="heading" variant="subheading">

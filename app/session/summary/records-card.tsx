@@ -30,7 +30,7 @@ export function RecordsCard({ records }: { records: BrokenRecord[] }) {
   const sets = [...new Set(records.map(({ set }) => set))];
   if (sets.length === 0) return null;
   return (
-    <Card className="flex-row gap-3 border-warning/edge bg-warning/tint p-3.5">
+    <Card className="flex-row gap-3 border-warning/edge bg-warning-fill/tint p-3.5">
       <Icon name="trophy" size={28} color="warning" />
       <View className="flex-1 gap-1.5">
         <Text role="heading" variant="row">

@@ -24,7 +24,7 @@ export function MatchRow({ match, onPress }: { match: ExerciseMatch; onPress: ()
       {exercise ? (
         <ExerciseThumbnail exercise={exercise} />
       ) : (
-        <View className="h-12 w-12 items-center justify-center rounded-field border border-dashed border-warning/edge bg-warning/tint">
+        <View className="h-12 w-12 items-center justify-center rounded-field border border-dashed border-warning/edge bg-warning-fill/tint">
           <Icon name="plus" color="warning" />
         </View>
       )}
