@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { buildLoggedSession } from '@/dev/testing/builders/logged-sessions';
 import { buildPlanEntry } from '@/dev/testing/builders/row-builders';
-import { STORED_TEXT_OPTIONS } from '@/lib/i18n/bidi';
+import { STORED_TEXT_OPTIONS } from '@/lib/i18n/create-i18n';
 
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
@@ -196,7 +196,6 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
   await capture('history-records');
   const linkPattern = t('progress.openExercise', { name: '.+', ...STORED_TEXT_OPTIONS });
   await app.getButton(new RegExp(linkPattern)).first().tap();
-  await scrollToTop(page.getByRole('tablist'));
   await capture('history-exercise-progress');
   await page.getByRole('tab').last().tap();
   await capture('history-exercise-history');
