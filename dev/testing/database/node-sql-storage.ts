@@ -61,6 +61,7 @@ export function createDirectorySqlStorage(directory: string): SqlStorage {
       database.pragma('journal_mode = wal');
       database.pragma('synchronous = full');
       database.pragma('cache_size = -32000');
+      database.pragma('temp_store = memory');
       return createConnection(database, () => database.close());
     },
     async deleteDatabase(fileName) {

@@ -35,7 +35,8 @@ test('opens the file in durable WAL mode with foreign keys', async () => {
   const { database } = await openConnection();
   expect(openDatabaseAsync).toHaveBeenLastCalledWith('user.db');
   expect(database.execAsync).toHaveBeenCalledWith(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000;',
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; ' +
+      'PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;',
   );
 });
 

@@ -10,10 +10,16 @@ import type { SqlConnection, SqlStorage } from '../sql-storage';
 
 export const MAX_CACHED_STATEMENT_COUNT = 64;
 
-// In WAL mode, only synchronous = FULL keeps the last commits through a power loss.
-// The page cache may grow to 32 MB: at the default 2 MB, an import rereads the set logs' indexes.
-const CONNECTION_PRAGMAS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000;';
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL;',
+  // In WAL mode, only FULL keeps the last commits through a power loss.
+  'PRAGMA synchronous = FULL;',
+  'PRAGMA foreign_keys = ON;',
+  // Up to 32 MB. At the default 2 MB, an import rereads the set logs' indexes.
+  'PRAGMA cache_size = -32000;',
+  // An insert of many rows otherwise copies each page that it changes to a temporary file.
+  'PRAGMA temp_store = MEMORY;',
+].join(' ');
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
   // Least recently used first. A statement has one cursor, so it leaves the cache while it runs.
