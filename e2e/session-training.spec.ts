@@ -57,11 +57,16 @@ test('changes made in the overview can be saved to the workout', async ({
   await session.openOverview();
   await dragByTouch(app.getButton('Reorder Pull-Up'), { y: -90 });
   const dragHandles = app.page.getByRole('button', { name: /^Reorder / });
+  const sheets = app.page.getByRole('dialog');
   await expect(dragHandles.first()).toHaveAccessibleName('Reorder Pull-Up');
   await session.openOptions('Dumbbell Lateral Raise');
   await app.getButton('Remove exercise').tap();
+  await expect(dragHandles).toHaveCount(2);
+  await expect(sheets).toHaveCount(1);
   await session.openOptions('Pull-Up');
   await app.getButton('Add set').tap();
+  await expect(app.getText('0 of 4 sets')).toBeVisible();
+  await expect(sheets).toHaveCount(1);
   await session.openOptions('Barbell Bench Press');
   await app.getButton('Swap exercise').tap();
   await pickExercises(app, t, ['Push-Up']);

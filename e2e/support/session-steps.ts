@@ -58,6 +58,12 @@ function createSessionSteps({ app, account, catalog, t }: SessionStepOptions) {
     await button?.waitForElementState('hidden');
   }
 
+  /** Waits until the sheet has slid in, since a drag is aimed at fixed coordinates. */
+  async function openOverview() {
+    await app.getButton(t('session.overview.title')).tap();
+    await expect(app.page.getByRole('dialog').last()).toBeInViewport({ ratio: 0.99 });
+  }
+
   const skipRest = () => app.getButton(t('session.rest.skip')).tap();
 
   async function chooseEnd(label: string) {
@@ -76,7 +82,7 @@ function createSessionSteps({ app, account, catalog, t }: SessionStepOptions) {
     loadField: app.getField(t('session.load')),
     repsField: app.getField(t('session.reps')),
     countdown: app.page.getByRole('timer'),
-    openOverview: () => app.getButton(t('session.overview.title')).tap(),
+    openOverview,
     openOptions: (name: string) => app.getButton(t('session.options.open', { name })).tap(),
   };
 }
