@@ -23,8 +23,6 @@ export default defineConfig<AppOptions>({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
-  // A test that passes only when repeated is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     baseURL: APP_URL,
