@@ -2,10 +2,10 @@ import type { WeightUnit } from '@/lib/api/generated/types.gen';
 import { getPlanVolumeKg, isWorkingSet } from '@/lib/domain/set/volume';
 import { roundToDecimals } from '@/lib/domain/units';
 import { parseLog } from '@/lib/import/csv/parse-log';
-import { decodeFileText } from '@/lib/import/file-text';
+import { decodeFileText, isJsonText } from '@/lib/import/file-text';
 import { buildLogRows } from '@/lib/import/log-rows';
 import { matchExercises } from '@/lib/import/matching/exercise-matches';
-import { isJsonText, parseBackup } from '@/lib/import/parse-backup';
+import { parseBackup } from '@/lib/import/parse-backup';
 import { loadCatalogContent } from '@/server/content/load-content';
 
 const catalog = loadCatalogContent().exercises;

@@ -6,6 +6,7 @@ import { sessionTable } from '@/lib/db/synced-tables';
 import { toLocalDate } from '@/lib/domain/local-date';
 import { forEachInSlices } from '@/lib/slices';
 import { parseLog, type ParseOptions } from './csv/parse-log';
+import { isJsonText } from './file-text';
 import { getSessionId } from './import-ids';
 import {
   countImportRows,
@@ -19,7 +20,7 @@ import type { MatchedLog } from './log-rows';
 import { matchExercises, type KnownExercises } from './matching/exercise-matches';
 import { applySavedMatches } from './matching/saved-matches';
 import { selectNewRows } from './new-rows';
-import { isJsonText, parseBackup } from './parse-backup';
+import { parseBackup } from './parse-backup';
 
 type ImportContent = ({ kind: 'log' } & MatchedLog) | { kind: 'backup'; rows: ImportRows };
 

@@ -20,10 +20,6 @@ import type { ImportRows } from './import-rows';
 
 const headerSchema = z.looseObject({ format: z.literal(EXPORT_FORMAT), formatVersion: z.int() });
 
-export function isJsonText(text: string): boolean {
-  return /^\s*\{/.test(text);
-}
-
 function createInvalidError(path: string, problem: string): ImportError {
   return new ImportError('invalidBackup', `Invalid export at ${path}: ${problem}`, { value: path });
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readImportFixture } from '@/dev/testing/import-fixtures';
 import {
+  buildPlanEntry,
   buildSession,
   buildSetLog,
   buildUser,
@@ -21,6 +22,7 @@ import { deleteSession } from '@/lib/db/history/session-repository';
 import { getUser } from '@/lib/db/account/user-repository';
 import { deleteWorkout } from '@/lib/db/planning/workout-repository';
 import { createExportFile } from '@/lib/export/export-file';
+import { assertFileSize } from './file-text';
 import { undoLastImport } from './last-import';
 
 const formatOneText = readImportFixture('heftwell-format-1.json');
@@ -80,6 +82,21 @@ it('restores equal data into a new account', async () => {
     }),
     { seed: 7, numRuns: 30 },
   );
+});
+
+it('accepts the export of 250,000 sets', async () => {
+  const sampleSetCount = 1000;
+  const data = buildTrainingData('Incline Dumbbell Bench Press');
+  const exerciseId = data.customExercises[0]?.id;
+  const plan = Array.from({ length: 5 }, (_, position) => buildPlanEntry({ exerciseId, position }));
+  const sessions = Array.from({ length: sampleSetCount / 20 }, () => buildSession({ plan }));
+  const setLogs = sessions.flatMap(({ id: sessionId }) =>
+    Array.from({ length: 20 }, (_, setIndex) => buildSetLog({ sessionId, exerciseId, setIndex })),
+  );
+
+  const text = await exportText(await createDatabase({ ...data, sessions, setLogs }));
+
+  expect(() => assertFileSize((Buffer.byteLength(text) / sampleSetCount) * 250_000)).not.toThrow();
 });
 
 it('opens a file of format 1', async () => {

@@ -2,6 +2,7 @@ export interface PickedFile {
   name: string;
   /** In bytes. Known before the file is read, so that an oversized file can be refused. */
   size: number;
+  /** Works once. */
   readBytes(): Promise<Uint8Array>;
 }
 

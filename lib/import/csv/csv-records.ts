@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { ImportError } from '../import-error';
 import { yieldToEventLoop } from '@/lib/slices';
+import { ImportError } from '../import-error';
 
 const CHUNK_LENGTH = 128 * 1024;
 

@@ -1,5 +1,5 @@
-import { ImportError } from '../import-error';
 import { forEachInSlices } from '@/lib/slices';
+import { ImportError } from '../import-error';
 import type { CsvRecord } from './csv-records';
 import { getPossibleDateOrders, type DateOrder } from './timestamps';
 

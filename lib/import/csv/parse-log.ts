@@ -1,7 +1,7 @@
 import type { WeightUnit } from '@/lib/api/generated/types.gen';
+import { forEachInSlices, type ProgressListener } from '@/lib/slices';
 import { ImportError } from '../import-error';
 import type { ImportedLog, RowIssue, SkipReason } from '../imported-log';
-import { forEachInSlices, type ProgressListener } from '@/lib/slices';
 import { readCsvRecords } from './csv-records';
 import { detectDateOrder } from './date-order';
 import { detectLayout } from './layout';

@@ -1,7 +1,7 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { limits } from '@/lib/api/limits';
-import type { ImportedSession } from '../imported-log';
 import { forEachInSlices } from '@/lib/slices';
+import type { ImportedSession } from '../imported-log';
 import { parseSessionDuration } from './cell-numbers';
 import { foldText } from './cell-text';
 import type { LogRow, RowContext } from './log-row';

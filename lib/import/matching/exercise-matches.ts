@@ -1,7 +1,7 @@
 import type { CustomExercise, TrackingType } from '@/lib/api/generated/types.gen';
-import type { ImportedLog, ImportedSet } from '../imported-log';
 import { normalizeName } from '@/lib/domain/search-words';
 import { forEachInSlices } from '@/lib/slices';
+import type { ImportedLog, ImportedSet } from '../imported-log';
 import { getNameKey, isAssistedName } from './name-key';
 import { createNameMatcher, type MatchableExercise } from './name-matcher';
 

@@ -1,7 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { FilePicker } from '../file-picker';
+
+export const CHUNK_SIZE_BYTES = 1024 * 1024;
+
+/** `File.bytes` holds the content twice on Android's Java heap, which a large backup exhausts. */
+function readInChunks(file: File): Uint8Array {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+      bytes.set(handle.readBytes(CHUNK_SIZE_BYTES), offset);
+    }
+  } finally {
+    handle.close();
+  }
+  return bytes;
+}
 
 export const expoFilePicker: FilePicker = {
   async pick() {
@@ -10,6 +26,15 @@ export const expoFilePicker: FilePicker = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      size: file.size,
+      async readBytes() {
+        const bytes = readInChunks(file);
+        // The copy in the cache would outlive a sign-out.
+        file.delete();
+        return bytes;
+      },
+    };
   },
 };

@@ -11,7 +11,8 @@ async function writeAndShare({ name, mimeType, content }: SharedFile): Promise<v
 
   const file = new File(directory, name);
   file.create();
-  file.write(content);
+  // Android copies a string to its small Java heap, but writes bytes from where they are.
+  file.write(typeof content === 'string' ? new TextEncoder().encode(content) : content);
   await shareAsync(file.uri, { mimeType });
 }
 
