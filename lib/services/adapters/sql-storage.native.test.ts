@@ -40,6 +40,14 @@ test('opens the file in durable WAL mode with foreign keys', async () => {
   );
 });
 
+test('closes a file whose pragmas fail', async () => {
+  const { database } = await openConnection();
+  database.execAsync.mockRejectedValue(new Error('disk is full'));
+  database.closeAsync.mockResolvedValue(undefined);
+  await expect(expoSqlStorage.openDatabase('user.db')).rejects.toThrow('disk is full');
+  expect(database.closeAsync).toHaveBeenCalledTimes(1);
+});
+
 test('prepares a repeated statement once and binds new parameters', async () => {
   const { connection, database } = await openConnection();
   await connection.executeSql('select ?', [1]);

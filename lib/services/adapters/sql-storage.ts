@@ -67,7 +67,13 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
 export const expoSqlStorage: SqlStorage = {
   async openDatabase(fileName) {
     const database = await openDatabaseAsync(fileName);
-    await database.execAsync(CONNECTION_PRAGMAS);
+    try {
+      await database.execAsync(CONNECTION_PRAGMAS);
+    } catch (error) {
+      // expo-sqlite counts a file's connections, and refuses to delete it while one is open.
+      await database.closeAsync().catch(() => undefined);
+      throw error;
+    }
     return createConnection(database);
   },
   deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
