@@ -1,9 +1,14 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 
 import type { Connectivity } from '../connectivity';
 
-// An unknown state counts as online: a failed request is retried, but an unsent one is not.
-const isConnected = (state: NetworkState) => state.isConnected !== false;
+// On Android, `state.isConnected` is also false for a transport that expo-network does not know.
+const isConnected = (state: NetworkState) => state.type !== NetworkStateType.NONE;
 
 export const expoConnectivity: Connectivity = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
