@@ -37,11 +37,23 @@ it('logs a failed query without its parameters, and tells the client nothing of 
   expect(lines.join('')).not.toMatch(new RegExp(`${email}|argon2id`));
 });
 
+it('logs the id of a deleted account', async () => {
+  const user = await signUpUser(app);
+
+  await user.send('DELETE', '/v1/account');
+
+  expect(lines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ msg: 'Account deleted', userId: user.id }),
+  );
+});
+
 it('answers 503 and logs the cause when the database refuses connections', async () => {
   const database = openDatabase(`${databaseUrl}_missing`);
   const client = createApiClient(await buildInstance({ database }));
 
-  expect(await client.get('/health')).toMatchObject({
+  expect(
+    await client.post('/v1/auth/sign-in', { email: createEmail(), password: PASSWORD }),
+  ).toMatchObject({
     status: 503,
     body: { code: 'service_unavailable' },
   });

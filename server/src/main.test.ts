@@ -26,9 +26,9 @@ it('migrates and seeds an empty database when two instances start together', asy
 });
 
 it('creates no test login', async () => {
-  expect((await pool.query(`SELECT FROM users WHERE email LIKE '%@heftwell.test'`)).rowCount).toBe(
-    0,
-  );
+  const { rows } = await pool.query(`SELECT email FROM users WHERE email LIKE '%@heftwell.test'`);
+
+  expect(rows).toEqual([]);
 });
 
 it('finishes a running request after SIGTERM, then exits with 0', async () => {

@@ -9,6 +9,8 @@ export async function deleteAccount(
 ): Promise<void> {
   const identities = await listIdentities(database, userId);
   await deleteUser(database, userId);
+  // Restoring a backup brings the account back, and only this line tells which to delete again.
+  log.info({ userId }, 'Account deleted');
 
   for (const { provider, refreshToken } of identities) {
     if (!refreshToken) continue;
