@@ -26,3 +26,9 @@ export function createResponseError(
   const response = { status, statusText: '', headers, config, data: { code, message } };
   return new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
 }
+
+/** An HTML error page from a proxy in front of the API. */
+export function createProxyError(config: InternalAxiosRequestConfig, status: number): AxiosError {
+  const response = { status, statusText: '', headers: {}, config, data: '<html>' };
+  return new AxiosError('Proxy Error', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}

@@ -99,15 +99,26 @@ describe.each([
       await expect(sdk.getAccount(connect(data.token))).rejects.toMatchObject({ status: 401 });
     });
 
+    async function resetPassword(email: string, password: string): Promise<void> {
+      await sdk.requestPasswordReset({ ...connect(), body: { email } });
+      const body = { email, code: await backend.getResetCode(email), password };
+      await sdk.confirmPasswordReset({ ...connect(), body });
+    }
+
     it('revokes every token on a password reset', async () => {
       const { client, email } = await signUp();
-      await sdk.requestPasswordReset({ client, body: { email } });
-      const body = { email, code: await backend.getResetCode(email), password: 'new-password' };
 
-      await sdk.confirmPasswordReset({ client, body });
+      await resetPassword(email, 'new-password');
 
       await expect(sdk.getAccount({ client })).rejects.toMatchObject({ status: 401 });
-      await expect(signIn(email, body.password)).resolves.toMatchObject({ status: 200 });
+    });
+
+    it('accepts the new password after a reset', async () => {
+      const { email } = await signUp();
+
+      await resetPassword(email, 'new-password');
+
+      await expect(signIn(email, 'new-password')).resolves.toMatchObject({ status: 200 });
     });
 
     it('refuses a reset code that was not sent', async () => {

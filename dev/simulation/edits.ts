@@ -9,7 +9,6 @@ import { deleteProgram, listPrograms, saveProgram } from '@/lib/db/planning/prog
 import { deleteWorkout, listWorkouts, saveWorkout } from '@/lib/db/planning/workout-repository';
 import { deleteRows } from '@/lib/db/synced-rows';
 import * as tables from '@/lib/db/synced-tables';
-import { reminderTable } from '@/lib/db/synced-tables';
 
 import type { Random } from './random';
 
@@ -77,7 +76,7 @@ async function editSet(tx: WriteTransaction, random: Random) {
 
 function editReminder(tx: WriteTransaction, random: Random) {
   const weekday = random.getInteger(1, 2);
-  if (random.hasChance(0.2)) return deleteRows(tx, reminderTable, [getReminderId(weekday)]);
+  if (random.hasChance(0.2)) return deleteRows(tx, tables.reminderTable, [getReminderId(weekday)]);
   return saveReminder(tx, { weekday, time: `18:${random.getInteger(10, 59)}`, enabled: true });
 }
 

@@ -1,6 +1,6 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 
-import { createResponseError } from '@/dev/api/adapter-errors';
+import { createProxyError, createResponseError } from '@/dev/api/adapter-errors';
 
 import { createApiClient } from './api-client';
 import { ApiRequestError, isRefusalError } from './api-request-error';
@@ -40,8 +40,7 @@ it('reports a timeout as a network error', async () => {
 
 it("reports a proxy's error page as a network error", async () => {
   const error = await getRequestError(async (config) => {
-    const response = { status: 502, statusText: '', headers: {}, config, data: '<html>' };
-    throw new AxiosError('', '', config, null, response);
+    throw createProxyError(config, 502);
   });
 
   expect(error).toMatchObject({ code: 'network', status: 502 });
@@ -64,8 +63,7 @@ it.each([
 
 it("classifies a proxy's size limit as a refusal", async () => {
   const error = await getRequestError(async (config) => {
-    const response = { status: 413, statusText: '', headers: {}, config, data: '<html>' };
-    throw new AxiosError('', '', config, null, response);
+    throw createProxyError(config, 413);
   });
 
   expect(isRefusalError(error)).toBe(true);

@@ -138,13 +138,21 @@ it('schedules nothing after stop, even from a run that had started', async () =>
   expect(getTriggers()).toEqual([]);
 });
 
-it('reports a failure and recovers on the next run', async () => {
+describe('a failure to schedule', () => {
   const error = new Error('Injected failure');
-  jest.spyOn(device.notifier, 'schedule').mockRejectedValueOnce(error);
 
-  await changeReminder({ time: '07:00' });
-  await returnToForeground();
+  beforeEach(async () => {
+    jest.spyOn(device.notifier, 'schedule').mockRejectedValueOnce(error);
+    await changeReminder({ time: '07:00' });
+  });
 
-  expect(device.crashReporter.getErrors()).toEqual([error]);
-  expect(getTriggers()).toMatchObject([{ time: '07:00' }]);
+  it('is reported', () => {
+    expect(device.crashReporter.getErrors()).toEqual([error]);
+  });
+
+  it('is corrected by the next run', async () => {
+    await returnToForeground();
+
+    expect(getTriggers()).toMatchObject([{ time: '07:00' }]);
+  });
 });
