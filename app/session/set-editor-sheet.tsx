@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { ExerciseLine } from '@/components/exercise-line';
 import { Button } from '@/components/ui/button';
+import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { Sheet, SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { useExercise } from '@/hooks/use-exercises';
@@ -34,6 +36,8 @@ function SetEditor({ set, onSave, removal }: SetEditorProps) {
     exercise,
     isTimed: actualReps === null && (actualSec !== null || exercise.trackingType === 'duration'),
   });
+  const editedSet = changes && { ...amounts, ...changes, ...details };
+  useSheetDiscardGuard(!shallow(editedSet, { ...amounts, setType, rpe }));
 
   return (
     <>
@@ -49,8 +53,8 @@ function SetEditor({ set, onSave, removal }: SetEditorProps) {
         {removal && <Button {...removal} variant="destructive" className="shrink grow" />}
         <Button
           label={t('common.save')}
-          isDisabled={!changes}
-          onPress={() => onSave({ ...amounts, ...changes, ...details })}
+          isDisabled={!editedSet}
+          onPress={() => editedSet && onSave(editedSet)}
           className="shrink grow-[2]"
         />
       </SheetFooter>
