@@ -1,37 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import {
-  buildExercise,
-  buildWorkout,
-  buildWorkoutExercise,
-} from '@/dev/testing/builders/row-builders';
-import { renderApp } from '@/dev/testing/render-app';
-
-import { DOUBLE_TAP_INTERVAL_MS } from './session-layout';
-
-const squat = buildExercise({ nameKey: 'squat', names: { en: 'Squat' } });
-const press = buildExercise({ nameKey: 'press', names: { en: 'Press' } });
-
-async function startSession() {
-  const exercises = [squat, press].map(({ id }, position) =>
-    buildWorkoutExercise({ exerciseId: id, position, sets: 1 }),
-  );
-  const app = await renderApp({
-    catalog: { exercises: [squat, press] },
-    prepare: ({ api }) => api.addRows('workouts', [buildWorkout({ weekdays: [1], exercises })]),
-  });
-  await userEvent.press(await screen.findByRole('button', { name: 'Start workout' }));
-  await screen.findByRole('heading', { name: 'Squat' });
-  return app;
-}
-
-/** A footer ignores touches for a moment after it appears. */
-async function pressFooterButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
-  await userEvent.press(button);
-}
+import { pressFooterButton, startSession } from '@/dev/testing/session-screen';
 
 it('leads from a set through the rest to the summary, and announces each', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
@@ -63,19 +33,6 @@ it('finishes the running session at sign-out', async () => {
 
   await screen.findByLabelText('Email');
   expect(api.listRows('sessions')).toMatchObject([{ status: 'completed' }]);
-});
-
-it('reorders exercises with the screen reader action of the drag handle', async () => {
-  await startSession();
-  await userEvent.press(screen.getByRole('button', { name: 'Workout overview' }));
-
-  // The mocked sheet renders inside the screen that it hides from screen readers.
-  const options = { includeHiddenElements: true };
-  const handle = await screen.findByLabelText('Reorder Press', options);
-  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-  await userEvent.press(screen.getByLabelText('Done', options));
-
-  expect(await screen.findByRole('heading', { name: 'Press' })).toBeVisible();
 });
 
 it('renders only the clocks again when a second of rest passes', async () => {

@@ -4,63 +4,43 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs } from '@/theme.config';
 
-import { confirmDiscard } from './discard-changes';
+import { useActiveOverlay } from './overlay';
 import { usePalette } from './theme';
 
 const ANIMATION = { duration: durationsMs.normal };
 
-function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
+function Backdrop({ overlayId, ...props }: BottomSheetBackdropProps & { overlayId: string }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const overlay = useActiveOverlay(overlayId);
   return (
     <BottomSheetBackdrop
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}
-      {...props}
-      style={[props.style, { backgroundColor: palette.scrim }]}
-    />
-  );
-}
-
-/** Calls `onPress` instead of closing the sheet. */
-function GuardedBackdrop({
-  onPress,
-  ...props
-}: BottomSheetBackdropProps & { onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Backdrop
-      {...props}
+      // The library would close the sheet without asking about unsaved changes.
       pressBehavior="none"
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      style={[props.style, { backgroundColor: palette.scrim }]}
     >
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={onPress}
+        aria-hidden={!overlay}
+        onPress={overlay?.requestClose}
         className="flex-1"
       />
-    </Backdrop>
+    </BottomSheetBackdrop>
   );
 }
 
@@ -77,8 +57,9 @@ function SheetBackground() {
 }
 
 interface SheetModalProps {
+  overlayId: string;
   isOpen: boolean;
-  /** Turns off dragging the sheet away, and makes the backdrop ask first. */
+  /** Turns off dragging the sheet away. */
   hasChanges: boolean;
   onClose: () => void;
   /** Called once the sheet has slid in. */
@@ -87,39 +68,40 @@ interface SheetModalProps {
 }
 
 /** One opening of a sheet, from sliding in to sliding out. */
-export function SheetModal({ isOpen, hasChanges, onClose, onShown, children }: SheetModalProps) {
-  const { t } = useTranslation();
+export function SheetModal(props: SheetModalProps) {
+  const { overlayId, isOpen, hasChanges, onClose, onShown, children } = props;
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
-  // The library calls the `onDismiss` that it had when the sheet started to slide out.
-  const [isDismissed, setIsDismissed] = useState(false);
-  const reportDismissal = useEffectEvent(() => isOpen && onClose());
+  // The library calls the callbacks that it had when the sheet started to move, so they set state.
+  const [phase, setPhase] = useState<'entering' | 'shown' | 'dismissed'>('entering');
+
+  const handlePhase = useEffectEvent(() => {
+    if (phase === 'dismissed' && isOpen) onClose();
+    if (phase === 'shown' && isOpen) onShown();
+    // The library ignores a dismissal that precedes the sheet's first layout.
+    if (phase === 'shown' && !isOpen) modalRef.current?.dismiss();
+  });
 
   useEffect(() => {
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (isDismissed) reportDismissal();
-  }, [isDismissed]);
+  useEffect(() => handlePhase(), [phase]);
 
-  const renderGuardedBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => {
-      async function confirmAndDismiss() {
-        if (await confirmDiscard(t)) modalRef.current?.dismiss();
-      }
-      return <GuardedBackdrop {...props} onPress={confirmAndDismiss} />;
-    },
-    [t],
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <Backdrop {...backdropProps} overlayId={overlayId} />
+    ),
+    [overlayId],
   );
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onChange={(index) => index === 0 && onShown()}
-      onDismiss={() => setIsDismissed(true)}
+      onChange={(index) => index === 0 && setPhase('shown')}
+      onDismiss={() => setPhase('dismissed')}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
@@ -130,7 +112,7 @@ export function SheetModal({ isOpen, hasChanges, onClose, onShown, children }: S
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
       enablePanDownToClose={!hasChanges}
-      backdropComponent={hasChanges ? renderGuardedBackdrop : Backdrop}
+      backdropComponent={renderBackdrop}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
     >

@@ -1,4 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,7 +9,7 @@ import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 import { spacing } from '@/theme.config';
 
 import { confirmDiscard, SetSheetHasChangesContext } from './discard-changes';
-import { useOverlay } from './overlay';
+import { useActiveOverlay, useOverlay } from './overlay';
 import { SheetModal } from './sheet-modal';
 import { Text } from './text';
 import { IsInsideSheetContext } from './text-input';
@@ -27,11 +28,13 @@ interface SheetProps {
   children: ReactNode;
 }
 
-interface SheetContentProps extends Omit<SheetProps, 'isOpen'> {
+interface SheetContentProps extends Omit<SheetProps, 'isOpen' | 'onClose'> {
+  overlayId: string;
   headerRef: Ref<View>;
 }
 
-function SheetContent({ title, header, headerRef, onClose, children }: SheetContentProps) {
+function SheetContent({ overlayId, title, header, headerRef, children }: SheetContentProps) {
+  const overlay = useActiveOverlay(overlayId);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
@@ -40,8 +43,11 @@ function SheetContent({ title, header, headerRef, onClose, children }: SheetCont
     <View
       role="dialog"
       aria-label={title}
-      onAccessibilityEscape={onClose}
-      style={{ maxHeight, paddingBottom }}
+      aria-hidden={!overlay}
+      collapsable={false}
+      onAccessibilityEscape={overlay?.requestClose}
+      // The second tap of a double tap would repeat an action while the sheet slides out.
+      style={{ maxHeight, paddingBottom, pointerEvents: overlay ? 'auto' : 'none' }}
     >
       <View ref={headerRef} accessible className="px-4 pb-2">
         {header ?? (
@@ -55,6 +61,15 @@ function SheetContent({ title, header, headerRef, onClose, children }: SheetCont
   );
 }
 
+/** A sheet is drawn above the navigator, where it would cover the next screen. */
+function useCloseOnNavigation(isOpen: boolean, onRequestClose: () => void) {
+  const navigation = useNavigation();
+  const requestClose = useEffectEvent(onRequestClose);
+  useEffect(() => {
+    if (isOpen) return navigation.addListener('blur', () => requestClose());
+  }, [isOpen, navigation]);
+}
+
 export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) {
   const { t } = useTranslation();
   const [hasChanges, setHasChanges] = useState(false);
@@ -64,7 +79,9 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
     if (!hasChanges || (await confirmDiscard(t))) onClose();
   }
 
-  useOverlay(isOpen, requestClose);
+  const overlayId = useOverlay(isOpen, requestClose);
+  useCloseOnNavigation(isOpen, requestClose);
+
   // The last open content stays while the sheet slides out, whatever the caller renders by then.
   const [shown, setShown] = useState({ openCount: 0, isOpen: false, title, header, children });
   const hasNewContent =
@@ -80,16 +97,17 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps) 
   return (
     <SheetModal
       key={shown.openCount}
+      overlayId={overlayId}
       isOpen={isOpen}
       hasChanges={hasChanges}
       onClose={onClose}
       onShown={focusHeader}
     >
       <SheetContent
+        overlayId={overlayId}
         title={shown.title}
         header={shown.header}
         headerRef={headerRef}
-        onClose={requestClose}
       >
         <SetSheetHasChangesContext value={setHasChanges}>
           {shown.children}

@@ -38,11 +38,6 @@ export function OverviewSheet({
     if (await dispatch({ type: 'go_to_exercise', position })) close();
   }
 
-  function closeAndAddExercises() {
-    close();
-    void addExercises();
-  }
-
   return (
     <Sheet
       isOpen={isInProgress(state) && sheetStack.findSheet('overview') !== undefined}
@@ -82,7 +77,7 @@ export function OverviewSheet({
           icon="plus"
           variant="dashed"
           isDisabled={!canAddExercise(state)}
-          onPress={closeAndAddExercises}
+          onPress={addExercises}
           className="flex-1 px-2"
         />
         <Button label={t('common.done')} onPress={close} className="px-6" />

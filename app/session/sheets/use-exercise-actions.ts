@@ -13,17 +13,11 @@ import { useSessionRunner } from '../use-session';
 import type { SheetStack } from './use-sheet-stack';
 
 /** Returns a function that lists what can be done to an exercise of the plan now. */
-export function useExerciseActions(state: SessionState, { openSheet, closeSheet }: SheetStack) {
+export function useExerciseActions(state: SessionState, { openSheet }: SheetStack) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dispatch } = useSessionRunner();
   const { swapExercise } = useExerciseChanges(state);
-
-  /** An open sheet would cover the next screen. */
-  function leaveOverview(openScreen: () => void) {
-    closeSheet('overview');
-    openScreen();
-  }
 
   return (entry: SessionPlanEntry): SheetAction[] => {
     const { position, exerciseId } = entry;
@@ -45,7 +39,7 @@ export function useExerciseActions(state: SessionState, { openSheet, closeSheet 
       {
         label: t('session.options.howTo'),
         icon: 'book-open-variant',
-        onPress: () => leaveOverview(() => navigation.navigate('ExerciseDetail', { exerciseId })),
+        onPress: () => navigation.navigate('ExerciseDetail', { exerciseId }),
       },
       canAddSet(entry) && {
         label: t('session.options.addSet'),
@@ -73,7 +67,7 @@ export function useExerciseActions(state: SessionState, { openSheet, closeSheet 
         canAddExercise(state) && {
           label: t('session.options.swap'),
           icon: 'swap-horizontal',
-          onPress: () => leaveOverview(() => swapExercise(entry)),
+          onPress: () => swapExercise(entry),
         },
       isPending && {
         label: t(hasLogs ? 'session.options.removeRemaining' : 'session.options.remove'),
