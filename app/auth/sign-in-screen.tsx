@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
+import { mergeClassNames } from '@/components/ui/class-names';
 import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import { useAuth } from '@/hooks/use-auth';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { AuthFailureBanner } from './auth-failure-banner';
-import { BrandMark } from './brand-mark';
+import { BrandHeading } from './brand-heading';
 import { CredentialsForm } from './credentials-form';
 import { SocialSignInButtons } from './social-sign-in-buttons';
 import { useAuthRequest } from './use-auth-request';
@@ -34,16 +34,13 @@ export function SignInScreen() {
   return (
     <Screen>
       <ScreenBody>
-        <View className="grow justify-center gap-4 px-2 pt-6">
-          <View className={isShortScreen ? 'items-center gap-1' : 'items-center gap-2 pb-5'}>
-            <BrandMark size={isShortScreen ? 48 : 76} />
-            <Text role="heading" variant="title" className="pt-1">
-              Heftwell
-            </Text>
-            <Text color="secondary" className="text-center">
-              {t('auth.tagline')}
-            </Text>
-          </View>
+        <View
+          className={mergeClassNames(
+            'grow justify-center px-2',
+            isShortScreen ? 'gap-3 pt-3' : 'gap-4 pt-6',
+          )}
+        >
+          <BrandHeading isCompact={isShortScreen} />
           <SegmentedControl
             options={MODES.map((value) => ({ value, label: t(`auth.${value}`) }))}
             value={mode}
