@@ -7,7 +7,7 @@ import { useIsRightToLeft } from '@/hooks/use-preferences';
 
 function DeleteHint() {
   return (
-    <View aria-hidden className="w-24 px-2">
+    <View aria-hidden className="w-24 ps-3">
       <View className="flex-1 items-center justify-center rounded-card bg-error/tint">
         <Icon name="trash-can-outline" size={26} color="error" />
       </View>
@@ -36,7 +36,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      testID="swipe-to-delete"
       overshootFriction={6}
+      // Lets the card slide to the edge of the screen, past the list's margin.
+      containerStyle={{ overflow: 'visible' }}
       onSwipeableWillOpen={requestDeletion}
       {...endActions}
     >
