@@ -84,6 +84,22 @@ it('says that sync cannot write until the disk has space again', async () => {
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 
+it('does not ask to turn on a day when the reminders cannot be read', async () => {
+  let isReadFailing = false;
+  await openProfile({
+    sqlStorage: interceptStatements(createMemorySqlStorage(), (sql) => {
+      if (isReadFailing && sql.includes('from "reminders"')) throw new Error('disk I/O error');
+    }),
+  });
+  await screen.findByText('Up to date');
+  isReadFailing = true;
+
+  await pressButton('Reminders');
+  await screen.findByText('Something went wrong');
+
+  expect(screen.queryByText('Turn on at least one day below')).not.toBeOnTheScreen();
+});
+
 it('sends a pasted message without the characters that cannot be stored', async () => {
   const { api } = await openProfile();
   await pressButton('Contact us');

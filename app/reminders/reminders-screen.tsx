@@ -21,7 +21,8 @@ export function RemindersScreen() {
   const { query, saveDayReminders, setRemindersEnabled } = useReminderWeek();
   const [editedReminder, setEditedReminder] = useState<DayReminder | null>(null);
   const hasEnabledReminder = query.data?.some(({ reminder }) => reminder.enabled) ?? false;
-  const enabledHintKey = hasEnabledReminder ? 'reminders.masterOn' : 'reminders.noDays';
+  const enabledHintKey =
+    query.data && !hasEnabledReminder ? 'reminders.noDays' : 'reminders.masterOn';
   const trainingDayReminders = (query.data ?? [])
     .filter(({ workoutNames }) => workoutNames.length > 0)
     .map(({ reminder }) => ({ ...reminder, enabled: true }));
