@@ -11,6 +11,8 @@ interface ExerciseLineProps {
   exerciseId: string;
   detail?: string;
   thumbnailSize?: number;
+  /** Draws the name as a sheet's title. */
+  isHeading?: boolean;
   endAccessory?: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function ExerciseLine({
   exerciseId,
   detail,
   thumbnailSize,
+  isHeading = false,
   endAccessory,
 }: ExerciseLineProps) {
   const exercise = useExercise(exerciseId);
@@ -27,7 +30,7 @@ export function ExerciseLine({
     <View className="flex-row items-center gap-3">
       {!isLargeText && <ExerciseThumbnail exercise={exercise} size={thumbnailSize} />}
       <View className="flex-1">
-        <Text variant="row">{exercise.name}</Text>
+        <Text variant={isHeading ? 'subheading' : 'row'}>{exercise.name}</Text>
         {detail ? (
           <Text variant="secondary" color="muted">
             {detail}

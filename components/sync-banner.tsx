@@ -11,7 +11,9 @@ export function SyncBanner({ className }: { className?: string }) {
   const hasStorageError = useSyncStatus('hasStorageError');
   if (hasStorageError) {
     const message = t('profile.sync.hints.storageError');
-    return <Banner icon="harddisk-remove" tone="error" message={message} className={className} />;
+    return (
+      <Banner icon="database-alert-outline" tone="error" message={message} className={className} />
+    );
   }
   if (!isOffline) return null;
   return <Banner icon="cloud-off-outline" message={t('common.offline')} className={className} />;

@@ -8,7 +8,7 @@ import type { SyncStatus } from '@/lib/sync/sync-engine';
 
 export const SYNC_STATE_STYLES = {
   failed: { icon: 'cloud-alert-outline', tone: 'error' },
-  storageError: { icon: 'harddisk-remove', tone: 'error' },
+  storageError: { icon: 'database-alert-outline', tone: 'error' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
   syncing: { icon: 'cloud-sync-outline', tone: 'accent' },
   pending: { icon: 'cloud-upload-outline', tone: 'accent' },

@@ -14,33 +14,25 @@ import { useIsAccountLoading } from '@/hooks/use-account';
 import { useWorkoutLibrary } from './use-workout-library';
 import { WorkoutList } from './workout-list';
 
-const LOADING_VIEW = (
-  <ScreenBody>
-    <Skeleton />
-  </ScreenBody>
-);
-
 function NoWorkouts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useIsAccountLoading()) return LOADING_VIEW;
+  if (useIsAccountLoading()) return <Skeleton />;
   return (
-    <ScreenBody>
-      <EmptyState
-        picture={{ illustration: 'deadlift' }}
-        title={t('workouts.emptyTitle')}
-        message={t('workouts.emptyMessage')}
-        action={{
-          label: t('workouts.createWorkout'),
-          icon: 'plus',
-          onPress: () => navigation.navigate('WorkoutEditor'),
-        }}
-        secondaryAction={{
-          label: t('workouts.browsePlans'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Programs' }),
-        }}
-      />
-    </ScreenBody>
+    <EmptyState
+      picture={{ illustration: 'deadlift' }}
+      title={t('workouts.emptyTitle')}
+      message={t('workouts.emptyMessage')}
+      action={{
+        label: t('workouts.createWorkout'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('WorkoutEditor'),
+      }}
+      secondaryAction={{
+        label: t('workouts.browsePlans'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Programs' }),
+      }}
+    />
   );
 }
 
@@ -48,6 +40,7 @@ export function WorkoutsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const libraryQuery = useWorkoutLibrary();
+  const library = libraryQuery.data;
   return (
     <Screen isTab>
       <TabHeader
@@ -61,9 +54,13 @@ export function WorkoutsScreen() {
         }
       />
       <SyncBanner className="mx-4 mb-3" />
-      <QueryView query={libraryQuery} skeleton={LOADING_VIEW}>
-        {(library) => (library.workouts.length > 0 ? <WorkoutList {...library} /> : <NoWorkouts />)}
-      </QueryView>
+      {library && library.workouts.length > 0 ? (
+        <WorkoutList {...library} />
+      ) : (
+        <ScreenBody>
+          <QueryView query={libraryQuery}>{() => <NoWorkouts />}</QueryView>
+        </ScreenBody>
+      )}
     </Screen>
   );
 }

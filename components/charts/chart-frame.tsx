@@ -14,7 +14,7 @@ const LABEL_CHARACTER_WIDTH = 8;
 const LABEL_HALF_HEIGHT = 8;
 const PLOT_INSET = 10;
 /** Keeps the last label of the time axis inside the chart. */
-const LABEL_END_MARGIN = 24;
+const LABEL_END_MARGIN = 28;
 
 export interface Plot {
   /** Takes a fraction of the time axis, from 0 to 1. */
@@ -70,6 +70,11 @@ export function ChartFrame(props: ChartFrameProps) {
   const getX = createLinearScale([0, 1], [axisWidth + PLOT_INSET, width - PLOT_INSET]);
   const getY = createLinearScale(valueDomain, [PLOT_BOTTOM, PLOT_TOP]);
 
+  /** Returns the centre at which a label ends next to the grid, whatever its length. */
+  function getTickLabelX(tick: number) {
+    return axisWidth - (1 + formatTick(tick).length / 2) * LABEL_CHARACTER_WIDTH;
+  }
+
   function selectNearestItem({ nativeEvent }: GestureResponderEvent) {
     onSelect(findNearestIndex(itemFractions.map(getX), nativeEvent.locationX));
   }
@@ -98,7 +103,7 @@ export function ChartFrame(props: ChartFrameProps) {
             <AxisLabel
               key={tick}
               text={formatTick(tick)}
-              offsetX={(axisWidth - LABEL_CHARACTER_WIDTH - width) / 2}
+              offsetX={getTickLabelX(tick) - width / 2}
               top={getY(tick) - LABEL_HALF_HEIGHT}
             />
           ))}

@@ -25,6 +25,7 @@ export function Banner({ icon, message, title, tone = 'neutral', action, classNa
       role="alert"
       className={mergeClassNames(
         'flex-row items-center gap-3 rounded-field border px-3 py-2.5',
+        (title || action) && 'items-start',
         fill,
         border,
         className,

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
+import type { Tone } from './tones';
 
 const ILLUSTRATIONS = {
   deadlift: require('@/assets/illustrations/deadlift.webp'),
@@ -21,7 +22,7 @@ const PICTURE_SHARE_OF_HEIGHT = 0.22;
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading'>;
 
 interface EmptyStateProps {
-  picture: { illustration: keyof typeof ILLUSTRATIONS } | { icon: IconName };
+  picture: { illustration: keyof typeof ILLUSTRATIONS } | { icon: IconName; tone?: Tone };
   title: string;
   message: string;
   action?: Action;
@@ -31,7 +32,7 @@ interface EmptyStateProps {
 function Picture({ picture }: Pick<EmptyStateProps, 'picture'>) {
   const size = Math.min(MAX_PICTURE_SIZE, useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT);
   if ('icon' in picture) {
-    return <IconBadge icon={picture.icon} size={96} />;
+    return <IconBadge {...picture} size={96} />;
   }
   return (
     <View

@@ -6,7 +6,7 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry: ()
   const { t } = useTranslation();
   return (
     <EmptyState
-      picture={{ icon: 'alert-circle-outline' }}
+      picture={{ icon: 'alert-circle-outline', tone: 'error' }}
       title={t('common.errorTitle')}
       message={message ?? t('common.readFailed')}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}

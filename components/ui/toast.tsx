@@ -2,6 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { mergeClassNames } from './class-names';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -19,7 +20,10 @@ function ToastView({ type, message }: { type: ToastType; message: string | undef
   return (
     <View
       role="status"
-      className="mx-[68px] flex-row items-center gap-2 rounded-button border border-border-strong bg-raised px-3.5 py-3"
+      className={mergeClassNames(
+        'mx-[68px] flex-row items-center gap-2 rounded-button border border-border-strong bg-raised px-3.5 py-3',
+        type === 'error' && 'border-error',
+      )}
     >
       <Icon name={type === 'success' ? 'check-circle' : 'alert-circle'} size={20} color={type} />
       <Text variant="control" className="shrink">

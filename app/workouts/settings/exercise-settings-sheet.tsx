@@ -23,7 +23,7 @@ function SettingsHeader({ exerciseId }: { exerciseId: string }) {
     lastSets.length > 0
       ? t('workouts.settings.lastTime', { sets: formatSets(lastSets, trackingType) })
       : undefined;
-  return <ExerciseLine exerciseId={exerciseId} detail={detail} />;
+  return <ExerciseLine exerciseId={exerciseId} detail={detail} isHeading />;
 }
 
 interface ExerciseSettingsSheetProps extends Omit<ExerciseSettingsFormProps, 'workoutExercise'> {
