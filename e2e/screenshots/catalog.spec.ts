@@ -3,6 +3,7 @@ import {
   buildWorkout,
   buildWorkoutExercise,
 } from '@/dev/testing/builders/row-builders';
+import { limits } from '@/lib/api/limits';
 import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import {
@@ -16,6 +17,7 @@ import {
 } from '../support/catalog-steps';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { buildCatalogWorkout } from '../support/workout-rows';
 
 test('list and filters', async ({ app, account, t, capture }) => {
   await openCatalog(app, t, account);
@@ -47,7 +49,7 @@ test('before the first sync', async ({ app, page, account, t, capture }) => {
   await capture('catalog-offline');
 });
 
-test('detail', async ({ app, account, catalog, appLocale, t, capture }) => {
+test('detail', async ({ app, page, account, catalog, appLocale, t, capture }) => {
   await openCatalog(app, t, account);
   const { names } = catalog.getExercise('barbell-bench-press');
   await openExerciseDetail(app, t, getLocalized(names, appLocale));
@@ -58,6 +60,11 @@ test('detail', async ({ app, account, catalog, appLocale, t, capture }) => {
 
   await app.getText(t('catalog.detail.primary')).scrollIntoViewIfNeeded();
   await capture('catalog-detail-muscles');
+
+  for (const tab of ['progress', 'history'] as const) {
+    await page.getByRole('tab', { name: t(`catalog.detail.tabs.${tab}`), exact: true }).tap();
+    await capture(`catalog-detail-${tab}-empty`);
+  }
 });
 
 test('detail without media', async ({ app, page, account, catalog, appLocale, t, capture }) => {
@@ -125,4 +132,23 @@ test('picker', async ({ app, account, catalog, appLocale, t, capture }) => {
     await getPickerRow(app, getLocalized(catalog.getExercise(nameKey).names, appLocale)).tap();
   }
   await capture('catalog-picker-selected');
+});
+
+test('picker at the exercise limit', async ({ app, page, account, catalog, t, capture }) => {
+  const { max } = limits.workout.exerciseCount;
+  const nameKeys = catalog.exercises.slice(0, max - 1).map(({ nameKey }) => nameKey);
+  const workout = buildCatalogWorkout(catalog, nameKeys);
+  await account.pushRows('workouts', [workout]);
+  await app.open(account);
+  await app.getTab('Workouts').tap();
+  await app.getButton(t('workouts.editNamed', { name: workout.name })).tap();
+  await app.getButton(t('workouts.editor.addExercise')).tap();
+  await expect(getExerciseSearchField(app, t)).toBeVisible();
+  for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).tap();
+  await expect(app.getText(t('catalog.picker.limitReached', { count: 1 }))).toBeVisible();
+  await capture('catalog-picker-limit');
+
+  await app.getButton(t('catalog.picker.add', { count: 1 })).tap();
+  await app.getText(t('workouts.editor.exerciseLimit', { max })).scrollIntoViewIfNeeded();
+  await capture('workouts-editor-limit');
 });

@@ -134,6 +134,12 @@ test('session detail', async ({ app, page, account, catalog, t, capture }) => {
       .tap({ position: { x: 9, y: 9 } });
   await page.getByRole('button', { name: /142/ }).tap();
   await capture('history-detail-set-editor');
+  await app.getButton(t('common.delete')).tap();
+  await capture('history-detail-delete-set');
+  await app.getDialogButton(t('common.cancel')).tap();
+  await closeSheet();
+  await app.getText(t('history.detail.addSet')).first().tap();
+  await capture('history-detail-missed-set');
   await closeSheet();
   await app.getButton(t('common.more')).tap();
   await capture('history-detail-menu');
@@ -190,6 +196,9 @@ test('progress and records', async ({ app, page, account, t, capture }) => {
   await capture('history-progress-muscles');
   await page.getByRole('button', { name: t('progress.chooser.open', { name: '' }) }).tap();
   await capture('history-progress-chooser');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('history-progress-chooser-no-match');
+  await page.getByRole('searchbox').clear();
   await page.getByRole('dialog').getByRole('radio').first().tap();
 
   await selectHistoryTab(app, t, 'records');

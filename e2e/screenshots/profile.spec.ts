@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { STORED_TEXT_OPTIONS } from '@/lib/i18n/create-i18n';
+
 import { expect } from '../support/fixtures';
 import {
   failRequests,
@@ -150,6 +152,17 @@ test('bar and plates', async ({ app, page, account, t, capture }) => {
   await app.getButton(t('profile.plates.add')).tap();
   await app.getField(t('profile.plates.plateLoad')).fill('45');
   await capture('profile-plates-add-duplicate');
+});
+
+test('no plates', async ({ app, page, account, t, capture }) => {
+  await openProfile(app, account, t);
+  await app.getButton(t('profile.plates.title')).tap();
+  const removePattern = t('profile.plates.remove', { load: '.+', ...STORED_TEXT_OPTIONS });
+  const removeButtons = page.getByRole('button', { name: new RegExp(removePattern) });
+  await expect(removeButtons.first()).toBeVisible();
+  for (const button of (await removeButtons.all()).reverse()) await button.tap();
+  await expect(app.getText(t('profile.plates.none'))).toBeVisible();
+  await capture('profile-plates-empty');
 });
 
 test('start-up failure', async ({ app, page, t, capture }) => {

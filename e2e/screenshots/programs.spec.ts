@@ -82,6 +82,18 @@ test('active program', async ({ app, page, account, catalog, appLocale, t, captu
   await capture('programs-delete');
 });
 
+test('second program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  await addActiveProgram({ account, catalog, appLocale });
+  await page.clock.install({ time: '2027-01-06T09:00:00Z' });
+  await app.open(account);
+  await app.getTab('Programs').tap();
+  await expect(app.getText(t('programs.activeProgram'))).toBeVisible();
+  await openProgram(app, getLocalized(catalog.getPlan('barbell-strength').names, appLocale));
+  await app.getButton(t('programs.startProgram')).tap();
+  await expect(app.getText(t('programs.stop.replaceMessage'))).toBeVisible();
+  await capture('programs-replace');
+});
+
 test('finished program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
   const { program } = await addActiveProgram({ account, catalog, appLocale, doneCount: 11 });
   await page.clock.install({ time: '2027-02-02T09:00:00Z' });
@@ -117,6 +129,11 @@ test('editor', async ({ app, page, account, catalog, appLocale, t, capture }) =>
     .first()
     .tap();
   await capture('programs-editor-cell');
+
+  await page.getByRole('radio', { name: t('programs.editor.rest') }).tap();
+  await app.getButton(t('programs.editor.copyNamed', { week: 2 })).tap();
+  await expect(app.getDialogButton(t('programs.editor.replace'))).toBeVisible();
+  await capture('programs-editor-copy');
 });
 
 test('stopped and deleted', async ({ app, page, account, catalog, appLocale, t, capture }) => {

@@ -23,6 +23,7 @@ test('set, rest and summary', async ({ app, account, page, session, t, capture }
   await capture('session-set-suggestion');
 
   await session.completeSet();
+  await expect(app.getText(t('session.prompts.notifications.message'))).toBeVisible();
   await capture('session-rest-permission');
   await app.getButton(t('session.prompts.notifications.accept')).tap();
   await page.clock.fastForward(36_000);
@@ -89,6 +90,40 @@ test('overview and options', async ({ app, catalog, appLocale, session, t, captu
   await capture('session-end-dialog');
   await app.getButton(t('session.end.leave')).tap();
   await capture('session-resume-card');
+});
+
+test('exact alarms', async ({ app, page, session, t, capture }) => {
+  await session.openAndStart({ 'barbell-back-squat': {} });
+  await page.evaluate(() => {
+    heftwellDev.systemSettings.hasExactAlarmSetting = true;
+    heftwellDev.notifier.setPermission('granted');
+  });
+  await session.completeSet();
+  await expect(app.getText(t('session.prompts.exactAlarms.message'))).toBeVisible();
+  await capture('session-rest-exact-alarms');
+
+  await session.chooseEnd(t('session.end.leave'));
+  await app.getTab('Profile').tap();
+  await app.getText(t('profile.restAlerts.exactHint')).scrollIntoViewIfNeeded();
+  await capture('profile-exact-alarms');
+});
+
+test('second session', async ({ app, session, t, capture }) => {
+  await session.openAndStart({ 'barbell-back-squat': {} });
+  await session.completeSet();
+  await session.chooseEnd(t('session.end.leave'));
+  await app.getButton(t('today.otherWorkout')).tap();
+  await app.getButtonStartingWith(t('today.startEmpty')).tap();
+  await expect(app.getText(t('session.running.title'))).toBeVisible();
+  await capture('session-running-dialog');
+});
+
+test('exercise note', async ({ app, catalog, appLocale, session, t, capture }) => {
+  await session.openAndStart({ 'barbell-back-squat': {} });
+  await session.openOptions(catalog.getExercise('barbell-back-squat').names[appLocale] ?? '');
+  await app.getButton(t('session.options.note')).tap();
+  await expect(app.getText(t('session.notes.exerciseHint'))).toBeVisible();
+  await capture('session-exercise-note');
 });
 
 test('timed set, offline and stale', async ({ app, page, session, t, capture }) => {

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { createStrongCsv, readImportFixture } from '@/dev/testing/import-fixtures';
 
+import { injectSqlFault, silenceCrashReports, WRITE_PATTERN } from '../support/fault-steps';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, getConfirmButton, openTransferScreen } from '../support/transfer-steps';
 
@@ -15,11 +14,6 @@ const strongFile = {
   ].join('\n'),
 };
 const backupText = readImportFixture('heftwell-format-1.json');
-
-/** The development crash reporter logs to the console, which fails a test. */
-function silenceCrashReports(page: Page) {
-  return page.evaluate(() => void (console.error = () => undefined));
-}
 
 test('import a log', async ({ app, account, page, t, capture }) => {
   await app.open(account);
@@ -76,6 +70,17 @@ test('import progress', async ({ app, account, page, t, capture }) => {
   await page.getByRole('button').last().tap();
   await expect(app.getText(t('transfer.progress.storing'))).toBeVisible();
   await capture('transfer-import-progress');
+});
+
+test('import without free storage', async ({ app, account, page, t, capture }) => {
+  await app.open(account);
+  await openTransferScreen(app, t, 'import');
+  await chooseFile(app, t('transfer.import.chooseFile'), strongFile);
+  await app.getButton(t('transfer.unit.continue')).tap();
+  await injectSqlFault(page, { pattern: WRITE_PATTERN, effect: 'fail' });
+  await getConfirmButton(app, t, 3).tap();
+  await expect(app.getText(t('transfer.preview.failed'))).toBeVisible();
+  await capture('transfer-import-failed');
 });
 
 test('restore', async ({ app, account, t, capture }) => {

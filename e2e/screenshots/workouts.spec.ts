@@ -1,7 +1,8 @@
 import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
-import { getExerciseSearchField } from '../support/catalog-steps';
+import { getExerciseSearchField, openCatalog, openExerciseDetail } from '../support/catalog-steps';
 import { expect, test } from '../support/fixtures';
+import { dragByTouch } from '../support/touch-drag';
 import { buildCatalogWorkout } from '../support/workout-rows';
 
 const NAME_KEYS = [
@@ -48,6 +49,33 @@ test('list', async ({ app, account, t, capture }) => {
   await capture('workouts-delete');
 });
 
+test('swipe to delete', async ({ app, account, catalog, appLocale, t, capture }) => {
+  const name = 'Full Body B';
+  await account.pushRows('workouts', [buildCatalogWorkout(catalog, NAME_KEYS, { name })]);
+  await app.open(account);
+  await app.getTab('Workouts').tap();
+  const card = app.getButton(t('workouts.editNamed', { name }));
+  const offset = { x: appLocale === 'ar' ? 120 : -120 };
+  await dragByTouch(card, offset, () => capture('workouts-swipe'));
+  await expect(app.getDialogButton(t('common.delete'))).toBeVisible();
+});
+
+test('deleted on another device', async ({ app, account, catalog, t, capture }) => {
+  const name = 'Full Body B';
+  const workout = buildCatalogWorkout(catalog, NAME_KEYS, { name });
+  await account.pushRows('workouts', [workout, buildCatalogWorkout(catalog, NAME_KEYS)]);
+  await app.open(account);
+  await app.getTab('Workouts').tap();
+  await app.getButton(t('workouts.optionsNamed', { name })).tap();
+  const deletedAt = new Date().toISOString();
+  await account.pushRows('workouts', [{ ...workout, updatedAt: deletedAt, deletedAt }]);
+  await app.requestSync();
+  await expect(app.getText(name)).toHaveCount(1);
+  await app.getButton(t('common.edit')).tap();
+  await expect(app.getText(t('workouts.editor.missingTitle'))).toBeVisible();
+  await capture('workouts-editor-not-found');
+});
+
 test('editor', async ({ app, account, catalog, appLocale, page, t, capture }) => {
   const name = 'Full Body B';
   const workout = buildCatalogWorkout(catalog, NAME_KEYS, { name, weekdays: [3, 6] });
@@ -88,4 +116,15 @@ test('add to workout', async ({ app, account, catalog, appLocale, page, t, captu
 
   await app.getButton(t('workouts.newWorkout')).tap();
   await capture('workouts-add-to-settings');
+});
+
+test('add to a first workout', async ({ app, account, catalog, appLocale, t, capture }) => {
+  await openCatalog(app, t, account);
+  await openExerciseDetail(app, t, getLocalized(catalog.getExercise('plank').names, appLocale));
+  await app.getButton(t('catalog.detail.addToWorkout')).tap();
+  await expect(app.getText(t('workouts.addTo.noWorkouts'))).toBeVisible();
+  await capture('workouts-add-to-empty');
+
+  await app.getButton(t('workouts.newWorkout')).tap();
+  await capture('workouts-add-to-settings-timed');
 });

@@ -7,7 +7,11 @@ const STEP_INTERVAL_MS = 25;
 const HOLD_MS = 250;
 
 /** Drags a finger from the centre of `target` by `offset` pixels. */
-export async function dragByTouch(target: Locator, offset: { x?: number; y?: number }) {
+export async function dragByTouch(
+  target: Locator,
+  offset: { x?: number; y?: number },
+  beforeRelease?: () => Promise<void>,
+) {
   const page = target.page();
   await target.tap({ trial: true });
   const box = await target.boundingBox();
@@ -31,6 +35,7 @@ export async function dragByTouch(target: Locator, offset: { x?: number; y?: num
     await page.waitForTimeout(STEP_INTERVAL_MS);
   }
   await page.waitForTimeout(HOLD_MS);
+  await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -1,3 +1,5 @@
+import './swipeable.css';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
@@ -23,6 +25,7 @@ import { createFakeNotifier } from '../fake-notifier';
 import { createFakeScreenReader } from '../fake-screen-reader';
 import { createFakeSoundPlayer } from '../fake-sound-player';
 import { createFakeSystemSettings } from '../fake-system-settings';
+import { createFaultySqlStorage } from '../faulty-sql-storage';
 import { BrowserAnimatedImage } from './browser-animated-image';
 import { browserFilePicker, browserFileSharer, downloadToMemory } from './browser-files';
 import { browserTokenStore } from './browser-token-store';
@@ -56,6 +59,7 @@ function createControllableServices(): HeftwellDev {
     keepAwake: createFakeKeepAwake(),
     notifier: createFakeNotifier({ clock: systemClock, appLifecycle }),
     soundPlayer: createFakeSoundPlayer(createBrowserSoundPlayer()),
+    sqlStorage: createFaultySqlStorage(expoSqlStorage),
     systemSettings: createFakeSystemSettings(),
   };
 }
@@ -71,7 +75,6 @@ export function createBrowserServices(): Services {
     clock: systemClock,
     createId: randomUUID,
     api: { baseUrl },
-    sqlStorage: expoSqlStorage,
     tokenStore: browserTokenStore,
     connectivity: expoConnectivity,
     screenReader: createFakeScreenReader(),

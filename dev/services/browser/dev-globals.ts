@@ -4,6 +4,7 @@ import type { FakeKeepAwake } from '../fake-keep-awake';
 import type { FakeNotifier } from '../fake-notifier';
 import type { FakeSoundPlayer } from '../fake-sound-player';
 import type { FakeSystemSettings } from '../fake-system-settings';
+import type { FaultySqlStorage } from '../faulty-sql-storage';
 
 /** The stand-ins that a browser test reads and controls through `page.evaluate`. */
 export interface HeftwellDev {
@@ -12,6 +13,7 @@ export interface HeftwellDev {
   keepAwake: FakeKeepAwake;
   notifier: FakeNotifier;
   soundPlayer: FakeSoundPlayer;
+  sqlStorage: FaultySqlStorage;
   systemSettings: FakeSystemSettings;
 }
 
