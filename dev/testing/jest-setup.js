@@ -17,5 +17,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// TanStack Query notifies components from a timer, which can fire between a test's steps.
+require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) =>
+  require('@testing-library/react-native').act(notify),
+);
+
 // The first render of a screen loads its modules, which takes seconds with a cold cache.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
