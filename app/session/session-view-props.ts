@@ -4,6 +4,7 @@ export type SessionSheet =
   | { type: 'overview' }
   | { type: 'exercise_options'; position: number }
   | { type: 'exercise_note'; position: number }
+  | { type: 'exercise_rest'; position: number }
   | { type: 'set_details' }
   | { type: 'set_editor'; setLogId: string }
   | { type: 'session_note' };

@@ -7,21 +7,14 @@ import { Sheet, SheetFooter } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { canAddExercise } from '@/lib/domain/session/plan-transitions';
 import { getEntryProgress } from '@/lib/domain/session/session-selectors';
-import type { SessionState } from '@/lib/domain/session/session-state';
 import { isInProgress } from '@/lib/domain/session/session-time';
 
 import { useExerciseChanges } from '../use-exercise-changes';
 import { useSessionRunner } from '../use-session';
 import { OverviewRow } from './overview-row';
-import type { SheetStack } from './use-sheet-stack';
+import type { SheetsProps } from './use-sheet-stack';
 
-export function OverviewSheet({
-  state,
-  sheetStack,
-}: {
-  state: SessionState;
-  sheetStack: SheetStack;
-}) {
+export function OverviewSheet({ state, sheetStack }: SheetsProps) {
   const { t } = useTranslation();
   const { dispatch } = useSessionRunner();
   const { addExercises } = useExerciseChanges(state);

@@ -41,6 +41,18 @@ it('runs an action once when it is tapped twice', async () => {
   expect(await screen.findByText('Set 1 of 2')).toBeVisible();
 });
 
+it('rests for the time that was set in the options', async () => {
+  await startSession();
+  await pressByLabel('Options for Squat');
+  await userEvent.press(await screen.findByText('Rest', { includeHiddenElements: true }));
+
+  await pressByLabel('Increase Rest');
+  await pressByLabel('Done');
+  await pressFooterButton('Set done');
+
+  expect(await screen.findByText('of 1:45')).toBeVisible();
+});
+
 it('hides a sheet from screen readers while another covers it', async () => {
   await startSession();
   await pressByLabel('Workout overview');

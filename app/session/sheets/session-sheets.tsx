@@ -10,20 +10,15 @@ import { getCurrentSet } from '@/lib/domain/session/current-set';
 import type { SessionCommand } from '@/lib/domain/session/session-action';
 import { findEntry } from '@/lib/domain/session/session-plan';
 import { findLoggedSlot } from '@/lib/domain/session/session-selectors';
-import type { SessionState } from '@/lib/domain/session/session-state';
 
 import { SetDetailFields } from '../set-detail-fields';
 import { SetEditorSheet } from '../set-editor-sheet';
 import { formatSetOfCount, formatSlot } from '../set-labels';
 import { useSessionRunner } from '../use-session';
 import { OverviewSheet } from './overview-sheet';
+import { RestSheet } from './rest-sheet';
 import { useExerciseActions } from './use-exercise-actions';
-import type { SheetStack } from './use-sheet-stack';
-
-interface SheetsProps {
-  state: SessionState;
-  sheetStack: SheetStack;
-}
+import type { SheetsProps } from './use-sheet-stack';
 
 function ExerciseOptionsSheet({ state, sheetStack }: SheetsProps) {
   const { getExercise } = useExercises();
@@ -124,6 +119,7 @@ export function SessionSheets(props: SheetsProps) {
     <>
       <OverviewSheet {...props} />
       <ExerciseOptionsSheet {...props} />
+      <RestSheet {...props} />
       <SetDetailsSheet {...props} />
       <LoggedSetSheet {...props} />
       <NoteSheets {...props} />

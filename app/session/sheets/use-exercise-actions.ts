@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
+import { useFormatters } from '@/hooks/use-formatters';
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 import { canAddExercise } from '@/lib/domain/session/plan-transitions';
 import { countWorkingLogs, getEntryLogs, getPendingSlots } from '@/lib/domain/session/session-plan';
@@ -15,6 +16,7 @@ import type { SheetStack } from './use-sheet-stack';
 /** Returns a function that lists what can be done to an exercise of the plan now. */
 export function useExerciseActions(state: SessionState, { openSheet }: SheetStack) {
   const { t } = useTranslation();
+  const { formatHold } = useFormatters();
   const navigation = useNavigation();
   const { dispatch } = useSessionRunner();
   const { swapExercise } = useExerciseChanges(state);
@@ -31,6 +33,12 @@ export function useExerciseActions(state: SessionState, { openSheet }: SheetStac
           icon: 'speedometer',
           onPress: () => openSheet({ type: 'set_details' }),
         },
+      {
+        label: t('session.rest.title'),
+        description: formatHold(entry.restSec),
+        icon: 'timer-outline',
+        onPress: () => openSheet({ type: 'exercise_rest', position }),
+      },
       {
         label: t('session.options.note'),
         icon: 'note-text-outline',

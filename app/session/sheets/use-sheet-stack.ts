@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { SessionState } from '@/lib/domain/session/session-state';
+
 import type { SessionSheet } from '../session-view-props';
 
 type SheetType = SessionSheet['type'];
@@ -27,3 +29,8 @@ export function useSheetStack() {
 }
 
 export type SheetStack = ReturnType<typeof useSheetStack>;
+
+export interface SheetsProps {
+  state: SessionState;
+  sheetStack: SheetStack;
+}

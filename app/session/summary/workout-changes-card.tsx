@@ -10,7 +10,7 @@ import { saveWorkout } from '@/lib/db/planning/workout-repository';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { loadUpdatedWorkout } from '@/lib/session/workout-update';
 
-/** Offers to save the session's exercises, order and set counts to its workout, if they differ. */
+/** Offers to save the session's exercises, order, set counts and rests to its workout, if they differ. */
 export function WorkoutChangesCard({ state }: { state: SessionState }) {
   const { t } = useTranslation();
   const { createId } = useServices();

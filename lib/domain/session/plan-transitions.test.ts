@@ -65,6 +65,15 @@ it('keeps a session that started empty open after its last planned set', () => {
   expect(getPhase(driver.state)).toBe('plan_done');
 });
 
+it('keeps the deadline of a running rest when the rest time changes', () => {
+  const driver = startAfterOneSet();
+  const { timer } = driver.state;
+
+  driver.dispatch({ type: 'edit_rest', position: 0, restSec: 15 });
+
+  expect(driver.state.timer).toEqual(timer);
+});
+
 it('stores a blank note as null', () => {
   const driver = new SessionDriver([{ note: 'Seat 2' }]);
 
@@ -93,6 +102,14 @@ describe('getUpdatedWorkoutExercises', () => {
       { id: 'workout-exercise-1', position: 0, reps: 12 },
       { id: 'workout-exercise-0', position: 1, reps: 5 },
     ]);
+  });
+
+  it('takes a changed rest time', () => {
+    const driver = new SessionDriver([{ restSec: 90 }]);
+
+    driver.dispatch({ type: 'edit_rest', position: 0, restSec: 180 });
+
+    expect(getUpdatedExercises(driver)).toMatchObject([{ restSec: 180 }]);
   });
 
   it('gives a new exercise the load that was lifted', () => {

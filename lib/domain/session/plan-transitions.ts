@@ -1,9 +1,16 @@
 import type { SessionPlanEntry } from '@/lib/api/generated/types.gen';
 import { limits } from '@/lib/api/limits';
 
+import { clampToRange } from '../number-input';
 import { getLastNote } from './note-transitions';
 import type { ActionOf, EntryTargets } from './session-action';
-import { countWorkingLogs, findEntry, replacePlan, updateEntryState } from './session-plan';
+import {
+  countWorkingLogs,
+  findEntry,
+  replaceEntry,
+  replacePlan,
+  updateEntryState,
+} from './session-plan';
 import type { SessionExercise, SessionState } from './session-state';
 import { removePendingSets, showIfIdle } from './set-count-transitions';
 
@@ -97,4 +104,11 @@ export function moveExercise(state: SessionState, action: ActionOf<'move_exercis
     state.currentPosition === state.session.plan[0]?.position;
   const currentPosition = isAtStart ? (plan[0]?.position ?? null) : state.currentPosition;
   return { ...replacePlan(state, plan), currentPosition };
+}
+
+/** Applies from the exercise's next set. A rest that is running keeps its deadline. */
+export function editRest(state: SessionState, action: ActionOf<'edit_rest'>): SessionState {
+  const entry = findEntry(state, action.position);
+  const restSec = clampToRange(action.restSec, limits.workoutExercise.restSec);
+  return entry ? replaceEntry(state, { ...entry, restSec }) : state;
 }

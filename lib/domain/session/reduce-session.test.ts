@@ -47,8 +47,9 @@ const commands = fc.oneof(
     weight: 8,
     arbitrary: createCommands(
       'go_to_exercise add_exercise swap_exercise remove_exercise move_exercise ' +
-        'add_set remove_set add_warmup_set skip_warmup_sets dismiss_suggestion',
+        'add_set remove_set add_warmup_set skip_warmup_sets dismiss_suggestion edit_rest',
       {
+        restSec: fc.constantFrom(-5, 0, 45, 9000),
         position: positions,
         toIndex: positions,
         exercise: exerciseIds.map((id) => buildSessionExercise(id)),

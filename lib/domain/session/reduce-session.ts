@@ -9,7 +9,13 @@ import {
 } from './lifecycle-transitions';
 import { getNextPosition, getPreviousPosition, goToExercise } from './navigation-transitions';
 import { editExerciseNote, editSessionNote } from './note-transitions';
-import { addExercise, moveExercise, removeExercise, swapExercise } from './plan-transitions';
+import {
+  addExercise,
+  editRest,
+  moveExercise,
+  removeExercise,
+  swapExercise,
+} from './plan-transitions';
 import type { ActionOf, SessionAction } from './session-action';
 import { getEffects, type SessionResult } from './session-effects';
 import type { SessionState } from './session-state';
@@ -95,6 +101,8 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
       return addWarmupSet(state, action.position);
     case 'skip_warmup_sets':
       return skipWarmupSets(state, action.position);
+    case 'edit_rest':
+      return editRest(state, action);
     case 'edit_exercise_note':
       return editExerciseNote(state, action.position, action.note);
     case 'edit_session_note':

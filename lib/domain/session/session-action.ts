@@ -43,6 +43,7 @@ export type SessionCommand =
   | { type: 'remove_set'; position: number }
   | { type: 'add_warmup_set'; position: number }
   | { type: 'skip_warmup_sets'; position: number }
+  | { type: 'edit_rest'; position: number; restSec: number }
   | { type: 'edit_exercise_note'; position: number; note: string }
   | { type: 'edit_session_note'; note: string }
   | { type: 'change_settings'; settings: LoadSettings }

@@ -8,6 +8,7 @@ import type { SessionState } from './session-state';
 const MAX_EXERCISE_COUNT = limits.workout.exerciseCount.max;
 const MAX_SET_COUNT = limits.workoutExercise.sets.max;
 const MAX_WARMUP_SET_COUNT = limits.workoutExercise.warmupSetCount.max;
+const UPDATED_FIELDS = ['position', 'sets', 'restSec', 'note'] as const;
 
 /** Pairs each entry with a workout exercise, by position first since an exercise can repeat. */
 function matchEntries(entries: SessionPlanEntry[], exercises: readonly WorkoutExercise[]) {
@@ -39,8 +40,8 @@ function toWorkoutExercise(state: SessionState, entry: SessionPlanEntry, id: str
 }
 
 /**
- * Returns `exercises` with the session's changes to the exercises, their order, their set counts
- * and their notes. Returns null when there is no such change or the result would not be a valid
+ * Returns `exercises` with the session's changes to the exercises, their order, set counts, rests
+ * and notes. Returns null when there is no such change or the result would not be a valid
  * workout. Loads and warm-up counts of existing exercises stay as they are.
  */
 export function getUpdatedWorkoutExercises(
@@ -56,13 +57,13 @@ export function getUpdatedWorkoutExercises(
     const exercise = matches[position] ?? toWorkoutExercise(state, entry, createId());
     // Without a note in the workout, the session's note carries over by itself.
     const note = exercise.note === null ? null : entry.note;
-    return { ...exercise, position, sets: Math.min(entry.sets, MAX_SET_COUNT), note };
+    const sets = Math.min(entry.sets, MAX_SET_COUNT);
+    return { ...exercise, position, sets, restSec: entry.restSec, note };
   });
   const isUnchanged =
     updatedExercises.length === exercises.length &&
-    updatedExercises.every(({ position, sets, note }, index) => {
-      const match = matches[index];
-      return match?.position === position && match.sets === sets && match.note === note;
-    });
+    updatedExercises.every((exercise, index) =>
+      UPDATED_FIELDS.every((field) => exercise[field] === matches[index]?.[field]),
+    );
   return isUnchanged ? null : updatedExercises;
 }

@@ -11,6 +11,7 @@ export type SetValues = SetAmounts & Pick<SetLog, 'setType' | 'rpe'>;
 
 /** The increment of a timed set's seconds, in steppers and in suggestions. */
 export const HOLD_STEP_SEC = 5;
+export const REST_STEP_SEC = 15;
 
 const NUMERIC_FIELDS = ['loadKg', 'actualReps', 'actualSec', 'rpe'] as const;
 type NumericField = (typeof NUMERIC_FIELDS)[number];
