@@ -5,12 +5,8 @@ import type { BodySide, BoneName } from '../rig/skeleton.ts';
 
 /** `shoulders` stands for all three deltoids. */
 export type MuscleRegion =
-  | z.infer<typeof muscleSchema>
-  | 'front_deltoid'
-  | 'side_deltoid'
-  | 'rear_deltoid'
-  | 'gluteus_medius';
-export type Tissue = MuscleRegion | 'skin' | 'waist' | 'hips' | 'thigh' | 'shoe';
+  z.infer<typeof muscleSchema> | 'front_deltoid' | 'side_deltoid' | 'rear_deltoid';
+export type Tissue = MuscleRegion | 'skin' | 'waist' | 'hips' | 'thigh' | 'shoe' | 'finger';
 
 /** One mass between two attachment points. It is mirrored to both sides unless it lies on the midline. */
 export type Mass = readonly [
@@ -46,9 +42,12 @@ export const BODY_MASSES: readonly Mass[] = [
   ['abs', 'ellipsoid', 'chest', [0.033, 0.01, 0.085], 'chest', [0.033, 0.108, 0.089], 0.041, 0.028],
   ['abs', 'ellipsoid', 'lumbar', [0.032, 0.1, 0.082], 'chest', [0.032, 0.04, 0.085], 0.04, 0.028],
   ['abs', 'ellipsoid', 'pelvis', [0.024, 0.05, 0.066], 'lumbar', [0.03, 0.135, 0.084], 0.042, 0.031],
-  ['abs', 'ellipsoid', 'pelvis', [0.018, 0.04, 0.05], 'chest', [0.022, 0.13, 0.072], 0.056, 0.029],
+  ['abs', 'ellipsoid', 'pelvis', [0.03, 0.02, 0.044], 'chest', [0.04, 0.14, 0.066], 0.068, 0.036],
   ['obliques', 'ellipsoid', 'pelvis', [0.084, 0.04, 0.012], 'chest', [0.1, 0.1, 0.018], 0.042, 0.06],
   ['front_deltoid', 'ellipsoid', 'upperArm', [-0.012, 0.052, 0.022], 'upperArm', [0.018, -0.13, 0.022], 0.044, 0.044],
+  // The deltoids' heads on the clavicle and the scapula stay in view when the arm turns or rises.
+  ['rear_deltoid', 'ellipsoid', 'chest', [0.155, 0.225, -0.05], 'upperArm', [0.004, -0.14, -0.01], 0.042, 0.038],
+  ['front_deltoid', 'ellipsoid', 'chest', [0.14, 0.215, 0.04], 'upperArm', [0, -0.15, 0.012], 0.044, 0.04],
   ['side_deltoid', 'ellipsoid', 'upperArm', [0.008, 0.058, 0], 'upperArm', [0.03, -0.145, 0], 0.046, 0.05],
   ['rear_deltoid', 'ellipsoid', 'upperArm', [-0.01, 0.048, -0.026], 'upperArm', [0.018, -0.12, -0.022], 0.042, 0.04],
   ['skin', 'capsule', 'upperArm', [0, 0, 0], 'forearm', [0, 0, 0], 0.044, 0.034],
@@ -61,8 +60,9 @@ export const BODY_MASSES: readonly Mass[] = [
   ['glutes', 'ellipsoid', 'pelvis', [0.055, 0.085, -0.04], 'pelvis', [0.068, -0.118, -0.034], 0.086, 0.076],
   ['glutes', 'ellipsoid', 'pelvis', [0, 0.095, -0.04], 'pelvis', [0, -0.112, -0.04], 0.115, 0.078],
   ['hips', 'capsule', 'pelvis', [0, -0.062, 0.012], 'thigh', [-0.03, -0.07, -0.008], 0.062, 0.06],
-  ['gluteus_medius', 'ellipsoid', 'pelvis', [0.098, 0.1, -0.012], 'thigh', [0.046, -0.075, -0.008], 0.048, 0.072],
-  ['thigh', 'capsule', 'thigh', [0, 0, 0], 'thigh', [0, -0.085, 0.003], 0.078, 0.081],
+  ['glutes', 'ellipsoid', 'thigh', [0.018, 0.095, -0.014], 'thigh', [0.028, -0.15, -0.012], 0.064, 0.078],
+  ['glutes', 'ellipsoid', 'pelvis', [0.092, 0.1, -0.02], 'pelvis', [0.12, -0.085, -0.02], 0.052, 0.074],
+  ['thigh', 'capsule', 'thigh', [-0.004, 0, 0.004], 'thigh', [-0.003, -0.085, 0.003], 0.074, 0.079],
   ['thigh', 'capsule', 'thigh', [0, -0.02, 0], 'shin', [0, 0, 0], 0.074, 0.047],
   ['quads', 'ellipsoid', 'thigh', [0, -0.02, 0.04], 'thigh', [0, -0.41, 0.03], 0.048, 0.052],
   ['quads', 'ellipsoid', 'thigh', [0.04, -0.05, 0.008], 'thigh', [0.024, -0.42, 0.01], 0.046, 0.058],
@@ -77,12 +77,20 @@ export const BODY_MASSES: readonly Mass[] = [
   ['shoe', 'ellipsoid', 'toes', [0, -0.001, -0.06], 'toes', [0, -0.005, 0.068], 0.044, 0.025],
 ];
 
+/** Along the handle, from the little finger to the index finger. */
+const FINGER_OFFSETS = [-0.036, -0.012, 0.012, 0.036];
+
 // prettier-ignore
 export const HAND_MASSES: Record<BodySide['handShape'], readonly Mass[]> = {
   fist: [
-    ['skin', 'ellipsoid', 'hand', [0, 0.015, 0], 'hand', [0.004, -0.09, 0], 0.028, 0.04],
-    ['skin', 'capsule', 'hand', [0, -0.064, -0.02], 'hand', [0, -0.066, 0.018], 0.027, 0.03],
-    ['skin', 'capsule', 'hand', [-0.01, -0.018, 0.02], 'hand', [-0.026, -0.056, 0.034], 0.017, 0.012],
+    ['skin', 'capsule', 'hand', [0, 0.005, 0], 'hand', [0.002, -0.03, 0], 0.022, 0.022],
+    ['skin', 'ellipsoid', 'hand', [0.004, 0.015, 0], 'hand', [0.026, -0.095, 0], 0.017, 0.046],
+    ...FINGER_OFFSETS.flatMap((z): Mass[] => [
+      ['finger', 'capsule', 'hand', [0.022, -0.074, z], 'hand', [-0.012, -0.088, z], 0.0125, 0.0115],
+      ['finger', 'capsule', 'hand', [-0.012, -0.088, z], 'hand', [-0.029, -0.054, z], 0.0115, 0.0105],
+    ]),
+    ['skin', 'capsule', 'hand', [-0.004, -0.012, 0.02], 'hand', [-0.016, -0.034, 0.056], 0.018, 0.013],
+    ['finger', 'capsule', 'hand', [-0.016, -0.034, 0.056], 'hand', [-0.036, -0.066, 0.054], 0.013, 0.011],
   ],
   open: [
     ['skin', 'ellipsoid', 'hand', [0, 0.015, 0], 'hand', [-0.006, -0.115, 0], 0.021, 0.044],

@@ -9,15 +9,7 @@ const WAIST_HEIGHT = 0.092;
 const HEM_LENGTH = 0.17;
 const NO_HIGHLIGHT: Highlight = { primary: [], secondary: [] };
 const TORSO_BONES = new Set(['pelvis', 'lumbar', 'chest', 'head']);
-const SEAT_TISSUES = new Set<Tissue>(['glutes', 'gluteus_medius']);
-const WAIST_TISSUES = new Set<Tissue>([
-  ...SEAT_TISSUES,
-  'hips',
-  'waist',
-  'abs',
-  'obliques',
-  'lower_back',
-]);
+const WAIST_TISSUES = new Set<Tissue>(['glutes', 'hips', 'waist', 'abs', 'obliques', 'lower_back']);
 const THIGH_TISSUES = new Set<Tissue>(['thigh', 'quads', 'adductors', 'hamstrings']);
 
 function getEmphasis(tissue: Tissue, highlight: Highlight) {
@@ -41,7 +33,7 @@ function getClothing(
     return { edge, material: 'shorts', trimWidth: 0.012 };
   }
   if (!WAIST_TISSUES.has(tissue)) return undefined;
-  const emphasis = SEAT_TISSUES.has(tissue) ? getEmphasis(tissue, highlight) : undefined;
+  const emphasis = tissue === 'glutes' ? getEmphasis(tissue, highlight) : undefined;
   const edge = { origin: toWorldPoint(bones.pelvis, [0, WAIST_HEIGHT, 0]), y: bones.pelvis.y };
   return { edge, material: emphasis ? `${emphasis}Fabric` : 'shorts', trimWidth: 0.028 };
 }
@@ -49,7 +41,7 @@ function getClothing(
 function getMaterial(tissue: Tissue, highlight: Highlight): Material {
   if (tissue === 'shoe') return 'shoe';
   // A deeply flexed hip lifts the seat above the waist plane, where it must stay covered.
-  return SEAT_TISSUES.has(tissue) ? 'waistband' : (getEmphasis(tissue, highlight) ?? 'skin');
+  return tissue === 'glutes' ? 'waistband' : (getEmphasis(tissue, highlight) ?? 'skin');
 }
 
 function isOnMidline([, , startBone, start, endBone, end]: Mass): boolean {
@@ -67,6 +59,7 @@ function createMass(mass: Mass, side: BodySide, highlight: Highlight): Primitive
     radiusB,
     depthAxis: side.bones[startBone][tissue === 'shoe' ? 'y' : 'z'],
     isBody: true,
+    isSmoothed: tissue !== 'finger',
     clothing: getClothing(tissue, side, highlight),
   };
 }

@@ -38,8 +38,9 @@ export interface Primitive {
   radiusA: number;
   radiusB: number;
   depthAxis?: Vector;
-  /** Body primitives are shaded as one smooth surface. */
   isBody?: boolean;
+  /** Primitives with this flag are shaded as one smooth surface; the others keep their creases. */
+  isSmoothed?: boolean;
   clothing?: Clothing;
 }
 

@@ -37,6 +37,16 @@ function getCores({ head, chest, lumbar, pelvis, sides }: Skeleton): Core[] {
     ['waist', lumbar.origin, 0.07],
     ['pelvis', pelvis.origin, 0.075],
     ...sides.flatMap(({ name, bones }): Core[] => [
+      ...[0.05, 0.1, 0.15, 0.2, 0.25].map((offset): Core => [
+        `${name} upper arm`,
+        toWorldPoint(bones.upperArm, [0, -offset, 0]),
+        0.025,
+      ]),
+      ...[0, 0.04, 0.08, 0.12, 0.16].map((offset): Core => [
+        `${name} forearm`,
+        toWorldPoint(bones.forearm, [0, -offset, 0]),
+        0.018,
+      ]),
       ...[0.1, 0.2, 0.3].map((offset): Core => [
         `${name} thigh`,
         toWorldPoint(bones.thigh, [0, -offset, 0]),

@@ -45,3 +45,9 @@ it('reports equipment inside the body', () => {
     'too deep in the pelvis',
   );
 });
+
+it('reports equipment inside an arm', () => {
+  expect(checkMotion({ pitch: 20 }, ({ left }) => createBarbell(left.elbow))).toContain(
+    'too deep in the left forearm',
+  );
+});

@@ -4,7 +4,7 @@ import { add, projectToFloor, type Vector } from '../math/vector.ts';
 import type { Skeleton } from '../rig/skeleton.ts';
 import { createDisc, createPost, createTube } from './parts.ts';
 
-export const createBand = (points: readonly Vector[]) => createTube(points, 0.009, 'accent');
+export const createBand = (points: readonly Vector[]) => createTube(points, 0.011, 'accent');
 
 function createAnchorPost(collar: Vector): Parts {
   return [
@@ -23,7 +23,7 @@ export function createRearAnchoredBand({ sides }: Skeleton, anchor: Vector): Par
   return [
     createAnchorPost(anchor),
     sides.map(({ bones, grip }) =>
-      createBand([anchor, toWorldPoint(bones.chest, [0.19, 0.1, -0.04]), grip]),
+      createBand([anchor, toWorldPoint(bones.chest, [0.19, 0.075, -0.04]), grip]),
     ),
   ];
 }

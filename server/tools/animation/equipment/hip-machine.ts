@@ -1,11 +1,13 @@
 import type { Parts } from '../body/primitive.ts';
 import { toWorldPoint } from '../math/frame.ts';
-import { getDistance, projectToFloor, scale } from '../math/vector.ts';
+import { getDistance, projectToFloor, scale, type Vector } from '../math/vector.ts';
 import type { BodySide, Skeleton } from '../rig/skeleton.ts';
-import { createSeatWithBack } from './benches.ts';
-import { createSideHandles } from './machine-parts.ts';
-import { createDisc, createPad, createTube } from './parts.ts';
+import { createSeat, createSeatWithBack } from './benches.ts';
+import { createFloorRail, createSideHandles } from './machine-parts.ts';
+import { createDisc, createPad, createPair, createTube, getHandleEnds } from './parts.ts';
 import { createWeightStack } from './weight-stack.ts';
+
+const FRONT_STACK_Z = 0.78;
 
 /** A swing arm under one thigh, with a knee pad and a foot peg. `padSign` is 1 outside the knee, -1 inside. */
 function createThighArm({ bones, hip, knee }: BodySide, padSign: number): Parts {
@@ -33,15 +35,31 @@ function createThighArm({ bones, hip, knee }: BodySide, padSign: number): Parts 
   ];
 }
 
-/** The abduction machine (`padSign` 1) or the adduction machine (`padSign` -1). */
-export function createHipMachine(skeleton: Skeleton, start: Skeleton, padSign: number): Parts {
+function createHipStack(skeleton: Skeleton, start: Skeleton, base: Vector): Parts {
+  return createWeightStack(base, {
+    lift: 0.03 + getDistance(skeleton.left.knee, start.left.knee),
+    height: 1.35,
+  });
+}
+
+/** The figure faces the stack and holds handles on its frame. A back pad would hide the glutes. */
+export function createAbductionMachine(skeleton: Skeleton, start: Skeleton): Parts {
+  const [handleTip, handleBase] = getHandleEnds(start.left, 0.08);
+  const handle: Vector[] = [handleTip, handleBase, [0.22, handleBase[1], FRONT_STACK_Z]];
+  return [
+    createSeat(start.pelvis, 0.18),
+    createFloorRail(0.05, FRONT_STACK_Z),
+    createPair((mirror) => createTube(handle.map(mirror), 0.015, 'steel')),
+    skeleton.sides.map((side) => createThighArm(side, 1)),
+    createHipStack(skeleton, start, [0, 0, FRONT_STACK_Z]),
+  ];
+}
+
+export function createAdductionMachine(skeleton: Skeleton, start: Skeleton): Parts {
   return [
     createSeatWithBack(start.pelvis, { backLength: 0.66, seatLength: 0.18 }),
     createSideHandles(start),
-    skeleton.sides.map((side) => createThighArm(side, padSign)),
-    createWeightStack([-0.55, 0, -0.4], {
-      lift: 0.03 + getDistance(skeleton.left.knee, start.left.knee),
-      height: 1.35,
-    }),
+    skeleton.sides.map((side) => createThighArm(side, -1)),
+    createHipStack(skeleton, start, [-0.55, 0, -0.4]),
   ];
 }

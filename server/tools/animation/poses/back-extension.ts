@@ -32,16 +32,22 @@ export const animations: AnimationSet = {
     equipment: (_, start) => createBackExtensionBench(start),
   },
   superman: {
-    camera: { yaw: 64, pitch: 18 },
+    camera: { yaw: 110, pitch: 17 },
     motion: [
       {
         ...lieOnFront(),
         arms: { flexion: 172, abduction: 10, pronation: 90, isHandOpen: true },
         legs: { flexion: 3, abduction: 3, knee: 0, pointToes: 62 },
       },
-      { pitch: 88, spineFlexion: -16, arms: { flexion: 174 }, legs: { flexion: -13 } },
+      {
+        pitch: 87,
+        spineFlexion: -18,
+        neckFlexion: 12,
+        arms: { flexion: 171 },
+        legs: { flexion: -19 },
+      },
     ],
     holdMs: 700,
-    equipment: () => createMat([0, 0, -1.05], [0, 0, 1.2]),
+    equipment: () => createMat([0, 0, -0.95], [0, 0, 1.1]),
   },
 };

@@ -9,7 +9,6 @@ import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { ArmPose, Pose } from '../rig/pose.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';
 import { FRONT_RACK, HANDS_TOGETHER } from './shared/arm-positions.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
 const CLEAN_STANCE = { footX: 0.14, toeOut: 12 };
@@ -87,7 +86,6 @@ function createClean(motion: Pose[], plateRadius: number): Animation {
     easing: 'none',
     durationMs: motion.length * CLEAN_KEYFRAME_MS,
     motion,
-    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) => createBarbell(center.grip, plateRadius),
   };
 }
@@ -139,7 +137,6 @@ export const animations: AnimationSet = {
     ],
     durationMs: 850,
     holdMs: 100,
-    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) =>
       createKettlebell(center.grip, getDirection(center.shoulder, center.grip)),
   },

@@ -91,7 +91,7 @@ export const animations: AnimationSet = {
   'incline-barbell-bench-press': createBarPress(INCLINE, UPPER_CHEST, -0.1),
   'decline-barbell-bench-press': {
     ...createBarPress(-18, LOWER_CHEST, -0.05),
-    camera: { yaw: 126, pitch: 20 },
+    camera: { yaw: 142, pitch: 24 },
   },
   'smith-machine-bench-press': createSmithPress(0, LOWER_CHEST),
   'incline-smith-machine-bench-press': createSmithPress(INCLINE, UPPER_CHEST),

@@ -8,7 +8,6 @@ import { createSafetyPins } from '../equipment/racks.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { ARMS_HANGING, OVERHAND, stand } from '../rig/stances.ts';
 import { HANDS_TOGETHER } from './shared/arm-positions.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { LOCKOUT } from './shared/standing-stances.ts';
 
 const SUMO_STANCE = stand({ footX: 0.43, toeOut: 40 });
@@ -52,7 +51,6 @@ export const animations: AnimationSet = {
     ],
     durationMs: 1100,
     thumbnailProgress: 0.25,
-    highlight: GLUTE_HIGHLIGHT,
     equipment: ({ center }) => createBarbell(center.grip),
   },
   'trap-bar-deadlift': {

@@ -7,7 +7,6 @@ import { mix, type Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
 import { OVERHAND } from '../rig/stances.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 import { anchorChestPoint } from './shared/placement.ts';
 
 /** Points in the chest frame on which the torso pivots. */
@@ -21,7 +20,6 @@ const HIP_THRUST = {
   durationMs: 900,
   holdMs: 600,
   thumbnailProgress: 0.9,
-  highlight: GLUTE_HIGHLIGHT,
 };
 
 function createGluteBridge(legs: Pose): Animation {
@@ -47,7 +45,7 @@ function createGluteBridge(legs: Pose): Animation {
 export const animations: AnimationSet = {
   'barbell-hip-thrust': {
     ...HIP_THRUST,
-    camera: { yaw: 58, pitch: 26 },
+    camera: { yaw: 52, pitch: 20 },
     motion: (progress) => ({
       ...anchorChestPoint(SHOULDER_BLADES, BENCH_EDGE, mix(-48, -90, progress)),
       neckFlexion: mix(8, 36, progress),
@@ -84,6 +82,6 @@ export const animations: AnimationSet = {
   'glute-bridge': createGluteBridge({}),
   'single-leg-glute-bridge': {
     ...createGluteBridge({ rightLeg: { space: 'world', flexion: 136, knee: 4, pointToes: 10 } }),
-    highlight: { ...GLUTE_HIGHLIGHT, side: 'left' },
+    highlight: { side: 'left' },
   },
 };

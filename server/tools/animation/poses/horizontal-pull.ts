@@ -58,7 +58,7 @@ export const animations: AnimationSet = {
     highlight: { secondary: ['rear_deltoid', 'traps', 'biceps'] },
   },
   'single-arm-cable-row': createCableRow({
-    yaw: 122,
+    yaw: 140,
     endHand: [0.19, -0.04, 0.11],
     arm: { elbowFlare: 10 },
     attach: attachLeftHandle,

@@ -3,7 +3,6 @@ import { createCableStation } from '../equipment/cable-stations.ts';
 import { createMat } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import { HANDS_ON_HIPS, kneel, lieOnSide } from '../rig/stances.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 
 const TOWER_Z = 0.72;
 
@@ -58,7 +57,7 @@ export const animations: AnimationSet = {
       },
       { leftLeg: { abduction: 48 } },
     ],
-    highlight: { ...GLUTE_HIGHLIGHT, side: 'left' },
+    highlight: { side: 'left' },
     equipment: () => createMat([-0.85, 0, 0], [0.95, 0, 0]),
   },
 };

@@ -1,4 +1,4 @@
-import { createHipMachine } from '../equipment/hip-machine.ts';
+import { createAbductionMachine, createAdductionMachine } from '../equipment/hip-machine.ts';
 import {
   createLegExtensionMachine,
   createLyingLegCurlMachine,
@@ -8,7 +8,6 @@ import {
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { sit } from '../rig/stances.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
 
 const STEP_HEIGHT = 0.08;
 
@@ -64,15 +63,22 @@ export const animations: AnimationSet = {
     equipment: (skeleton, start) => createStandingLegCurlMachine(skeleton, start, STEP_HEIGHT),
   },
   'hip-abduction-machine': {
-    camera: { yaw: 33, pitch: 26 },
-    motion: [sitInMachine({ knee: 88 }), { legs: { abduction: 42 } }],
-    highlight: GLUTE_HIGHLIGHT,
-    equipment: (skeleton, start) => createHipMachine(skeleton, start, 1),
+    camera: { yaw: 160, pitch: 30 },
+    motion: [
+      {
+        ...sitInMachine({ knee: 88 }),
+        pitch: 8,
+        arms: { hand: [0.24, 0.98, 0.56], thumb: [0, 1, 0] },
+      },
+      { legs: { abduction: 42 } },
+    ],
+    holdMs: 600,
+    equipment: createAbductionMachine,
   },
   'hip-adduction-machine': {
     camera: { yaw: 16, pitch: 16 },
     motion: [sitInMachine({ abduction: 42, knee: 88 }), { legs: { abduction: 3 } }],
     thumbnailProgress: 0.15,
-    equipment: (skeleton, start) => createHipMachine(skeleton, start, -1),
+    equipment: createAdductionMachine,
   },
 };

@@ -35,12 +35,14 @@ function createForwardLunge(arms: ArmPose, yaw: number): Animation {
 
 /** One step, with z measured from the rear foot's starting point. */
 const WALKING_PHASES = [
-  { hipY: 0.935, hipZ: 0.02, pitch: 3, frontY: 0.12, frontZ: -0.1, frontHeel: 25, rearHeel: 0 },
-  { hipY: 0.91, hipZ: 0.18, pitch: 2, frontY: 0.13, frontZ: 0.5, frontHeel: -8, rearHeel: 0 },
-  { hipY: 0.78, hipZ: 0.42, pitch: 4, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 30 },
+  { hipY: 0.935, hipZ: 0.02, pitch: 3, frontY: 0.06, frontZ: -0.04, frontHeel: 20, rearHeel: 0 },
+  { hipY: 0.925, hipZ: 0.13, pitch: 2, frontY: 0.17, frontZ: 0.4, frontHeel: 5, rearHeel: 0 },
+  { hipY: 0.795, hipZ: 0.38, pitch: 2, frontY: 0.06, frontZ: STRIDE, frontHeel: -20, rearHeel: 20 },
+  { hipY: 0.71, hipZ: 0.45, pitch: 4, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 42 },
   { hipY: 0.53, hipZ: 0.5, pitch: 6, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 68 },
-  { hipY: 0.55, hipZ: 0.54, pitch: 10, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 68 },
-  { hipY: 0.78, hipZ: 0.67, pitch: 12, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 58 },
+  { hipY: 0.53, hipZ: 0.51, pitch: 8, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 68 },
+  { hipY: 0.66, hipZ: 0.6, pitch: 12, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 64 },
+  { hipY: 0.8, hipZ: 0.68, pitch: 12, frontY: 0, frontZ: STRIDE, frontHeel: 0, rearHeel: 58 },
 ];
 
 /** The hips stay at z = 0, so that the loop has no jump. */
@@ -59,7 +61,7 @@ function createWalkingTrack({ left, right }: Skeleton): Parts {
   const lines = [-4, -3, -2, -1, 0, 1, 2, 3, 4]
     .map((index) => plantedToe[2] + ((index + 0.3) * STRIDE) / 2)
     .filter((z) => Math.abs(z) < TRACK_HALF_LENGTH)
-    .map((z) => createRod([-0.32, 0, z], [0.32, 0, z], 0.006, 'accent'));
+    .map((z) => createRod([-0.32, 0, z], [0.32, 0, z], 0.009, 'accent'));
   return [createMat([0, 0, -TRACK_HALF_LENGTH], [0, 0, TRACK_HALF_LENGTH]), lines];
 }
 
@@ -91,13 +93,13 @@ export const animations: AnimationSet = {
     equipment: holdDumbbells,
   },
   'walking-lunge': {
-    camera: { yaw: 66, pitch: 13 },
+    camera: { yaw: 70, pitch: 12 },
     playback: 'cycle',
     easing: 'none',
-    durationMs: 2900,
+    durationMs: 3500,
     allowsSliding: true,
     motion: [...createWalkingStep('left'), ...createWalkingStep('right')],
-    thumbnailProgress: 0.25,
+    thumbnailProgress: 0.28,
     equipment: createWalkingTrack,
   },
   'lateral-lunge': {

@@ -4,16 +4,18 @@ import { mix } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { LegPose, Pose } from '../rig/pose.ts';
 import { HANDS_ON_HIPS, kneel, OVERHAND } from '../rig/stances.ts';
+import { HOLD } from './shared/hold.ts';
 import { solvePose, STRAIGHT_ARM_LENGTH } from './shared/placement.ts';
 
-const HOLD_MS = 2500;
 const ELBOW_HEIGHT = 0.042;
 const WHEEL_RADIUS = 0.1;
 const WHEEL_GRIP_X = 0.1;
+/** The abs of a prone figure face the floor, so the obliques share their colour. */
+const ABDOMINAL_WALL = ['abs', 'obliques'] as const;
 
 /** On the toes, with the toe joint at z = 0. */
 const REAR_FOOT: LegPose = { foot: [0.1, 0, -0.125], heelRaise: 80 };
-const SWINGING_FOOT: LegPose = { foot: [0.1, 0.1, 0.2], heelRaise: 95 };
+const SWINGING_FOOT: LegPose = { foot: [0.1, 0.1, 0.16], heelRaise: 95 };
 const FRONT_FOOT: LegPose = { foot: [0.1, 0.04, 0.58], heelRaise: 90 };
 
 const createPlankMat = () => createMat([0, 0, -0.12], [0, 0, 1.74], 0.6);
@@ -33,7 +35,7 @@ function getRolloutPose(progress: number): Pose {
 
 export const animations: AnimationSet = {
   plank: {
-    camera: { yaw: 80, pitch: 1 },
+    camera: { yaw: 74, pitch: 7 },
     motion: [
       {
         anchor: 'elbow',
@@ -44,7 +46,8 @@ export const animations: AnimationSet = {
       },
       { pitch: 82, arms: { flexion: 0, elbow: 90 } },
     ],
-    holdMs: HOLD_MS,
+    ...HOLD,
+    highlight: { primary: ABDOMINAL_WALL, secondary: ['shoulders'] },
     equipment: createPlankMat,
   },
   'side-plank': {
@@ -63,11 +66,11 @@ export const animations: AnimationSet = {
       },
       { roll: -71.4, spineSideBend: 0 },
     ],
-    holdMs: HOLD_MS,
+    ...HOLD,
     equipment: () => createMat([-0.3, 0, 0.08], [1.55, 0, 0.08]),
   },
   'mountain-climber': {
-    camera: { yaw: 76, pitch: 4 },
+    camera: { yaw: 76, pitch: 7 },
     motion: [
       {
         anchor: 'shoulder',
@@ -78,7 +81,7 @@ export const animations: AnimationSet = {
         leftLeg: REAR_FOOT,
         rightLeg: FRONT_FOOT,
       },
-      { pitch: 86, legs: SWINGING_FOOT },
+      { pitch: 88, legs: SWINGING_FOOT },
       { pitch: 81, leftLeg: FRONT_FOOT, rightLeg: REAR_FOOT },
     ],
     durationMs: 530,
@@ -104,10 +107,11 @@ export const animations: AnimationSet = {
     equipment: () => createMat([0, 0, -0.75], [0, 0, 0.9]),
   },
   'ab-wheel-rollout': {
-    camera: { yaw: 78, pitch: 2 },
+    camera: { yaw: 70, pitch: 7 },
     motion: getRolloutPose,
     durationMs: 1300,
     thumbnailProgress: 0.6,
-    equipment: (skeleton) => [createAbWheel(skeleton), createMat([0, 0, -0.65], [0, 0, 0.25])],
+    highlight: { primary: ABDOMINAL_WALL, secondary: ['lats', 'shoulders'] },
+    equipment: (skeleton) => [createAbWheel(skeleton), createMat([0, 0, -0.55], [0, 0, 1.4], 0.5)],
   },
 };

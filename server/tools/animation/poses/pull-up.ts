@@ -6,6 +6,7 @@ import type { Vector } from '../math/vector.ts';
 import type { Animation, AnimationSet } from '../rig/animation.ts';
 import { THIGH_LENGTH } from '../rig/dimensions.ts';
 import { hang, OVERHAND, UNDERHAND } from '../rig/stances.ts';
+import { HOLD } from './shared/hold.ts';
 import { KNEELING_ON_PAD } from './shared/supported-stances.ts';
 
 interface Grip {
@@ -85,7 +86,7 @@ export const animations: AnimationSet = {
         legs: { foot: [0.09, 0.28, -0.41], surfaceTilt: -85 },
       },
     ],
-    holdMs: 2500,
+    ...HOLD,
     equipment: () => createPullUpBar(DEAD_HANG_BAR_HEIGHT),
   },
 };

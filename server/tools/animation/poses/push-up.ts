@@ -19,7 +19,7 @@ function createPushUp(topPitch: number, arms: ArmPose, yaw: number): Animation {
   };
 }
 
-const createCrosswiseBench = (z: number) => createFlatBench([-0.55, 0, z], [0.55, 0, z]);
+const createCrosswiseBench = (z: number) => createFlatBench([-0.45, 0, z], [0.45, 0, z]);
 
 const plantPalms = (palm: Vector): ArmPose => ({ palm, elbowDirection: [0.7, -1, -0.7] });
 
@@ -67,12 +67,12 @@ export const animations: AnimationSet = {
     equipment: () => createCrosswiseBench(1.3),
   },
   'decline-push-up': {
-    camera: { yaw: 58, pitch: 8 },
+    camera: { yaw: 56, pitch: 2 },
     motion: [
       { ...plank(91.7, BENCH_HEIGHT), neckFlexion: -8, arms: plantPalms([0.28, 0, 1.34]) },
       { pitch: 104 },
     ],
-    thumbnailProgress: 0.15,
+    thumbnailProgress: 0.5,
     highlight: PRESS_HIGHLIGHT,
     equipment: () => createCrosswiseBench(0),
   },

@@ -30,11 +30,11 @@ function createHighPulley(attach: CreateAttachment, x = 0): Animation['equipment
 
 export const animations: AnimationSet = {
   'cable-triceps-pushdown': {
-    ...createPushdown({ ...PUSHDOWN, thumb: OVERHAND }, 64),
+    ...createPushdown({ ...PUSHDOWN, thumb: OVERHAND }, 72),
     equipment: createHighPulley(attachBar),
   },
   'rope-triceps-pushdown': {
-    ...createPushdown({ ...PUSHDOWN, gripX: [0.06, 0.25], flexion: 14, elbowFlare: 16 }, 64),
+    ...createPushdown({ ...PUSHDOWN, gripX: [0.06, 0.25], flexion: 14, elbowFlare: 16 }, 74),
     equipment: createHighPulley(attachRope),
   },
   'single-arm-triceps-pushdown': {

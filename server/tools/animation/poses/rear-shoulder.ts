@@ -4,10 +4,11 @@ import { createCableStation, createDualCables } from '../equipment/cable-station
 import { createReverseFlyMachine } from '../equipment/fly-machines.ts';
 import { holdDumbbells } from '../equipment/free-weights.ts';
 import type { AnimationSet } from '../rig/animation.ts';
-import { HANDS_ON_HIPS, hinge, OVERHAND, sit, stand } from '../rig/stances.ts';
+import { ARMS_HANGING, hinge, OVERHAND, sit, stand } from '../rig/stances.ts';
 import { createHorizontalSweep } from './shared/hand-path.ts';
 
 const REAR_HIGHLIGHT = { primary: ['rear_deltoid'] } as const;
+const REAR_AND_SIDE_HIGHLIGHT = { primary: ['rear_deltoid', 'side_deltoid'] } as const;
 
 export const animations: AnimationSet = {
   'dumbbell-reverse-fly': {
@@ -47,17 +48,19 @@ export const animations: AnimationSet = {
     equipment: createDualCables([-0.62, 1.43, 0.9], [-0.62, 0, 1.08]),
   },
   'band-pull-apart': {
-    camera: { yaw: 30, pitch: 16 },
+    camera: { yaw: 130, pitch: 32 },
+    closeUp: { joints: ['shoulder', 'grip', 'hip'], radius: 0.16 },
     motion: createHorizontalSweep(
-      { ...stand(), arms: { pronation: 0, elbowDirection: [1, 0, -1] } },
-      { radius: 0.615, drop: 0.04, degrees: [2, 77] },
+      { ...stand(), arms: { thumb: [0, 1, 0], elbowDirection: [1, 0, -1] } },
+      { radius: 0.615, drop: 0.04, degrees: [2, 75] },
     ),
-    thumbnailProgress: 0.7,
-    highlight: { primary: ['rear_deltoid', 'side_deltoid'] },
+    thumbnailProgress: 0.5,
+    highlight: REAR_AND_SIDE_HIGHLIGHT,
     equipment: ({ left, right }) => createBand([left.grip, right.grip]),
   },
   'cable-face-pull': {
-    camera: { yaw: 144, pitch: 14 },
+    camera: { yaw: 146, pitch: 14 },
+    closeUp: { joints: ['grip', 'hip'], radius: 0.42 },
     motion: [
       {
         ...stand({ footX: 0.18, shinLean: 8, thighLean: 14, pitch: -2 }),
@@ -77,7 +80,7 @@ export const animations: AnimationSet = {
         },
       },
     ],
-    highlight: REAR_HIGHLIGHT,
+    highlight: REAR_AND_SIDE_HIGHLIGHT,
     equipment: (skeleton, start) =>
       createCableStation(skeleton, start, {
         pulley: [0, 1.65, 1.12],
@@ -86,11 +89,12 @@ export const animations: AnimationSet = {
       }),
   },
   'cable-external-rotation': {
-    camera: { yaw: 18, pitch: 22 },
+    camera: { yaw: 22, pitch: 24 },
+    closeUp: { joints: ['shoulder', 'grip'], radius: 0.52 },
     motion: [
       {
         ...stand({ footX: 0.15 }),
-        rightArm: HANDS_ON_HIPS,
+        rightArm: ARMS_HANGING,
         leftArm: { flexion: 4, abduction: 5, rotation: -52, elbow: 87 },
       },
       { leftArm: { rotation: 58 } },
@@ -98,8 +102,8 @@ export const animations: AnimationSet = {
     highlight: { side: 'left' },
     equipment: (skeleton, start) =>
       createCableStation(skeleton, start, {
-        pulley: [-0.65, 1.13, 0.3],
-        base: [-0.83, 0, 0.3],
+        pulley: [-0.42, 1.13, 0.3],
+        base: [-0.6, 0, 0.3],
         attach: attachLeftHandle,
       }),
   },

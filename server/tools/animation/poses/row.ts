@@ -102,7 +102,7 @@ export const animations: AnimationSet = {
     equipment: (skeleton) => createLandmineRow(skeleton, LANDMINE_PIVOT),
   },
   'inverted-row': {
-    camera: { yaw: 128, pitch: 0 },
+    camera: { yaw: 150, pitch: 4 },
     motion: [
       {
         anchor: 'ankle',

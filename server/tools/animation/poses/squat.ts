@@ -5,14 +5,8 @@ import { toWorldPoint } from '../math/frame.ts';
 import { add, mix } from '../math/vector.ts';
 import type { AnimationSet } from '../rig/animation.ts';
 import type { Pose } from '../rig/pose.ts';
-import { BACK_RACK, stand } from '../rig/stances.ts';
-import {
-  BACK_RACK_BAR,
-  DUMBBELLS_AT_SIDES,
-  FRONT_RACK,
-  HANDS_TOGETHER,
-} from './shared/arm-positions.ts';
-import { GLUTE_HIGHLIGHT } from './shared/highlights.ts';
+import { ARMS_HANGING, BACK_RACK, stand } from '../rig/stances.ts';
+import { BACK_RACK_BAR, DUMBBELLS_AT_SIDES, FRONT_RACK } from './shared/arm-positions.ts';
 import { anchorChestPoint } from './shared/placement.ts';
 import { SQUAT_STANCE } from './shared/standing-stances.ts';
 
@@ -117,16 +111,15 @@ export const animations: AnimationSet = {
     equipment: holdDumbbells,
   },
   'dumbbell-sumo-squat': {
-    camera: { yaw: 44, pitch: 10 },
+    camera: { yaw: 34, pitch: 12 },
     motion: [
       {
         ...stand({ ...SUMO_STANCE, pitch: 4 }),
-        arms: { ...HANDS_TOGETHER, flexion: 12, abduction: -13 },
+        arms: { ...ARMS_HANGING, flexion: 13, abduction: -10, protraction: 0.03 },
       },
-      { position: [0, 0.53, -0.13], pitch: 24, neckFlexion: -14, arms: { flexion: 6 } },
+      { position: [0, 0.52, -0.11], pitch: 19, neckFlexion: -12, arms: { flexion: 8 } },
     ],
-    highlight: GLUTE_HIGHLIGHT,
-    equipment: ({ center }) => createDumbbell(add(center.grip, [0, -0.13, 0]), [0, 1, 0]),
+    equipment: ({ center }) => createDumbbell(add(center.grip, [0, -0.09, 0]), [0, 1, 0]),
   },
   'pistol-squat': {
     camera: { yaw: 62 },

@@ -6,19 +6,24 @@ import { OVERHAND } from '../rig/stances.ts';
 import { PRESS_HIGHLIGHT } from './shared/highlights.ts';
 import { STAGGERED_STANCE } from './shared/standing-stances.ts';
 
-/** `startHand` is in the chest frame. */
-function createStandingPress(startHand: Vector, equipment: Animation['equipment']): Animation {
+/** `startHand` and `elbowDirection` are in the chest frame. */
+function createStandingPress(
+  startHand: Vector,
+  elbowDirection: Vector,
+  equipment: Animation['equipment'],
+): Animation {
   return {
-    camera: { yaw: 56, pitch: 14 },
+    camera: { yaw: 54, pitch: 12 },
     motion: [
       {
         ...STAGGERED_STANCE,
         pitch: 10,
         neckFlexion: -6,
-        arms: { space: 'chest', hand: startHand, elbowDirection: [1, -0.6, -0.8], thumb: OVERHAND },
+        arms: { space: 'chest', hand: startHand, elbowDirection, thumb: OVERHAND },
       },
-      { arms: { hand: [0.13, 0.23, 0.63], protraction: 0.02 } },
+      { arms: { hand: [0.14, 0.23, 0.63], protraction: 0.02 } },
     ],
+    thumbnailProgress: 0.6,
     highlight: PRESS_HIGHLIGHT,
     equipment,
   };
@@ -26,10 +31,11 @@ function createStandingPress(startHand: Vector, equipment: Animation['equipment'
 
 export const animations: AnimationSet = {
   'standing-cable-chest-press': createStandingPress(
-    [0.33, 0.14, 0.17],
-    createDualCables([0.55, 1.15, -0.7], [0.55, 0, -0.9]),
+    [0.34, 0.17, 0.17],
+    [0.7, -1, -0.6],
+    createDualCables([0.62, 1.38, -0.35], [0.62, 0, -0.53]),
   ),
-  'band-chest-press': createStandingPress([0.27, 0.11, 0.17], (skeleton) =>
+  'band-chest-press': createStandingPress([0.27, 0.11, 0.17], [1, -0.6, -0.8], (skeleton) =>
     createRearAnchoredBand(skeleton, [0, 1.25, -0.95]),
   ),
 };

@@ -78,7 +78,7 @@ export const animations: AnimationSet = {
     equipment: (skeleton) => [holdDumbbells(skeleton), createBench()],
   },
   'machine-triceps-extension': {
-    camera: { yaw: 108, pitch: 2 },
+    camera: { yaw: 100, pitch: 2 },
     closeUp: { joints: ['shoulder', 'grip', 'hip'], radius: 0.3 },
     motion: createArmArc(AT_PREACHER_BENCH, {
       gripX: 0.195,

@@ -33,7 +33,7 @@ function getWoodchopPose(progress: number): Pose {
     position: [mix(-0.02, 0.06, progress), mix(0.9, 0.86, progress), -0.02],
     yaw: mix(-16, 30, progress),
     pitch: mix(0, 14, progress),
-    spineTwist: mix(-36, 32, progress),
+    spineTwist: mix(-36, 28, progress),
     arms: placeArm({
       gripX: GRIP_X,
       flexion: mix(112, 42, progress),
@@ -47,10 +47,10 @@ function getWoodchopPose(progress: number): Pose {
 
 export const animations: AnimationSet = {
   'cable-woodchop': {
-    camera: { yaw: 16 },
+    camera: { yaw: 22, pitch: 6 },
     motion: getWoodchopPose,
     thumbnailProgress: 0.1,
-    equipment: createSideCable([-0.95, 1.98, 0.55]),
+    equipment: createSideCable([-0.72, 1.9, 0.85]),
   },
   'pallof-press': {
     camera: { yaw: 34, pitch: 22 },

@@ -1,5 +1,6 @@
 import { createWall } from '../equipment/surfaces.ts';
 import type { AnimationSet } from '../rig/animation.ts';
+import { HOLD } from './shared/hold.ts';
 
 export const animations: AnimationSet = {
   'wall-sit': {
@@ -12,7 +13,7 @@ export const animations: AnimationSet = {
       },
       { position: [0, 0.505, 0] },
     ],
-    holdMs: 2500,
+    ...HOLD,
     equipment: () => createWall([0, 0, -0.118], [0, 0, 1], { height: 1.75 }),
   },
 };

@@ -22,7 +22,7 @@ export function createSolid(primitive: Primitive, frame: Frame) {
   // prettier-ignore
   return {
     shape, radiusA, radiusB, halfLength,
-    isBody: primitive.isBody === true,
+    isSmoothed: primitive.isSmoothed === true,
     bevel: Math.min(BEVELS[shape], radiusA * 0.6, radiusB * 0.6, halfLength * 0.6),
     // The solid fits inside a capsule of this radius and half-length along v.
     boundRadius,

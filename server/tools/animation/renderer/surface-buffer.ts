@@ -3,7 +3,7 @@ import { getSignedDistance, gradient } from './distance.ts';
 import { intersectSolid, MISS } from './intersection.ts';
 import { getInterval, type Solid } from './solid.ts';
 
-/** Body solids within this many metres of a surface point contribute to its normal. */
+/** Smoothed solids within this many metres of a surface point contribute to its normal. */
 const BLEND_RADIUS = 0.015;
 /** Occlusion is probed this many metres above the surface. */
 export const OCCLUSION_RANGE = 0.025;
@@ -18,7 +18,7 @@ export class SurfaceBuffer {
   readonly normals: Float32Array;
   /** Distance from each occlusion probe to the nearest solid. */
   readonly clearances: Float32Array;
-  private readonly bodyMask: Uint8Array;
+  private readonly smoothingMask: Uint8Array;
   private sampleSpacing = 0.5;
 
   constructor(size: number) {
@@ -27,7 +27,7 @@ export class SurfaceBuffer {
     this.solidIndexes = new Int16Array(size * size);
     this.normals = new Float32Array(size * size * 3);
     this.clearances = new Float32Array(size * size);
-    this.bodyMask = new Uint8Array(size * size);
+    this.smoothingMask = new Uint8Array(size * size);
   }
 
   getX(column: number): number {
@@ -42,7 +42,7 @@ export class SurfaceBuffer {
     this.sampleSpacing = span / this.size;
     this.depths.fill(MISS / 2);
     this.solidIndexes.fill(-1);
-    this.bodyMask.fill(0);
+    this.smoothingMask.fill(0);
     this.normals.fill(0);
     this.clearances.fill(OCCLUSION_RANGE);
     solids.forEach((solid, solidIndex) => {
@@ -51,7 +51,7 @@ export class SurfaceBuffer {
       );
     });
     solids.forEach((solid, solidIndex) => {
-      const margin = solid.isBody ? BLEND_RADIUS : 0;
+      const margin = solid.isSmoothed ? BLEND_RADIUS : 0;
       this.scanRows(solid, margin, (row, first, last) =>
         this.addNormals(solid, solidIndex, row, first, last),
       );
@@ -103,11 +103,11 @@ export class SurfaceBuffer {
       if (z <= depth) continue;
       this.depths[index] = z;
       this.solidIndexes[index] = solidIndex;
-      this.bodyMask[index] = solid.isBody ? 1 : 0;
+      this.smoothingMask[index] = solid.isSmoothed ? 1 : 0;
     }
   }
 
-  /** Summing the normals of nearby body solids shades them as one smooth surface. */
+  /** Summing the normals of nearby smoothed solids shades them as one surface. */
   private addNormals(solid: Solid, solidIndex: number, row: number, first: number, last: number) {
     const { normals } = this;
     const y = this.getY(row);
@@ -115,7 +115,9 @@ export class SurfaceBuffer {
       Math.abs(solid.vz) * solid.boundHalfLength + solid.boundRadius + BLEND_RADIUS;
     for (let column = first; column <= last; column++) {
       const index = row * this.size + column;
-      if (solid.isBody ? this.bodyMask[index] === 0 : this.solidIndexes[index] !== solidIndex)
+      if (
+        solid.isSmoothed ? this.smoothingMask[index] === 0 : this.solidIndexes[index] !== solidIndex
+      )
         continue;
       const z = this.depths[index] ?? 0;
       if (Math.abs(z - solid.cz) > depthRange) continue;

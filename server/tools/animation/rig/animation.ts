@@ -40,8 +40,10 @@ export interface Animation {
   easing?: 'ends' | 'keyframes' | 'none';
   /** Length of one pass through the keyframes. Default 1000. */
   durationMs?: number;
-  /** Pause at the last keyframe; a hold uses about 2500. */
+  /** Pause at the last keyframe. Default 250. */
   holdMs?: number;
+  /** Starts the loop at the last keyframe, so that a paused hold shows the held position. Not for a cycle. */
+  startsAtEnd?: boolean;
   /** Progress shown by the thumbnail. Default 1, or 0.5 for a cycle. */
   thumbnailProgress?: number;
   /** Replaces the exercise's primary or secondary muscles. */

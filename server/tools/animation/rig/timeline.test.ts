@@ -26,3 +26,7 @@ it('pauses at the last keyframe for holdMs', () => {
     delayMs: 2500,
   });
 });
+
+it('plays back and then forward with startsAtEnd', () => {
+  expect(getOrder({ ...SHORT, startsAtEnd: true })).toEqual([4, 3, 2, 1, 0, 1, 2, 3]);
+});

@@ -63,14 +63,15 @@ function samplePass(animation: Animation, frameMs: number): number[] {
 }
 
 export function createTimeline(animation: Animation): Timeline {
-  const { playback = 'reverse', easing, holdMs } = animation;
+  const { playback = 'reverse', easing, holdMs, startsAtEnd } = animation;
   const frameMs = playback === 'alternate' ? ALTERNATE_FRAME_MS : FRAME_MS;
   const pauseMs = easing === 'none' ? frameMs : PAUSE_MS;
   const pass = samplePass(animation, frameMs);
   const lastIndex = pass.length - 1;
   const outward = createRange(lastIndex);
-  const order =
-    playback === 'cycle' ? outward : [...outward, ...outward.map((index) => lastIndex - index)];
+  const inward = outward.map((index) => lastIndex - index);
+  const roundTrip = startsAtEnd ? [...inward, ...outward] : [...outward, ...inward];
+  const order = playback === 'cycle' ? outward : roundTrip;
   const getDelay = (index: number) => {
     if (index === lastIndex) return holdMs ?? pauseMs;
     return index === 0 ? pauseMs : frameMs;
