@@ -48,7 +48,7 @@ export const animations: AnimationSet = {
     equipment: createDualCables([-0.62, 1.43, 0.9], [-0.62, 0, 1.08]),
   },
   'band-pull-apart': {
-    camera: { yaw: 130, pitch: 32 },
+    camera: { yaw: 22, pitch: 14 },
     closeUp: { joints: ['shoulder', 'grip', 'hip'], radius: 0.16 },
     motion: createHorizontalSweep(
       { ...stand(), arms: { thumb: [0, 1, 0], elbowDirection: [1, 0, -1] } },
