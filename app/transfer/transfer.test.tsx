@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSession } from '@/dev/testing/builders/row-builders';
-import { readImportFixture } from '@/dev/testing/import-fixtures';
+import { createStrongCsv, readImportFixture, type StrongRow } from '@/dev/testing/import-fixtures';
 import { renderApp } from '@/dev/testing/render-app';
 import * as storeImportModule from '@/lib/import/store-import';
 
@@ -25,6 +25,15 @@ async function previewHevyFile(options?: AppOptions) {
   await pressButton('Choose a file');
 }
 
+async function importInPounds(rows: StrongRow[]) {
+  const device = await openFromProfile(/^Import/);
+  device.filePicker.setNextFile({ name: 'strong.csv', content: createStrongCsv(rows) });
+  await pressButton('Choose a file');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Pounds/ }));
+  await pressButton('Continue');
+  await pressButton(/^Import \d/);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 it('imports a file that states its unit without asking for it', async () => {
@@ -33,6 +42,26 @@ it('imports a file that states its unit without asking for it', async () => {
   await pressButton('Import 2 sessions');
 
   expect(await screen.findByText('Import complete')).toBeTruthy();
+});
+
+it('switches to the unit of the imported loads', async () => {
+  await importInPounds([{ weight: '225' }]);
+
+  await pressButton('Show pounds');
+  await pressButton('View history');
+
+  expect(await screen.findByRole('button', { name: /^Pull day, .*1,125.lb$/ })).toBeTruthy();
+});
+
+it('schedules an imported routine on its usual weekday', async () => {
+  const mondays = ['2026-12-21', '2026-12-28', '2027-01-04'];
+  await importInPounds(mondays.map((date) => ({ date: `${date} 07:30:00` })));
+
+  await pressButton('Add Pull day to Workouts');
+  await pressButton('Back');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Today' }));
+
+  expect(await screen.findByRole('radio', { name: /^Monday.*, Pull day$/ })).toBeTruthy();
 });
 
 it("refuses to import before the account's history has arrived", async () => {

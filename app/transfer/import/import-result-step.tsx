@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
-import type { ImportCounts } from '@/lib/import/import-rows';
 
 import { CountSummary } from '../count-summary';
 import { StepHeading } from '../step-heading';
 import { CenteredBody } from './centered-body';
+import type { ResultState } from './import-state';
+import { RoutineList } from './routine-list';
+import { UnitBanner } from './unit-banner';
 import { useUndoImport } from './use-undo-import';
 
 interface ImportResultStepProps {
-  counts: ImportCounts;
+  state: ResultState;
   onUndone: () => void;
 }
 
-export function ImportResultStep({ counts, onUndone }: ImportResultStepProps) {
+export function ImportResultStep({ state: { preview, counts }, onUndone }: ImportResultStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmUndo, isUndoing } = useUndoImport(onUndone);
@@ -28,6 +30,8 @@ export function ImportResultStep({ counts, onUndone }: ImportResultStepProps) {
           title={t('transfer.result.title')}
           message={t('transfer.result.message')}
         />
+        <UnitBanner preview={preview} />
+        {preview.content.kind === 'log' && <RoutineList />}
         <CountSummary counts={counts} />
       </CenteredBody>
       <ScreenFooter>

@@ -39,7 +39,7 @@ export function ImportScreen() {
         />
       )}
       {state.step === 'result' && (
-        <ImportResultStep counts={state.counts} onUndone={() => setState({ step: 'start' })} />
+        <ImportResultStep state={state} onUndone={() => setState({ step: 'start' })} />
       )}
     </Screen>
   );

@@ -31,10 +31,16 @@ export interface RefusalState extends ImportErrorLocation {
   code: RefusalCode;
 }
 
+export interface ResultState {
+  step: 'result';
+  preview: ImportPreview;
+  counts: ImportCounts;
+}
+
 export type ImportState =
   | { step: 'start' }
   | { step: 'unit'; file: ImportFile; previous?: PreviewState }
-  | { step: 'result'; counts: ImportCounts }
+  | ResultState
   | ProgressState
   | PreviewState
   | RefusalState;

@@ -71,7 +71,7 @@ export function useImportFlow() {
       const counts = await storeImport(database, previewState.preview, startProgress('storing'));
       // A sync added the same rows after the preview, which then shows that nothing is new.
       if (isEmptyImport(counts)) await previewFile(previewState.file, previewState.unit);
-      else setState({ step: 'result', counts });
+      else setState({ step: 'result', preview: previewState.preview, counts });
     } catch (error) {
       crashReporter.captureError(error);
       setState({ ...previewState, hasFailed: true });
