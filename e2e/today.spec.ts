@@ -44,14 +44,14 @@ test.describe('with a workout on Mondays', () => {
   });
 });
 
-test('Start workout is in view for 50 exercises at 360×640', async ({
+test('a long name and Start workout are in view for 50 exercises at 360×640', async ({
   app,
   page,
   account,
   catalog,
 }) => {
   const nameKeys = catalog.exercises.slice(0, 50).map(({ nameKey }) => nameKey);
-  const name = 'A name of sixty characters that fills two lines on this card';
+  const name = 'Upper body hypertrophy with arms and shoulders, week A heavy';
   await account.pushRows('workouts', [
     buildCatalogWorkout(catalog, nameKeys, { name, weekdays: [1] }),
   ]);
@@ -61,6 +61,8 @@ test('Start workout is in view for 50 exercises at 360×640', async ({
   await app.open(account);
 
   await expect(app.getButton('Start workout')).toBeInViewport({ ratio: 1 });
+  const hiddenHeight = await app.getText(name).evaluate((it) => it.scrollHeight - it.clientHeight);
+  expect(hiddenHeight).toBe(0);
 });
 
 test('a reached target shows the suggested load', async ({ app, page, account, catalog }) => {

@@ -59,7 +59,7 @@ export function SessionCard({ item }: { item: HistoryItem }) {
       <DateBadge {...item} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="row" numberOfLines={2} className="shrink">
+          <Text variant="row" className="shrink">
             {name}
           </Text>
           <StatusTag status={status} />

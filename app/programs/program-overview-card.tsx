@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/exercise-thumbnail';
 import { PressableCard } from '@/components/ui/card';
+import { mergeClassNames } from '@/components/ui/class-names';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
@@ -29,7 +30,7 @@ function ProgressFooter({ progress }: { progress: ProgramProgress }) {
 
 interface ProgramOverviewCardProps {
   overview: ProgramOverview;
-  /** Given for the active program. */
+  /** Given for the active program, and for the latest one once it has an outcome. */
   progress?: ProgramProgress;
 }
 
@@ -40,7 +41,7 @@ export function ProgramOverviewCard({ overview, progress }: ProgramOverviewCardP
   return (
     <PressableCard
       label={joinDetails(overview.name, length, frequency, level, setup)}
-      className={progress ? 'gap-3 border-accent p-3' : 'p-3'}
+      className={mergeClassNames('gap-3 p-3', progress && !progress.outcome && 'border-accent')}
       onPress={() => navigation.navigate('ProgramDetail', { programId: overview.id })}
     >
       <View className="flex-row items-center gap-3">

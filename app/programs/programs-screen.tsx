@@ -22,7 +22,8 @@ function ProgramSections({ library }: { library: Library }) {
   const navigation = useNavigation();
   const locale = usePreference('locale');
   const sources = { ...library, getExercise: useExercises().getExercise };
-  const { activeProgress, programs, plans } = library;
+  const { activeProgress, latestProgress, programs, plans } = library;
+  const endedProgress = latestProgress?.outcome ? latestProgress : undefined;
   const otherPrograms = programs.filter(({ id }) => id !== activeProgress?.program.id).reverse();
   return (
     <>
@@ -37,7 +38,11 @@ function ProgramSections({ library }: { library: Library }) {
       )}
       <SectionLabel title={t('programs.myPrograms')} />
       {otherPrograms.map((program) => (
-        <ProgramOverviewCard key={program.id} overview={describeProgram(program, sources)} />
+        <ProgramOverviewCard
+          key={program.id}
+          overview={describeProgram(program, sources)}
+          progress={program.id === endedProgress?.program.id ? endedProgress : undefined}
+        />
       ))}
       <Button
         label={t('programs.newProgram')}

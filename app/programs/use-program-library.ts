@@ -17,6 +17,7 @@ async function readLibrary(db: DatabaseReader, today: string, programId?: string
     plans: await listCuratedPrograms(db),
     programs: await listPrograms(db),
     workouts: await listWorkouts(db),
+    latestProgress,
     activeProgress: isProgramActive(latestProgress) ? latestProgress : null,
     /** That of the newest enrollment in the program `programId`. */
     ownProgress: programId ? await getLatestProgress(db, today, programId) : null,

@@ -6,7 +6,9 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { useFormatters } from '@/hooks/use-formatters';
 import {
   getDayPlan,
+  getFirstWorkout,
   getNextWorkout,
+  getShownProgress,
   listMissedWorkouts,
   type PlannedWorkout,
   type Schedule,
@@ -15,7 +17,9 @@ import { isReturningFromBreak } from '@/lib/domain/program/program-progress';
 
 import { DoneCard } from './done-card';
 import { MissedWorkoutCard } from './missed-workout-card';
+import { NextProgramCard } from './next-program-card';
 import { OtherWorkoutButton } from './other-workout-button';
+import { OwnWorkoutList } from './own-workout-list';
 import { ProgramCard } from './program-card';
 import { RestDayCard } from './rest-day-card';
 import { UnscheduledDay } from './unscheduled-day';
@@ -31,14 +35,16 @@ export function DayView({ schedule, date, today }: DayViewProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const runningSessionId = useRunningSessionId();
-  const { progress } = schedule;
+  const progress = getShownProgress(schedule, today);
   const isToday = date === today;
   const { pendingWorkouts, doneSessions } = getDayPlan(schedule, date);
   const missedWorkouts = isToday ? listMissedWorkouts(schedule, today) : [];
   const nextWorkout =
     pendingWorkouts.length === 0 ? getNextWorkout(schedule, date > today ? date : today) : null;
   const isFree = pendingWorkouts.length === 0 && doneSessions.length === 0;
-  const isUnscheduled = isFree && !nextWorkout && !progress?.currentWeek;
+  const firstWorkout = isToday && isFree ? getFirstWorkout(schedule, today) : null;
+  const isUnscheduled = isFree && !nextWorkout && !progress;
+  const ownWorkouts = isToday ? schedule.workouts.filter(({ programId }) => !programId) : [];
   // The resume card stands for the workout in progress.
   const runningSession = schedule.sessions.find(({ id }) => id === runningSessionId);
   const isNotRunning = ({ workout }: PlannedWorkout) =>
@@ -46,7 +52,19 @@ export function DayView({ schedule, date, today }: DayViewProps) {
 
   return (
     <>
-      {isFree && !isUnscheduled && <RestDayCard isToday={isToday} />}
+      {isToday && !runningSession && progress && isReturningFromBreak(progress) && (
+        <RepeatWeekBanner progress={progress} />
+      )}
+      {isFree && !isUnscheduled && !firstWorkout && <RestDayCard isToday={isToday} />}
+      {firstWorkout && isNotRunning(firstWorkout) && (
+        <>
+          <SectionLabel
+            title={t('today.firstWorkout')}
+            detail={t('today.todayOrOn', { weekday: formatDate(firstWorkout.date, 'longWeekday') })}
+          />
+          <WorkoutCard planned={firstWorkout} progress={progress} isDue />
+        </>
+      )}
       {pendingWorkouts.filter(isNotRunning).map((planned) => (
         <WorkoutCard
           key={planned.workout.id}
@@ -55,17 +73,15 @@ export function DayView({ schedule, date, today }: DayViewProps) {
           isDue={isToday}
         />
       ))}
-      {isToday && !runningSession && progress && isReturningFromBreak(progress) && (
-        <RepeatWeekBanner progress={progress} />
-      )}
       {doneSessions.map((session) => (
         <DoneCard key={session.id} session={session} date={date} />
       ))}
       {missedWorkouts.filter(isNotRunning).map((planned) => (
         <MissedWorkoutCard key={planned.date} planned={planned} />
       ))}
-      {progress && <ProgramCard progress={progress} today={today} />}
-      {nextWorkout && date >= today && isNotRunning(nextWorkout) && (
+      {progress && <ProgramCard progress={progress} />}
+      {isToday && progress?.outcome && <NextProgramCard program={progress.program} />}
+      {nextWorkout && !firstWorkout && date >= today && isNotRunning(nextWorkout) && (
         <>
           <SectionLabel
             title={t('today.nextWorkout')}
@@ -74,7 +90,12 @@ export function DayView({ schedule, date, today }: DayViewProps) {
           <WorkoutCard planned={nextWorkout} progress={progress} isDue={false} />
         </>
       )}
-      {isUnscheduled && <UnscheduledDay isToday={isToday} />}
+      {isUnscheduled &&
+        (ownWorkouts.length > 0 ? (
+          <OwnWorkoutList workouts={ownWorkouts} />
+        ) : (
+          <UnscheduledDay isToday={isToday} />
+        ))}
       <OtherWorkoutButton />
     </>
   );

@@ -39,9 +39,7 @@ export function DoneCard({ session, date }: { session: Session; date: string }) 
         <Text variant="label" color="success">
           {status}
         </Text>
-        <Text variant="subheading" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="subheading">{name}</Text>
         <Text variant="secondary" color="muted">
           {details}
         </Text>

@@ -1,6 +1,9 @@
-import { useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TabParams } from '@/app/navigation/routes';
 import { StreakTag } from '@/app/progress/streak-tag';
 import { ResumeCard } from '@/app/session/resume-card';
 import { QueryView } from '@/components/query-view';
@@ -21,9 +24,14 @@ import { capitalizeDate } from '@/lib/i18n/date-formatters';
 import { DayView } from './day-view';
 import { WeekStrip } from './week-strip';
 
-/** Returns the day on screen, which goes back to `today` when the date changes. */
+/** Returns the day on screen, which goes back to `today` on a new date or a tab press. */
 function useSelectedDate(today: string) {
   const [selection, setSelection] = useState({ today, date: today });
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
+  useEffect(
+    () => navigation.addListener('tabPress', () => setSelection({ today, date: today })),
+    [navigation, today],
+  );
   const selectedDate = selection.today === today ? selection.date : today;
   return [selectedDate, (date: string) => setSelection({ today, date })] as const;
 }

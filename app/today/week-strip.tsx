@@ -13,9 +13,14 @@ import type { DayPlan } from '@/lib/domain/program/day-plan';
 
 const MAX_DOT_COUNT = 3;
 
+/** Leaves out the session of a slot that was done on another day. */
+function listOwnSessions({ date, doneSessions }: DayPlan) {
+  return doneSessions.filter(({ localDate }) => localDate === date);
+}
+
 function WorkoutDots({ day }: { day: DayPlan }) {
   const workoutIds = [
-    ...day.doneSessions.map(({ workoutId }) => workoutId),
+    ...listOwnSessions(day).map(({ workoutId }) => workoutId),
     ...day.pendingWorkouts.map(({ workout }) => workout.id),
   ];
   return (
@@ -23,6 +28,7 @@ function WorkoutDots({ day }: { day: DayPlan }) {
       {workoutIds.slice(0, MAX_DOT_COUNT).map((workoutId, index) => (
         <View
           key={index}
+          testID="workout-dot"
           className="w-1.5 rounded-full"
           style={{ backgroundColor: getWorkoutColor(workoutId) }}
         />
@@ -42,7 +48,7 @@ function DayButton({ day, isToday, isSelected, onPress }: DayButtonProps) {
   const { t } = useTranslation();
   const { formatDate, formatWeekday, formatNumber, formatList } = useFormatters();
   const date = parseLocalDate(day.date);
-  const isDone = day.doneSessions.some(({ localDate }) => localDate === day.date);
+  const isDone = listOwnSessions(day).length > 0;
   const label = formatList([
     formatDate(day.date, 'weekdayDayMonth'),
     ...(isDone ? [t('today.completed')] : []),

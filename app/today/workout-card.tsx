@@ -16,6 +16,8 @@ import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 const COLLAPSED_EXERCISE_COUNT = 4;
+/** A longer name takes a smaller font, so that it fits in full above the button. */
+const MAX_HEADING_LENGTH = 30;
 
 interface WorkoutCardProps {
   planned: PlannedWorkout;
@@ -57,14 +59,17 @@ export function WorkoutCard(props: WorkoutCardProps) {
       />
       <View className="gap-0.5">
         {slot && (
-          <Text variant="label" color="muted" numberOfLines={2}>
+          <Text variant="label" color="muted">
             {joinDetails(
               props.progress?.program.name,
               t('today.programDay', { week: slot.week, day: slot.dayNumber }),
             )}
           </Text>
         )}
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={workout.name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+        >
           {workout.name}
         </Text>
         <Text variant="secondary" color="muted">

@@ -56,6 +56,20 @@ it.each([
   expect(await listStatuses()).toEqual(['active', expected]);
 });
 
+it("completes the previous enrollment on a restart after its last week's sessions", async () => {
+  const { database, enrollment, listStatuses } = await createEnrollment('2027-01-15');
+  await database.write(async (tx) => {
+    await saveSession(tx, buildSlotSession(2, 1, { enrollmentId: enrollment.id }));
+    await saveSession(tx, buildSlotSession(2, 5, { enrollmentId: enrollment.id }));
+  });
+
+  await database.write((tx) =>
+    startProgram(tx, { programId: program.id, startDate: '2027-01-18' }),
+  );
+
+  expect(await listStatuses()).toEqual(['active', 'completed']);
+});
+
 it('restarts without the sessions of the previous enrollment', async () => {
   const { database, enrollment, readProgress } = await createEnrollment('2027-01-05');
   await database.write((tx) =>
@@ -98,6 +112,18 @@ it('goes back a week with its finished sessions', async () => {
     week: 1,
     firstDate: '2027-01-11',
     doneCount: 1,
+  });
+});
+
+it('reopens a completed enrollment by going back to its last week', async () => {
+  const { database, readProgress } = await createEnrollment('2027-01-19');
+  await database.write(completeExpiredEnrollment);
+
+  await database.write((tx) => repeatWeek(tx, 2));
+
+  expect(await readProgress()).toMatchObject({
+    currentWeek: { week: 2 },
+    enrollment: { status: 'active', endedAt: null },
   });
 });
 

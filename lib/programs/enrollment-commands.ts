@@ -27,6 +27,11 @@ export async function startProgram(
   start: Pick<ProgramEnrollment, 'programId' | 'startDate'>,
 ): Promise<ProgramEnrollment> {
   await completeExpiredEnrollment(tx);
+  const progress = await getProgressNow(tx);
+  // `startEnrollment` would stop an enrollment whose last week is done but has not passed.
+  if (progress?.status === 'running' && progress.outcome !== null) {
+    await saveEnrollment(tx, { ...progress.enrollment, status: 'completed', endedAt: tx.now });
+  }
   return startEnrollment(tx, start);
 }
 
@@ -42,5 +47,5 @@ export async function repeatWeek(tx: WriteTransaction, week: number): Promise<vo
   if (!progress || getRepeatableWeek(progress)?.week !== week) return;
   const { enrollment } = progress;
   const startDate = addLocalDays(enrollment.startDate, DAYS_PER_WEEK);
-  await saveEnrollment(tx, { ...enrollment, startDate });
+  await saveEnrollment(tx, { ...enrollment, startDate, status: 'active', endedAt: null });
 }

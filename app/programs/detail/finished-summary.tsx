@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { mergeClassNames } from '@/components/ui/class-names';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 
+import { OutcomeIcon, useProgressText } from '../program-progress-summary';
 import { useSessionTotals } from '../use-session-totals';
 
 export function FinishedSummary({ progress }: { progress: ProgramProgress }) {
@@ -17,14 +18,20 @@ export function FinishedSummary({ progress }: { progress: ProgramProgress }) {
   const sessions = slots.flatMap(({ session }) => session ?? []);
   const totalSec = sessions.reduce((sum, session) => sum + session.totalSec, 0);
   const totals = useSessionTotals(sessions);
+  const title = useProgressText(progress);
 
   return (
     <>
-      <Card className="flex-row items-center gap-3 border-warning/edge bg-warning-fill/tint">
-        <Icon name="trophy" size={36} color="warning" />
+      <Card
+        className={mergeClassNames(
+          'flex-row items-center gap-3',
+          progress.outcome === 'complete' && 'border-warning/edge bg-warning-fill/tint',
+        )}
+      >
+        <OutcomeIcon progress={progress} size={36} />
         <View className="flex-1">
           <Text role="heading" variant="subheading">
-            {t('programs.finished.title')}
+            {title}
           </Text>
           <Text variant="secondary" color="secondary">
             {t('programs.finished.message')}

@@ -35,8 +35,8 @@ interface Preview {
 
 function StatusNotice({ progress }: { progress: ProgramProgress }) {
   const progressText = useProgressText(progress);
-  if (progress.status === 'completed') return <FinishedSummary progress={progress} />;
-  if (progress.status === 'running') return <RepeatWeekBanner progress={progress} />;
+  if (progress.outcome) return <FinishedSummary progress={progress} />;
+  if (progress.status !== 'scheduled') return null;
   return <Banner icon="calendar-clock" tone="accent" message={progressText} />;
 }
 
@@ -82,7 +82,7 @@ export function OwnProgramDetail({ program, library }: { program: Program; libra
     getExercise: useExercises().getExercise,
   });
   const [preview, setPreview] = useState<Preview | null>(null);
-  const { ownProgress, today } = library;
+  const { ownProgress, latestProgress, today } = library;
   const progress = ownProgress?.status === 'stopped' ? null : ownProgress;
 
   return (
@@ -91,6 +91,9 @@ export function OwnProgramDetail({ program, library }: { program: Program; libra
       <ScreenBody>
         <ProgramHeading overview={overview} isCompact={progress !== null} />
         {progress && <StatusNotice progress={progress} />}
+        {latestProgress?.program.id === program.id && (
+          <RepeatWeekBanner progress={latestProgress} />
+        )}
         {progress ? (
           <ProgressTimeline
             progress={progress}
@@ -103,7 +106,7 @@ export function OwnProgramDetail({ program, library }: { program: Program; libra
         )}
       </ScreenBody>
       <ScreenFooter>
-        {progress && isProgramActive(progress) ? (
+        {progress && isProgramActive(progress) && !progress.outcome ? (
           <ActiveProgramFooter progress={progress} today={today} />
         ) : (
           <InactiveProgramFooter program={program} library={library} />

@@ -78,8 +78,8 @@ export function InactiveProgramFooter({
     return <Button label={t('programs.addWorkouts')} icon="plus" onPress={openEditor} />;
   }
   return (
-    <View className="flex-row gap-3">
-      {ownProgress?.status === 'completed' && (
+    <View className="flex-row flex-wrap gap-3">
+      {ownProgress?.outcome && (
         <Button
           label={t('programs.finished.choosePlan')}
           variant="secondary"

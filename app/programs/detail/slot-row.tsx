@@ -38,7 +38,7 @@ export function SlotRow({ weekday, workout, isDone = false, onPress, onStart }: 
         <Text variant="secondaryCompact" color="muted" className="min-w-10">
           {formatWeekday(weekday, 'short')}
         </Text>
-        <Text variant="control" numberOfLines={2} className="flex-1">
+        <Text variant="control" className="flex-1">
           {name}
         </Text>
         {isDone && <Icon name="check-circle" color="success" />}

@@ -21,7 +21,8 @@ export function useStartPrompt({ activeProgress, today }: Library) {
   }
 
   return async (): Promise<string | null> => {
-    if (activeProgress && !(await confirmStop(activeProgress.program.name))) return null;
+    const hasWorkoutsLeft = activeProgress?.outcome === null;
+    if (hasWorkoutsLeft && !(await confirmStop(activeProgress.program.name))) return null;
     const monday = getNextMonday(today);
     const mondayLabel = t('programs.startDate.monday', { date: formatDate(monday, 'dayMonth') });
     return showDialog({

@@ -9,7 +9,9 @@ import { buildSession, buildWorkout } from '@/dev/testing/builders/row-builders'
 
 import {
   getDayPlan,
+  getFirstWorkout,
   getNextWorkout,
+  getShownProgress,
   getWeekPlan,
   listMissedWorkouts,
   listWeekdayWorkouts,
@@ -114,4 +116,32 @@ it.each([
   expect(listWeekdayWorkouts(buildSchedule({ progress: buildProgress(today) }), 1)).toEqual(
     expected,
   );
+});
+
+describe('the first workout', () => {
+  it.each([
+    [TUESDAY, TUESDAY, '2027-01-15'],
+    [TUESDAY, '2027-01-13', undefined],
+    [MONDAY, MONDAY, undefined],
+  ])('of a start on %s is offered on %s as the slot of %s', (startDate, today, expected) => {
+    const progress = buildProgress(today, { enrollment: { startDate } });
+
+    expect(getFirstWorkout(buildSchedule({ progress }), today)?.date).toBe(expected);
+  });
+
+  it('is not offered once the week has a session', () => {
+    const sessions = [buildSlotSession(1, 5)];
+    const progress = buildProgress(TUESDAY, { enrollment: { startDate: TUESDAY }, sessions });
+
+    expect(getFirstWorkout(buildSchedule({ progress }), TUESDAY)).toBeNull();
+  });
+});
+
+it.each([
+  ['2027-02-07', 'completed'],
+  ['2027-02-08', undefined],
+])('on %s shows a program that ended on 31 January as %s', (today, expected) => {
+  const schedule = buildSchedule({ progress: buildProgress(today) });
+
+  expect(getShownProgress(schedule, today)?.status).toBe(expected);
 });

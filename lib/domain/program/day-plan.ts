@@ -92,3 +92,17 @@ export function listMissedWorkouts(schedule: Schedule, today: string): PlannedWo
     .filter(({ date }) => date < today)
     .flatMap((slot) => planSlot(schedule, slot));
 }
+
+/** Returns the program's first workout on its start date, if that date has no slot of its own. */
+export function getFirstWorkout(schedule: Schedule, today: string): PlannedWorkout | null {
+  const { progress } = schedule;
+  if (progress?.enrollment.startDate !== today || progress.currentWeek?.doneCount) return null;
+  const [slot] = listOpenSlots(progress);
+  return slot && slot.date !== today ? (planSlot(schedule, slot)[0] ?? null) : null;
+}
+
+/** Returns the active program's progress, or a completed one's for a week after its last date. */
+export function getShownProgress({ progress }: Schedule, today: string): ProgramProgress | null {
+  if (!progress || progress.status === 'stopped') return null;
+  return today <= addLocalDays(progress.lastDate, DAYS_PER_WEEK) ? progress : null;
+}

@@ -89,6 +89,26 @@ describe('editing the active program', () => {
   });
 });
 
+describe('the outcome', () => {
+  const buildSessions = (weeks: number[]) =>
+    weeks.flatMap((week) => [buildSlotSession(week, 1), buildSlotSession(week, 5)]);
+
+  it.each([
+    ['2027-01-29', [1, 2, 3], null],
+    ['2027-01-29', [1, 2, 3, 4], 'complete'],
+    ['2027-02-01', [1, 2], 'complete'],
+    ['2027-02-01', [1], 'incomplete'],
+  ])('on %s with weeks %j done is %s', (today, weeks, expected) => {
+    expect(buildProgress(today, { sessions: buildSessions(weeks) }).outcome).toBe(expected);
+  });
+
+  it('is null for a stopped program', () => {
+    const overrides = { enrollment: { status: 'stopped' as const }, sessions: buildSessions([4]) };
+
+    expect(buildProgress('2027-01-29', overrides).outcome).toBeNull();
+  });
+});
+
 describe('the next slot', () => {
   it("is today's, even after a missed one", () => {
     expect(getNextSlot(buildProgress('2027-01-08'), '2027-01-08')?.weekday).toBe(5);
@@ -102,6 +122,22 @@ describe('the next slot', () => {
 describe('going back a week', () => {
   it('is offered after an unfinished week', () => {
     expect(getRepeatableWeek(buildProgress('2027-01-11'))?.week).toBe(1);
+  });
+
+  it.each([
+    ['2027-02-07', 4],
+    ['2027-02-08', undefined],
+  ])('on %s, after the last week, offers week %s', (today, expected) => {
+    expect(getRepeatableWeek(buildProgress(today))?.week).toBe(expected);
+  });
+
+  it('leaves an earlier week on the dates in which it was trained', () => {
+    const sessions = [buildSlotSession(1, 5, { localDate: '2027-01-08' })];
+    const enrollment = { startDate: '2027-01-11' };
+
+    const [week] = buildProgress('2027-01-18', { enrollment, sessions }).weeks;
+
+    expect(week).toMatchObject({ firstDate: '2027-01-04', lastDate: '2027-01-10' });
   });
 
   it('is not offered in week 1', () => {

@@ -25,6 +25,7 @@ export interface ScheduledSlot extends ProgramSlot {
 
 export interface WeekProgress {
   week: number;
+  /** Of a past week with sessions, the dates in which it was trained. */
   firstDate: string;
   lastDate: string;
   state: 'completed' | 'current' | 'upcoming';
@@ -43,6 +44,13 @@ export interface ProgramProgress extends EnrolledProgram {
   weeks: WeekProgress[];
   /** Null unless the status is `running`. */
   currentWeek: WeekProgress | null;
+  /** The week before the current one, or the last week for seven days after it. */
+  previousWeek: WeekProgress | null;
+  /**
+   * Set once the status is `completed`, or the last week's slots are all done. It is `incomplete`
+   * when fewer than half of the program's slots are done.
+   */
+  outcome: 'complete' | 'incomplete' | null;
   lastDate: string;
 }
 
@@ -89,14 +97,35 @@ function getWeekState(week: number, currentWeek: number): WeekProgress['state'] 
   return week < currentWeek ? 'completed' : 'upcoming';
 }
 
+/** Going back moves `startDate`, so `sessions` can lie before the dates that `week` now has. */
+function getTrainedDateRange(startDate: string, week: number, sessions: readonly Session[]) {
+  if (sessions.length === 0) return getWeekDateRange(startDate, week);
+  const sessionWeeks = sessions.map(({ localDate }) => getProgramWeek(startDate, localDate));
+  return {
+    firstDate: getWeekDateRange(startDate, Math.min(...sessionWeeks)).firstDate,
+    lastDate: getWeekDateRange(startDate, Math.max(...sessionWeeks)).lastDate,
+  };
+}
+
 function getWeekProgress(enrolled: EnrolledProgram, week: number, currentWeek: number) {
   const slots = scheduleSlots(enrolled, week);
   const state = getWeekState(week, currentWeek);
-  const doneCount = slots.filter(({ session }) => session !== null).length;
+  const sessions = slots.flatMap(({ session }) => session ?? []);
+  const doneCount = sessions.length;
   const restWeekFraction = state === 'completed' ? 1 : 0;
   const fraction = slots.length > 0 ? doneCount / slots.length : restWeekFraction;
-  const dates = getWeekDateRange(enrolled.enrollment.startDate, week);
+  const { startDate } = enrolled.enrollment;
+  const dates = getTrainedDateRange(startDate, week, state === 'completed' ? sessions : []);
   return { week, ...dates, state, slots, doneCount, fraction };
+}
+
+function getOutcome(status: ProgramStatus, weeks: WeekProgress[]): ProgramProgress['outcome'] {
+  const lastWeek = weeks.at(-1);
+  const isLastWeekDone = lastWeek?.state === 'current' && lastWeek.fraction === 1;
+  if (status !== 'completed' && !(status === 'running' && isLastWeekDone)) return null;
+  const slots = weeks.flatMap((week) => week.slots);
+  const doneCount = slots.filter(({ session }) => session !== null).length;
+  return doneCount < slots.length / 2 ? 'incomplete' : 'complete';
 }
 
 export function getProgramProgress(enrolled: EnrolledProgram, today: string): ProgramProgress {
@@ -107,11 +136,15 @@ export function getProgramProgress(enrolled: EnrolledProgram, today: string): Pr
   const weeks = listWeekNumbers(program.weeks).map((week) =>
     getWeekProgress(enrolled, week, currentWeek),
   );
+  const hasJustCompleted = status === 'completed' && calendarWeek === program.weeks + 1;
   return {
     ...enrolled,
     status,
     weeks,
     currentWeek: status === 'running' ? (weeks[currentWeek - 1] ?? null) : null,
+    previousWeek:
+      status === 'running' || hasJustCompleted ? (weeks[calendarWeek - 2] ?? null) : null,
+    outcome: getOutcome(status, weeks),
     lastDate: getWeekDateRange(enrollment.startDate, program.weeks).lastDate,
   };
 }
@@ -131,9 +164,8 @@ export function getNextSlot(progress: ProgramProgress, today: string): Scheduled
   return openSlots.find(({ date }) => date === today) ?? openSlots[0] ?? null;
 }
 
-/** Returns the week before the current one if it is unfinished, so that it can be repeated. */
-export function getRepeatableWeek({ weeks, currentWeek }: ProgramProgress): WeekProgress | null {
-  const previousWeek = weeks.find(({ week }) => week + 1 === currentWeek?.week);
+/** Returns the previous week if it is unfinished, so that it can be repeated. */
+export function getRepeatableWeek({ previousWeek }: ProgramProgress): WeekProgress | null {
   return previousWeek && previousWeek.fraction < 1 ? previousWeek : null;
 }
 
