@@ -79,6 +79,8 @@ export function CredentialsForm({ isNewAccount, request }: CredentialsFormProps)
       )}
       <Button
         label={t(isNewAccount ? 'auth.createAccount' : 'auth.signIn')}
+        // Gives both modes the same height, so that switching between them moves nothing.
+        className={isNewAccount ? 'mt-2.5' : undefined}
         isLoading={request.pendingName === 'credentials'}
         onPress={() => form.handleSubmit()}
       />

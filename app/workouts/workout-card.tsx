@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { getWorkoutColor } from '@/components/workout-color';
 import { useExercises } from '@/hooks/use-exercises';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Workout } from '@/lib/api/generated/types.gen';
 import { joinDetails } from '@/lib/i18n/set-formatters';
@@ -18,8 +19,10 @@ const THUMBNAIL_SIZE = 44;
 
 function ThumbnailStrip({ workout }: { workout: Workout }) {
   const { getExercise } = useExercises();
-  const hasOverflow = workout.exercises.length > MAX_THUMBNAIL_COUNT;
-  const shown = workout.exercises.slice(0, MAX_THUMBNAIL_COUNT - (hasOverflow ? 1 : 0));
+  // An enlarged Start button would cover the last thumbnail on a narrow screen.
+  const maxCount = useFontScale() > 1 ? MAX_THUMBNAIL_COUNT - 1 : MAX_THUMBNAIL_COUNT;
+  const hasOverflow = workout.exercises.length > maxCount;
+  const shown = workout.exercises.slice(0, maxCount - (hasOverflow ? 1 : 0));
   return (
     <View aria-hidden className="flex-row gap-1.5 overflow-hidden">
       {shown.map(({ id, exerciseId }) => (

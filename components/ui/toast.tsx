@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { mergeClassNames } from './class-names';
 import { Icon } from './icon';
 import { Text } from './text';
+import { usePalette } from './theme';
 
 type ToastType = 'success' | 'error';
 
@@ -16,10 +17,12 @@ export function showToast(message: string, type: ToastType = 'success') {
 }
 
 function ToastView({ type, message }: { type: ToastType; message: string | undefined }) {
+  const palette = usePalette();
   if (!message) return null;
   return (
     <View
       role="status"
+      style={{ boxShadow: `0 6px 20px ${palette.scrim}59` }}
       className={mergeClassNames(
         'mx-[68px] flex-row items-center gap-2 rounded-button border border-border-strong bg-raised px-3.5 py-3',
         type === 'error' && 'border-error',

@@ -1,5 +1,6 @@
 import { pickExercises } from '../support/catalog-steps';
 import { expect } from '../support/fixtures';
+import { getProfileRow } from '../support/profile-steps';
 import { test, type WorkoutTargets } from '../support/session-steps';
 
 const FULL_BODY: WorkoutTargets = {
@@ -104,7 +105,7 @@ test('exact alarms', async ({ app, page, session, t, capture }) => {
 
   await session.chooseEnd(t('session.end.leave'));
   await app.getTab('Profile').tap();
-  await app.getText(t('profile.restAlerts.exactHint')).scrollIntoViewIfNeeded();
+  await getProfileRow(app, t('profile.restAlerts.exactTitle')).scrollIntoViewIfNeeded();
   await capture('profile-exact-alarms');
 });
 

@@ -112,6 +112,7 @@ test('add to workout', async ({ app, account, catalog, appLocale, page, t, captu
   await getExerciseSearchField(app, t).fill(name);
   await page.getByRole('button', { name }).first().tap();
   await app.getButton(t('catalog.detail.addToWorkout')).tap();
+  await expect(app.getButton(t('workouts.newWorkout'))).toBeInViewport({ ratio: 1 });
   await capture('workouts-add-to');
 
   await app.getButton(t('workouts.newWorkout')).tap();
