@@ -8,16 +8,18 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { WorkoutDot } from '@/components/workout-dot';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import type { Workout } from '@/lib/api/generated/types.gen';
 
 function WorkoutRow({ workout: { id, name, exercises } }: { workout: Workout }) {
   const { t } = useTranslation();
   const startWorkout = useStartWorkout();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={name}
       subtitle={t('common.exerciseCount', { count: exercises.length })}
-      startAccessory={<WorkoutDot workoutId={id} />}
+      startAccessory={!isLargeText && <WorkoutDot workoutId={id} />}
       endAccessory={
         <Button
           label={t('programs.start')}
