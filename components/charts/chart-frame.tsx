@@ -4,6 +4,8 @@ import Svg, { Line } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { usePalette } from '@/components/ui/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
+import { textStyles } from '@/theme.config';
 
 import { createLinearScale, findNearestIndex, type Interval } from './chart-scale';
 
@@ -64,15 +66,17 @@ export function ChartFrame(props: ChartFrameProps) {
   const { description, valueTicks, formatTick, timeLabels, itemFractions, onSelect } = props;
   const palette = usePalette();
   const [width, setWidth] = useState(0);
+  const labelScale = Math.min(useFontScale(), textStyles.caption.maxScale);
+  const characterWidth = LABEL_CHARACTER_WIDTH * labelScale;
   const labelLength = Math.max(...valueTicks.map((tick) => formatTick(tick).length));
-  const axisWidth = (labelLength + 1) * LABEL_CHARACTER_WIDTH;
+  const axisWidth = (labelLength + 1) * characterWidth;
   const valueDomain: Interval = [Math.min(...valueTicks), Math.max(...valueTicks)];
   const getX = createLinearScale([0, 1], [axisWidth + PLOT_INSET, width - PLOT_INSET]);
   const getY = createLinearScale(valueDomain, [PLOT_BOTTOM, PLOT_TOP]);
 
   /** Returns the centre at which a label ends next to the grid, whatever its length. */
   function getTickLabelX(tick: number) {
-    return axisWidth - (1 + formatTick(tick).length / 2) * LABEL_CHARACTER_WIDTH;
+    return axisWidth - (1 + formatTick(tick).length / 2) * characterWidth;
   }
 
   function selectNearestItem({ nativeEvent }: GestureResponderEvent) {
@@ -104,7 +108,7 @@ export function ChartFrame(props: ChartFrameProps) {
               key={tick}
               text={formatTick(tick)}
               offsetX={getTickLabelX(tick) - width / 2}
-              top={getY(tick) - LABEL_HALF_HEIGHT}
+              top={getY(tick) - LABEL_HALF_HEIGHT * labelScale}
             />
           ))}
           {timeLabels.map(({ fraction, text }) => (
