@@ -58,7 +58,7 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
   const { formatLoadValue, formatLoadHint, formatTargetEffort, formatHold, unitLabel } =
     useFormatters();
   const { load, effort } = inputs;
-  const { entry, lastSet, isWarmup } = set;
+  const { entry, targetLoadKg, lastSet, isWarmup } = set;
   const loadHint = formatLoadHint(useExercise(entry.exerciseId));
   const loadError = useRangeError(load.value, load.range);
   const effortError = useRangeError(effort.value, effort.range);
@@ -72,7 +72,7 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
         <AmountCard
           title={loadHint === unitLabel ? joinDetails(load.label, unitLabel) : loadHint}
           stepper={load}
-          target={entry.loadKg && !isWarmup ? formatLoadValue(entry.loadKg) : null}
+          target={targetLoadKg ? formatLoadValue(targetLoadKg) : null}
           last={lastSet?.loadKg ? formatLoadValue(lastSet.loadKg) : null}
           hasError={Boolean(loadError)}
           className="flex-[1.2]"

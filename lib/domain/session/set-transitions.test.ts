@@ -27,6 +27,27 @@ it('starts the rest and keeps the reps after a load edit', () => {
   expect(getPhase(driver.state)).toBe('rest');
 });
 
+it('keeps the suggested load as the target after a lighter set', () => {
+  const driver = new SessionDriver([{ loadKg: 20 }], history);
+
+  driver.completeSet({ loadKg: 70 });
+
+  expect(driver.currentSet).toMatchObject({ targetLoadKg: 82.5, values: { loadKg: 70 } });
+});
+
+it("follows last time's ramp in the target load", () => {
+  const rampSets = [60, 70, 80].flatMap((loadKg) => buildSets(loadKg, [4]));
+  const driver = new SessionDriver([{}], {
+    performances: [buildPerformance(rampSets)],
+    bestSets: [],
+  });
+
+  driver.completeSet({ loadKg: 40 });
+  driver.completeSet({ loadKg: 40 });
+
+  expect(driver.currentSet?.targetLoadKg).toBe(80);
+});
+
 it('keeps logged values within what the API accepts', () => {
   const driver = new SessionDriver([{}]);
 

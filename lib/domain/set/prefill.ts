@@ -28,6 +28,8 @@ export interface PrefillInput {
 
 export interface Prefill {
   amounts: SetAmounts;
+  /** The load of `amounts` if the earlier sets had used their own target loads. */
+  targetLoadKg: Load;
   /** Null when there is none, it was dismissed or an edited target load overrides it. */
   suggestion: Suggestion | null;
   /** The corresponding set of last time, or its final set when it had fewer. */
@@ -44,15 +46,14 @@ function addLoadChange(loadKg: Load, [fromKg, toKg]: [Load, Load], unit: WeightU
   return clampSetValue('loadKg', toLoadKg(toDisplayLoad(loadKg ?? 0, unit) + change, unit));
 }
 
-function getLoadKg(input: PrefillInput, lastSets: SetLog[], suggestion: Suggestion | null): Load {
+/** Adds the change of load from the first of `sets` to the last. */
+function addRamp(loadKg: Load, sets: SetLog[], unit: WeightUnit): Load {
+  const [from, to] = [sets[0], sets.at(-1)];
+  return from && to ? addLoadChange(loadKg, [from.loadKg, to.loadKg], unit) : loadKg;
+}
+
+function getFirstLoadKg(input: PrefillInput, lastSets: SetLog[], suggestion: Suggestion | null) {
   const unit = input.context.weightUnit;
-  const doneSets = getMainSets(input.loggedSets ?? []);
-  const previousSet = doneSets.at(-1);
-  if (previousSet) {
-    const [from, to] = lastSets.slice(doneSets.length - 1);
-    if (!from || !to) return previousSet.loadKg;
-    return addLoadChange(previousSet.loadKg, [from.loadKg, to.loadKg], unit);
-  }
   const [firstSet] = lastSets;
   if (!firstSet) return input.target.loadKg;
   if (suggestion?.field !== 'loadKg') return firstSet.loadKg;
@@ -81,8 +82,8 @@ export function getPrefill(input: PrefillInput): Prefill {
   const { target, performances, context, loggedSets = [] } = input;
   const last = getLastPerformance(target, performances);
   const lastSets = getMainSets(last?.sets ?? []);
-  const doneCount = getMainSets(loggedSets).length;
-  const lastSet = lastSets[doneCount] ?? lastSets.at(-1) ?? null;
+  const doneSets = getMainSets(loggedSets);
+  const lastSet = lastSets[doneSets.length] ?? lastSets.at(-1) ?? null;
 
   // A session with another rep target, such as the heavy day of a light day, overrides no edit.
   const [lastComparable] = getComparablePerformances(target, performances);
@@ -91,12 +92,17 @@ export function getPrefill(input: PrefillInput): Prefill {
   const isSuggestionHidden = isLoadEdited || input.isSuggestionDismissed;
   const suggestion = isSuggestionHidden ? null : getSuggestion(target, performances, context);
 
+  const unit = context.weightUnit;
+  const firstLoadKg = isLoadEdited ? target.loadKg : getFirstLoadKg(input, lastSets, suggestion);
+  const targetLoadKg = addRamp(firstLoadKg, rampSets.slice(0, doneSets.length + 1), unit);
+  const previousSet = doneSets.at(-1);
+  const rampStep = rampSets.slice(doneSets.length - 1, doneSets.length + 1);
+
   const isTimed = target.trackingType === 'duration';
   const amounts = {
-    loadKg:
-      isLoadEdited && doneCount === 0 ? target.loadKg : getLoadKg(input, rampSets, suggestion),
+    loadKg: previousSet ? addRamp(previousSet.loadKg, rampStep, unit) : firstLoadKg,
     actualReps: isTimed ? null : getReps(target, lastSet, suggestion),
     actualSec: isTimed ? getSeconds(target, lastSet, suggestion) : null,
   };
-  return { amounts, suggestion, lastSet };
+  return { amounts, targetLoadKg, suggestion, lastSet };
 }
