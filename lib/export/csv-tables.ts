@@ -13,6 +13,7 @@ import {
   zWorkout,
   zWorkoutExercise,
 } from '@/lib/api/generated/zod.gen';
+import { toDisplayLoad } from '@/lib/domain/units';
 import type { ExportDocument } from './export-document';
 
 export interface CsvTable {
@@ -36,6 +37,15 @@ function createTable(name: string, schema: ZodObject, rows: CsvTable['rows']): C
 
 function addParentColumn(column: string, table: CsvTable): CsvTable {
   return { ...table, columns: [column, ...table.columns] };
+}
+
+/** Adds the load in pounds, since 225 lb is hard to recognise as 102.0584 kg. */
+function createSetLogTable(setLogs: ExportDocument['setLogs']): CsvTable {
+  const rows = setLogs.map((set) => ({
+    ...set,
+    loadLb: set.loadKg && toDisplayLoad(set.loadKg, 'lb'),
+  }));
+  return { name: 'set_logs', columns: [...listColumns(zSetLog), 'loadLb'], rows };
 }
 
 export function listCsvTables(document: ExportDocument): CsvTable[] {
@@ -63,7 +73,7 @@ export function listCsvTables(document: ExportDocument): CsvTable[] {
     createTable('program_enrollments', zProgramEnrollment, document.programEnrollments),
     createTable('sessions', zSession, sessions),
     addParentColumn('sessionId', createTable('session_exercises', zSessionPlanEntry, planEntries)),
-    createTable('set_logs', zSetLog, document.setLogs),
+    createSetLogTable(document.setLogs),
     createTable('reminders', zReminder, document.reminders),
     createTable('feedback_messages', zFeedbackMessage, document.feedbackMessages),
   ];

@@ -108,7 +108,7 @@ describe('CSV', () => {
       program_enrollments: data.programEnrollments,
       sessions: data.sessions,
       session_exercises: [{ ...session.plan[0], sessionId: session.id, exerciseName }],
-      set_logs: [{ ...data.setLogs[0], exerciseName }],
+      set_logs: [{ ...data.setLogs[0], exerciseName, loadLb: 30.5 }],
       reminders: data.reminders,
       feedback_messages: data.feedbackMessages,
     };
