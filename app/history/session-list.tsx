@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/error-state';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -38,13 +38,10 @@ export function SessionList({ filter, header, emptyView }: SessionListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={({ id }) => id}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       ListHeaderComponent={header}

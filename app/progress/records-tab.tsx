@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
 import { ListGroup } from '@/components/ui/list-group';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
@@ -29,13 +29,10 @@ export function RecordsTab() {
       />
       <QueryView query={query}>
         {() => (
-          <FlashList
+          <RecyclingList
             data={exerciseBests.filter((item) => matchingIds?.includes(item.exerciseId) ?? true)}
             keyExtractor={({ exerciseId }) => exerciseId}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             showsVerticalScrollIndicator={false}
             ListEmptyComponent={
               <Text color="muted" className="py-6 text-center">

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Divider } from '@/components/ui/divider';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -60,12 +60,11 @@ export function PreviewList({ summary, log, matches, onPressMatch }: PreviewList
   }
 
   return (
-    <FlashList<ExerciseMatch | ListedRow>
+    <RecyclingList<ExerciseMatch | ListedRow>
       data={tab === 'matches' ? matches : rows}
       renderItem={renderItem}
       getItemType={(item) => ('name' in item ? 'match' : 'row')}
       ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: spacing.screen }}
       ListHeaderComponent={
