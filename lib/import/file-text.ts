@@ -3,7 +3,7 @@ import { ImportError } from './import-error';
 /** For any file but a backup. A CSV export of this size has about 250,000 sets. */
 export const MAX_FILE_SIZE_MB = 25;
 /** About 260,000 sets. A restore takes about six times the file's size in memory. */
-const MAX_BACKUP_SIZE_MB = 150;
+export const MAX_BACKUP_SIZE_MB = 150;
 const BYTES_PER_MB = 1024 * 1024;
 
 export function isJsonText(text: string): boolean {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ScreenFooter } from '@/components/ui/screen-footer';
-import { MAX_FILE_SIZE_MB } from '@/lib/import/file-text';
+import { MAX_BACKUP_SIZE_MB, MAX_FILE_SIZE_MB } from '@/lib/import/file-text';
 
 import { StepHeading } from '../step-heading';
 import { CenteredBody } from './centered-body';
@@ -26,7 +26,10 @@ export function ImportRefusalStep({ state, onPickFile }: ImportRefusalStepProps)
           icon={isNotSynced ? 'cloud-off-outline' : 'file-alert-outline'}
           tone="warning"
           title={t(`transfer.refusals.${code}.title`)}
-          message={t(`transfer.refusals.${code}.message`, { maxSize: MAX_FILE_SIZE_MB })}
+          message={t(`transfer.refusals.${code}.message`, {
+            maxSize: MAX_FILE_SIZE_MB,
+            maxBackupSize: MAX_BACKUP_SIZE_MB,
+          })}
         />
         {line !== undefined && (
           <Card className="py-0">
