@@ -1,5 +1,8 @@
+import { getLocalized } from '@/lib/domain/exercise/exercise-info';
+
 import { expect, test } from '../support/fixtures';
 import { addActiveProgram } from '../support/program-rows';
+import { openProgram } from '../support/program-steps';
 import { API_URL } from '../support/environment';
 import { buildCatalogWorkout } from '../support/workout-rows';
 
@@ -50,6 +53,45 @@ test('done and finished', async ({ app, page, account, catalog, appLocale, t, ca
   await app.requestSync();
   await expect(app.getText(t('programs.finished.title'))).toBeVisible();
   await capture('today-program-finished');
+});
+
+test('first day of a program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  await page.clock.install({ time: '2027-01-14T09:00:00Z' });
+  await app.open(account);
+  await openProgram(app, getLocalized(catalog.getPlan('barbell-strength').names, appLocale));
+  await app.getButton(t('programs.startProgram')).tap();
+  await app.getDialogButton(t('programs.startDate.today')).tap();
+  await expect(app.getButton(t('programs.stop.action'))).toBeVisible();
+  await app.getButton(t('common.back')).tap();
+  await app.getTab('Today').tap();
+  await expect(app.getText(t('today.firstWorkout'))).toBeVisible();
+  await capture('today-first-workout');
+});
+
+test('break from a program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
+  await addActiveProgram({ account, catalog, appLocale, doneCount: 3 });
+  await page.clock.install({ time: '2027-01-18T09:00:00Z' });
+  await app.open(account);
+  await expect(app.getButton(t('programs.goBack.action'))).toBeVisible();
+  await capture('today-after-break');
+
+  await page.clock.setSystemTime('2027-02-02T09:00:00Z');
+  await app.requestSync();
+  await expect(app.getText(t('programs.finished.incompleteTitle'))).toBeVisible();
+  await capture('today-program-incomplete');
+});
+
+test('unscheduled workouts', async ({ app, account, catalog, t, capture }) => {
+  await account.pushRows('workouts', [
+    buildCatalogWorkout(catalog, ['barbell-bench-press', 'pull-up'], {
+      name: 'Upper',
+      weekdays: [],
+    }),
+    buildCatalogWorkout(catalog, ['barbell-back-squat', 'plank'], { name: 'Lower', weekdays: [] }),
+  ]);
+  await app.open(account);
+  await expect(app.getText(t('today.unscheduledMessage'))).toBeVisible();
+  await capture('today-unscheduled');
 });
 
 test('long workout', async ({ app, page, account, catalog, t, capture }) => {

@@ -72,6 +72,25 @@ test('import progress', async ({ app, account, page, t, capture }) => {
   await capture('transfer-import-progress');
 });
 
+test('import of routines in pounds', async ({ app, account, page, t, capture }) => {
+  const rows = ['01', '08', '15'].map((day) => ({
+    date: `2025-09-${day} 07:30:00`,
+    weight: '225',
+  }));
+  await app.open(account);
+  await openTransferScreen(app, t, 'import');
+  await chooseFile(app, t('transfer.import.chooseFile'), {
+    name: 'strong.csv',
+    content: createStrongCsv(rows),
+  });
+  await page.getByRole('radio', { name: t('transfer.unit.lb') }).tap();
+  await app.getButton(t('transfer.unit.continue')).tap();
+  await getConfirmButton(app, t, rows.length).tap();
+  await expect(app.getButton(t('transfer.result.useUnit.lb'))).toBeVisible();
+  await expect(app.getText(t('transfer.result.routines'))).toBeVisible();
+  await capture('transfer-import-result-routines');
+});
+
 test('import without free storage', async ({ app, account, page, t, capture }) => {
   await app.open(account);
   await openTransferScreen(app, t, 'import');
