@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStartWorkout } from '@/app/programs/use-start-workout';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSyncRefreshControl } from '@/hooks/use-sync-refresh-control';
 import type { Program, Workout } from '@/lib/api/generated/types.gen';
@@ -58,11 +58,10 @@ export function WorkoutList({ workouts, programs }: WorkoutListProps) {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={items}
         keyExtractor={({ workout }) => workout.id}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { workout, groupTitle } }) => (
           <View className="gap-2 px-4 pb-3">
             {groupTitle && <SectionLabel title={groupTitle} />}

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
+import { RecyclingList } from '@/components/ui/recycling-list';
 import { spacing } from '@/theme.config';
 
 import { CatalogNotLoaded } from './catalog-not-loaded';
@@ -9,8 +10,6 @@ import { SearchControls } from './search-controls';
 import type { ExerciseSearch } from './use-exercise-search';
 
 const CONTENT_STYLE = { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen };
-/** By default FlashList keeps the first visible row in view, which would hide better matches. */
-const NO_POSITION_ANCHOR = { disabled: true };
 
 interface ExerciseBrowserProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -39,12 +38,9 @@ export function ExerciseBrowser<Item extends { id: string }>({
       {search.results.length === 0 ? (
         <NoMatches search={search} onCreate={onCreate} />
       ) : (
-        <FlashList
-          ref={listRef}
+        <RecyclingList
+          listRef={listRef}
           keyExtractor={(item) => item.id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={NO_POSITION_ANCHOR}
           contentContainerStyle={CONTENT_STYLE}
           {...listProps}
         />
