@@ -5,11 +5,18 @@ import { useServices } from '@/hooks/use-services';
 
 import { Icon } from './icon';
 
-/**
- * A draggable list's pan gesture prevents scrolling once it activates, so this must exceed the
- * distance at which a scroll starts: 10 points on iOS and 8 on Android.
- */
-export const DRAG_ACTIVATION_DISTANCE = 14;
+export const DRAG_LIST_PROPS = {
+  /**
+   * The list's pan gesture prevents scrolling once it activates, so this must exceed the distance
+   * at which a scroll starts: 10 points on iOS and 8 on Android.
+   */
+  activationDistance: 14,
+  /**
+   * The list reports the new order only once the dropped row has settled. This takes about 150 ms,
+   * where the default spring's 550 ms would leave time to save the old order.
+   */
+  animationConfig: { stiffness: 300, energyThreshold: 1e-3 },
+};
 
 interface DragHandleProps {
   itemName: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { Button } from '@/components/ui/button';
-import { DRAG_ACTIVATION_DISTANCE } from '@/components/ui/drag-handle';
+import { DRAG_LIST_PROPS } from '@/components/ui/drag-handle';
 import { Sheet, SheetFooter } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { canAddExercise } from '@/lib/domain/session/plan-transitions';
@@ -41,7 +41,7 @@ export function OverviewSheet({ state, sheetStack }: SheetsProps) {
         data={getEntryProgress(state)}
         keyExtractor={({ entry }) => String(entry.position)}
         containerStyle={{ flexShrink: 1 }}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        {...DRAG_LIST_PROPS}
         initialNumToRender={plan.length}
         onDragEnd={({ from, to }) => moveExercise(from, to)}
         ListEmptyComponent={

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import { DRAG_ACTIVATION_DISTANCE } from '@/components/ui/drag-handle';
+import { DRAG_LIST_PROPS } from '@/components/ui/drag-handle';
 import { FieldError } from '@/components/ui/field-error';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -50,7 +50,7 @@ export function EditorExerciseList({
         data={exercises}
         keyExtractor={({ id }) => id}
         containerStyle={{ flex: 1 }}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        {...DRAG_LIST_PROPS}
         initialNumToRender={limits.workout.exerciseCount.max}
         keyboardShouldPersistTaps="handled"
         onDragEnd={({ from, to }) => onChange(moveExercise(exercises, from, to))}
