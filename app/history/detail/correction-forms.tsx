@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useSheetDiscardGuard } from '@/components/ui/discard-changes';
 import { SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
 import type { Session } from '@/lib/api/generated/types.gen';
@@ -36,6 +37,7 @@ function SaveFooter({ isDisabled, onPress }: { isDisabled: boolean; onPress: () 
 export function DateForm({ session, onSave }: CorrectionFormProps) {
   const [localDate, setLocalDate] = useState(session.localDate);
   const [month, setMonth] = useState(getMonth(localDate));
+  useSheetDiscardGuard(localDate !== session.localDate);
   return (
     <>
       <SheetBody>
@@ -61,6 +63,7 @@ export function DurationForm({ session, onSave }: CorrectionFormProps) {
   const [minutes, setMinutes] = useState<number | null>(storedMinutes % 60);
   const isValid = isInRange(hours, HOUR_RANGE) && isInRange(minutes, MINUTE_RANGE);
   const totalMinutes = (hours ?? 0) * 60 + (minutes ?? 0);
+  useSheetDiscardGuard(totalMinutes !== storedMinutes);
   return (
     <>
       <SheetBody>
