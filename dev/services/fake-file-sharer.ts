@@ -8,6 +8,7 @@ export function createFakeFileSharer(): FakeFileSharer {
   const sharedFiles: SharedFile[] = [];
   return {
     share: async (file) => void sharedFiles.push(file),
+    deleteCopy: async () => undefined,
     getSharedFiles: () => [...sharedFiles],
   };
 }

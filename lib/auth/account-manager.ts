@@ -15,7 +15,7 @@ import type { AuthState } from './auth-state';
 
 /** Opens and closes the signed-in account. Its operations run one at a time. */
 export function createAccountManager(services: AuthServices) {
-  const { tokenStore, sqlStorage, crashReporter, clock } = services;
+  const { tokenStore, sqlStorage, fileSharer, crashReporter, clock } = services;
   const store = createStore<AuthState>(() => ({ status: 'restoring' }));
   const setState = (state: AuthState) => store.setState(state, true);
   const reportError = (error: unknown) => crashReporter.captureError(error);
@@ -73,8 +73,9 @@ export function createAccountManager(services: AuthServices) {
     return !counts || counts.pendingCount + counts.failedCount > 0;
   }
 
-  function deleteFile(userId: string): Promise<void> {
-    return sqlStorage.deleteDatabase(getDatabaseFileName(userId)).catch(reportError);
+  async function deleteLocalData(userId: string): Promise<void> {
+    await sqlStorage.deleteDatabase(getDatabaseFileName(userId)).catch(reportError);
+    await fileSharer.deleteCopy().catch(reportError);
   }
 
   function onUnauthorized(sentToken: string): void {
@@ -120,7 +121,7 @@ export function createAccountManager(services: AuthServices) {
       if (current !== session) return { hasKeptUnsyncedRows: pendingCount > 0 };
       await tokenStore.clear();
       const hasKeptUnsyncedRows = await closeSession({ status: 'signedOut', reason: null });
-      if (!hasKeptUnsyncedRows) await deleteFile(session.credentials.userId);
+      if (!hasKeptUnsyncedRows) await deleteLocalData(session.credentials.userId);
       // Not awaited, so that sign-out works offline. The device no longer has the token.
       const client = createApiClient(services.api, session.credentials);
       sdk.signOut({ client }).catch(() => undefined);
@@ -140,7 +141,7 @@ export function createAccountManager(services: AuthServices) {
       }
       await tokenStore.clear().catch(reportError);
       await closeSession({ status: 'signedOut', reason: null });
-      await deleteFile(userId);
+      await deleteLocalData(userId);
     });
   }
 

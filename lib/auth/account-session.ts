@@ -8,7 +8,9 @@ import { createSyncEngine, type SyncEngine, type SyncServices } from '@/lib/sync
 
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-export type AuthServices = DatabaseServices & SyncServices & Pick<Services, 'tokenStore'>;
+export type AuthServices = DatabaseServices &
+  SyncServices &
+  Pick<Services, 'tokenStore' | 'fileSharer'>;
 
 /** A signed-in user's open database, running sync and current token. */
 export interface AccountSession {

@@ -279,6 +279,15 @@ describe('deleteAccount', () => {
     expect(auth.store.getState()).toEqual({ status: 'signedOut', reason: null });
   });
 
+  it("deletes the app's copy of the last export", async () => {
+    const { auth, services } = await createSignedInDevice(api);
+    const deleteCopy = jest.spyOn(services.fileSharer, 'deleteCopy');
+
+    await auth.deleteAccount();
+
+    expect(deleteCopy).toHaveBeenCalledTimes(1);
+  });
+
   it('stays signed in when the API is unreachable', async () => {
     const { auth } = await createSignedInDevice(api);
     api.failRequests('network');

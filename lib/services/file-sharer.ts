@@ -9,4 +9,6 @@ export interface SharedFile {
 export interface FileSharer {
   /** Opens the share sheet. Also resolves when the sheet is cancelled. */
   share(file: SharedFile): Promise<void>;
+  /** Deletes the app's copy of the file that was shared last. */
+  deleteCopy(): Promise<void>;
 }

@@ -12,6 +12,7 @@ export const browserFileSharer: FileSharer = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  deleteCopy: async () => undefined,
 };
 
 /** In a browser, expo-document-picker opens a file input and returns the DOM's File. */

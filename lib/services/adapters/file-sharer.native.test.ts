@@ -34,6 +34,13 @@ test('deletes the previously shared file', async () => {
   expect(getCachedFile('export.json').exists).toBe(false);
 });
 
+test('deletes its copy on request', async () => {
+  const sharer = createExpoFileSharer();
+  await sharer.share(JSON_FILE);
+  await sharer.deleteCopy();
+  expect(getCachedFile('export.json').exists).toBe(false);
+});
+
 test('opens one share sheet for overlapping calls', async () => {
   const sharer = createExpoFileSharer();
   await Promise.all([sharer.share(JSON_FILE), sharer.share(JSON_FILE)]);

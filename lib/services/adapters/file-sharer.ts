@@ -3,10 +3,17 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileSharer, SharedFile } from '../file-sharer';
 
+const getDirectory = () => new Directory(Paths.cache, 'shared');
+
+async function deleteCopy(): Promise<void> {
+  const directory = getDirectory();
+  if (directory.exists) directory.delete();
+}
+
 async function writeAndShare({ name, mimeType, content }: SharedFile): Promise<void> {
   // The receiving app may read the file after shareAsync resolves, so the next share deletes it.
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  await deleteCopy();
+  const directory = getDirectory();
   directory.create();
 
   const file = new File(directory, name);
@@ -19,6 +26,7 @@ async function writeAndShare({ name, mimeType, content }: SharedFile): Promise<v
 export function createExpoFileSharer(): FileSharer {
   let activeShare: Promise<void> | null = null;
   return {
+    deleteCopy,
     share(file) {
       // Android rejects overlapping calls, so a double tap joins the share that is open.
       activeShare ??= writeAndShare(file).finally(() => {
