@@ -7,6 +7,14 @@ const SMALL_PHONE = { width: 360, height: 640 };
 const REGULAR_PHONE = { width: 390, height: 844 };
 const LARGE_PHONE = { width: 430, height: 932 };
 
+const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  // Each new window would otherwise spend a second of CPU on its address bar's popups.
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+];
+
 /** Each scene in e2e/screenshots is captured once for each of these. */
 const SCREENSHOT_VARIANTS = {
   dark: { viewport: REGULAR_PHONE },
@@ -32,7 +40,7 @@ export default defineConfig<AppOptions>({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e', testIgnore: '**/screenshots/**', testMatch: '*.spec.ts' },
