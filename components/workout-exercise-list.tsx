@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
 import type { UpcomingTarget } from '@/lib/domain/session/upcoming-targets';
+import { isInSuperset } from '@/lib/domain/workout/supersets';
 import { estimateWorkout } from '@/lib/domain/workout/workout-estimate';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
@@ -27,7 +28,9 @@ interface WorkoutExerciseListProps {
 }
 
 export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerciseListProps) {
+  const { t } = useTranslation();
   const { formatTarget, formatSetScheme } = useFormatters();
+  const entries = upcomingTargets.map(({ entry }) => entry);
   return (
     <View className="gap-2">
       {exercises.map((exercise, index) => {
@@ -36,7 +39,10 @@ export function WorkoutExerciseList({ exercises, upcomingTargets }: WorkoutExerc
           <ExerciseLine
             key={exercise.id}
             exerciseId={exercise.exerciseId}
-            detail={entry ? formatTarget(entry, entry.trackingType) : formatSetScheme(exercise)}
+            detail={joinDetails(
+              entry ? formatTarget(entry, entry.trackingType) : formatSetScheme(exercise),
+              entry && isInSuperset(entries, entry) && t('session.superset'),
+            )}
             endAccessory={suggestion && <SuggestionTag suggestion={suggestion} />}
           />
         );
