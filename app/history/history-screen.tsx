@@ -8,6 +8,7 @@ import { QueryView } from '@/components/query-view';
 import { SyncBanner } from '@/components/sync-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { ScreenBody } from '@/components/ui/screen-body';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDatabaseQuery } from '@/hooks/use-database';
 import { hasHistory } from '@/lib/db/history/history-repository';
@@ -37,9 +38,15 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
         className="mx-4 mb-3"
       />
       <SyncBanner className="mx-4 mb-3" />
-      <QueryView query={query} skeleton={<HistorySkeleton />}>
-        {(hasSessions) => (hasSessions ? <TabContent /> : <NoHistory tab={tab} />)}
-      </QueryView>
+      {query.data ? (
+        <TabContent />
+      ) : (
+        <ScreenBody>
+          <QueryView query={query} skeleton={<HistorySkeleton />}>
+            {() => <NoHistory tab={tab} />}
+          </QueryView>
+        </ScreenBody>
+      )}
     </Screen>
   );
 }

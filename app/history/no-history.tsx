@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { NotLoadedView } from '@/components/not-loaded-view';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ScreenBody } from '@/components/ui/screen-body';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useSyncStatus } from '@/hooks/use-account';
 
@@ -13,22 +12,18 @@ const EMPTY_STATES = {
   records: { illustration: 'press', keyPrefix: 'progress.records' },
 } as const;
 
-const SKELETON = <Skeleton heroHeight={300} rowCount={3} />;
-
 export function HistorySkeleton() {
-  return <ScreenBody>{SKELETON}</ScreenBody>;
+  return <Skeleton heroHeight={300} rowCount={3} />;
 }
 
 function HistoryNotLoaded() {
   const { t } = useTranslation();
   return (
-    <ScreenBody>
-      <NotLoadedView
-        title={t('history.notLoadedTitle')}
-        message={t('history.notLoadedMessage')}
-        skeleton={SKELETON}
-      />
-    </ScreenBody>
+    <NotLoadedView
+      title={t('history.notLoadedTitle')}
+      message={t('history.notLoadedMessage')}
+      skeleton={<HistorySkeleton />}
+    />
   );
 }
 
@@ -39,21 +34,19 @@ export function NoHistory({ tab }: { tab: keyof typeof EMPTY_STATES }) {
   const { illustration, keyPrefix } = EMPTY_STATES[tab];
   if (!useSyncStatus('hasLoadedAccount')) return <HistoryNotLoaded />;
   return (
-    <ScreenBody>
-      <EmptyState
-        picture={{ illustration }}
-        title={t(`${keyPrefix}.emptyTitle`)}
-        message={t(`${keyPrefix}.emptyMessage`)}
-        action={{
-          label: t('history.startWorkout'),
-          icon: 'play',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
-        }}
-        secondaryAction={{
-          label: t('history.import'),
-          onPress: () => navigation.navigate('Import'),
-        }}
-      />
-    </ScreenBody>
+    <EmptyState
+      picture={{ illustration }}
+      title={t(`${keyPrefix}.emptyTitle`)}
+      message={t(`${keyPrefix}.emptyMessage`)}
+      action={{
+        label: t('history.startWorkout'),
+        icon: 'play',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
+      }}
+      secondaryAction={{
+        label: t('history.import'),
+        onPress: () => navigation.navigate('Import'),
+      }}
+    />
   );
 }

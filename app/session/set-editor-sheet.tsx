@@ -76,7 +76,7 @@ export function SetEditorSheet({ set, title, onClose, ...editorProps }: SetEdito
       isOpen={set !== null}
       onClose={onClose}
       title={title}
-      header={set && <ExerciseLine exerciseId={set.exerciseId} detail={title} />}
+      header={set && <ExerciseLine exerciseId={set.exerciseId} detail={title} isHeading />}
     >
       {set && <SetEditor set={set} {...editorProps} />}
     </Sheet>

@@ -44,6 +44,8 @@ export function DayView({ schedule, date, today }: DayViewProps) {
   const isFree = pendingWorkouts.length === 0 && doneSessions.length === 0;
   const firstWorkout = isToday && isFree ? getFirstWorkout(schedule, today) : null;
   const isUnscheduled = isFree && !nextWorkout && !progress;
+  const hasJustEnded = isToday && Boolean(progress?.outcome);
+  const isRestDay = isFree && !isUnscheduled && !firstWorkout && !hasJustEnded;
   const ownWorkouts = isToday ? schedule.workouts.filter(({ programId }) => !programId) : [];
   // The resume card stands for the workout in progress.
   const runningSession = schedule.sessions.find(({ id }) => id === runningSessionId);
@@ -55,7 +57,7 @@ export function DayView({ schedule, date, today }: DayViewProps) {
       {isToday && !runningSession && progress && isReturningFromBreak(progress) && (
         <RepeatWeekBanner progress={progress} />
       )}
-      {isFree && !isUnscheduled && !firstWorkout && <RestDayCard isToday={isToday} />}
+      {isRestDay && <RestDayCard isToday={isToday} />}
       {firstWorkout && isNotRunning(firstWorkout) && (
         <>
           <SectionLabel

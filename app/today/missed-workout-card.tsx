@@ -18,7 +18,7 @@ export function MissedWorkoutCard({ planned }: { planned: PlannedWorkout }) {
     <Card className="flex-row items-center gap-3 border-warning/edge py-3">
       <Icon name="calendar-clock" size={26} color="warning" />
       <View className="flex-1">
-        <Text variant="row">{workout.name}</Text>
+        <Text variant="rowCompact">{workout.name}</Text>
         <Text variant="secondary" color="warning">
           {t('today.missedOn', { weekday: formatDate(date, 'longWeekday') })}
         </Text>

@@ -127,6 +127,14 @@ test('exercise note', async ({ app, catalog, appLocale, session, t, capture }) =
   await capture('session-exercise-note');
 });
 
+test('rest time', async ({ app, catalog, appLocale, session, t, capture }) => {
+  await session.openAndStart({ 'barbell-back-squat': {} });
+  await session.openOptions(catalog.getExercise('barbell-back-squat').names[appLocale] ?? '');
+  await app.getButtonStartingWith(t('session.rest.title')).tap();
+  await expect(app.getField(t('workouts.settings.rest'))).toBeVisible();
+  await capture('session-rest-time');
+});
+
 test('timed set, offline and stale', async ({ app, page, session, t, capture }) => {
   await page.clock.install();
   await session.openAndStart({

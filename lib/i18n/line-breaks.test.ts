@@ -13,6 +13,10 @@ describe('bindDetailNumbers', () => {
     expect(bindDetailNumbers('Full Body · Day 2')).toBe('Full Body · Day\u00a02');
   });
 
+  it('binds a load to its reps', () => {
+    expect(bindDetailNumbers('Set 1 · 140 kg × 5')).toContain('140\u00a0kg\u00a0×\u00a05');
+  });
+
   it('does not change a sentence', () => {
     expect(bindDetailNumbers('Try 80 kg')).toBe('Try 80 kg');
   });

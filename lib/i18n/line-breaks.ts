@@ -1,7 +1,7 @@
 const NO_BREAK_SPACE = '\u00a0';
 const DETAIL_SEPARATOR = ' · ';
-/** The space after a number, as in "60 kg" and "11. Jan.", or before a final one, as in "Day 2". */
-const SPACE_BESIDE_NUMBER = /(\d\.?) | (?=\d+$)/g;
+/** The space after a number, as in "60 kg" and "11. Jan.", or before "×" or a final number. */
+const SPACE_BESIDE_NUMBER = /(\d\.?) | (?=\d+$|×)/g;
 /** Arabic is not abbreviated with a full stop, so this matches Latin letters only. */
 const LONG_WORD = /([a-zß-öø-ÿ]{5})[a-zß-öø-ÿ]{2,}/gi;
 

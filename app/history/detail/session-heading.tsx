@@ -11,6 +11,7 @@ import type { Session } from '@/lib/api/generated/types.gen';
 import type { SessionEntry } from '@/lib/domain/history/session-entries';
 import { toLocalDate } from '@/lib/domain/local-date';
 import { getVolumeKg, isWorkingSet } from '@/lib/domain/set/volume';
+import { capitalizeDate } from '@/lib/i18n/date-formatters';
 import { joinDetails } from '@/lib/i18n/set-formatters';
 
 import { StatusTag } from '../status-tag';
@@ -69,7 +70,7 @@ export function SessionHeading({ session, entries }: SessionHeadingProps) {
         <View className="flex-row flex-wrap items-center gap-2">
           <Text color="secondary">
             {joinDetails(
-              formatDate(session.localDate, 'fullDate'),
+              capitalizeDate(formatDate(session.localDate, 'fullDate')),
               isStartOnLocalDate && formatTime(startedAt),
             )}
           </Text>

@@ -64,7 +64,7 @@ function WeekRow({ week, weeks, slots, library, onChange, onCellPress }: WeekRow
   return (
     <View>
       <View className="min-h-11 flex-row items-center justify-between gap-2">
-        <Text role="heading" variant="row">
+        <Text role="heading" variant="rowCompact" className="shrink-0">
           {t('programs.week', { week })}
         </Text>
         {hasSlots && week < weeks && (

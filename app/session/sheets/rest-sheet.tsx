@@ -61,7 +61,7 @@ export function RestSheet({ state, sheetStack }: SheetsProps) {
       isOpen={entry !== null}
       onClose={close}
       title={t('session.rest.title')}
-      header={entry && <ExerciseLine exerciseId={entry.exerciseId} />}
+      header={entry && <ExerciseLine exerciseId={entry.exerciseId} isHeading />}
     >
       {entry && <RestForm entry={entry} onDone={close} />}
     </Sheet>

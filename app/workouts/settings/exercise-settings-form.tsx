@@ -5,13 +5,11 @@ import { SheetBody, SheetFooter } from '@/components/ui/sheet';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { WorkoutExercise } from '@/lib/api/generated/types.gen';
-import { HOLD_STEP_SEC } from '@/lib/domain/set/set-values';
+import { HOLD_STEP_SEC, REST_STEP_SEC } from '@/lib/domain/set/set-values';
 import { isJoinedToPrevious, type ExerciseSettings } from '@/lib/domain/workout/workout-editing';
 
 import { AdvancedExerciseSettings } from './advanced-exercise-settings';
 import { useExerciseSettingsForm } from './use-exercise-settings-form';
-
-const REST_STEP_SEC = 15;
 
 export interface ExerciseSettingsFormProps {
   /** The workout's exercises. `workoutExercise` is one of them, or is about to be appended. */
