@@ -16,7 +16,7 @@ import type { SheetStack } from './use-sheet-stack';
 /** Returns a function that lists what can be done to an exercise of the plan now. */
 export function useExerciseActions(state: SessionState, { openSheet }: SheetStack) {
   const { t } = useTranslation();
-  const { formatHold } = useFormatters();
+  const { formatClock } = useFormatters();
   const navigation = useNavigation();
   const { dispatch } = useSessionRunner();
   const { swapExercise } = useExerciseChanges(state);
@@ -35,7 +35,7 @@ export function useExerciseActions(state: SessionState, { openSheet }: SheetStac
         },
       {
         label: t('session.rest.title'),
-        description: formatHold(entry.restSec),
+        description: formatClock(entry.restSec),
         icon: 'timer-outline',
         onPress: () => openSheet({ type: 'exercise_rest', position }),
       },
