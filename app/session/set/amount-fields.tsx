@@ -58,11 +58,11 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
   const { formatLoadValue, formatLoadHint, formatTargetEffort, formatHold, unitLabel } =
     useFormatters();
   const { load, effort } = inputs;
-  const { entry, targetLoadKg, lastSet, isWarmup } = set;
+  const { entry, target, lastSet } = set;
   const loadHint = formatLoadHint(useExercise(entry.exerciseId));
   const loadError = useRangeError(load.value, load.range);
   const effortError = useRangeError(effort.value, effort.range);
-  const hasEffortTarget = !isWarmup && (entry.reps !== null || entry.targetSec !== null);
+  const hasEffortTarget = target && (target.reps !== null || target.targetSec !== null);
 
   return (
     <>
@@ -72,7 +72,7 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
         <AmountCard
           title={loadHint === unitLabel ? joinDetails(load.label, unitLabel) : loadHint}
           stepper={load}
-          target={targetLoadKg ? formatLoadValue(targetLoadKg) : null}
+          target={target?.loadKg ? formatLoadValue(target.loadKg) : null}
           last={lastSet?.loadKg ? formatLoadValue(lastSet.loadKg) : null}
           hasError={Boolean(loadError)}
           className="flex-[1.2]"
@@ -83,7 +83,7 @@ export function AmountFields({ set, inputs }: { set: CurrentSet; inputs: AmountI
             ...effort,
             size: (effort.value ?? 0) > MAX_LARGE_EFFORT ? 'regular' : 'large',
           }}
-          target={hasEffortTarget ? formatTargetEffort(entry) : null}
+          target={hasEffortTarget ? formatTargetEffort(target) : null}
           last={lastSet && (lastSet.actualReps ?? formatHold(lastSet.actualSec ?? 0))}
           hasError={Boolean(effortError)}
           className="flex-1"

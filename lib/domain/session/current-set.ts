@@ -1,6 +1,6 @@
 import type { SessionPlanEntry, SetLog } from '@/lib/api/generated/types.gen';
 
-import { getPrefill } from '../set/prefill';
+import { getPrefill, type SetTarget } from '../set/prefill';
 import type { Suggestion } from '../set/progression';
 import type { SetValues } from '../set/set-values';
 import { getWarmupSet } from '../set/warmup';
@@ -26,8 +26,8 @@ export interface CurrentSet {
   count: number;
   /** The prefill with the lifter's changes: what `complete_set` logs. */
   values: SetValues;
-  /** Today's load for this set, with the suggestion and last time's ramp. Null for a warm-up set. */
-  targetLoadKg: number | null;
+  /** Null for a warm-up set. */
+  target: SetTarget | null;
   /** Last time's corresponding set. Null for a warm-up set. */
   lastSet: SetLog | null;
   /** Null after the entry's first working set. */
@@ -75,7 +75,7 @@ export function getCurrentSet(state: SessionState): CurrentSet | null {
     number,
     count: isWarmup ? warmupSetCount : entry.sets,
     values: { ...amounts, setType: isWarmup ? 'warmup' : 'normal', rpe: null, ...draft },
-    targetLoadKg: isWarmup ? null : prefill.targetLoadKg,
+    target: isWarmup ? null : prefill.setTarget,
     lastSet: isWarmup ? null : prefill.lastSet,
     suggestion: isWarmup || isFirstWorkingSet ? prefill.suggestion : null,
     isFirstAttempt: isFirstWorkingSet && !prefill.lastSet,

@@ -32,7 +32,7 @@ it('keeps the suggested load as the target after a lighter set', () => {
 
   driver.completeSet({ loadKg: 70 });
 
-  expect(driver.currentSet).toMatchObject({ targetLoadKg: 82.5, values: { loadKg: 70 } });
+  expect(driver.currentSet).toMatchObject({ target: { loadKg: 82.5 }, values: { loadKg: 70 } });
 });
 
 it("follows last time's ramp in the target load", () => {
@@ -45,7 +45,16 @@ it("follows last time's ramp in the target load", () => {
   driver.completeSet({ loadKg: 40 });
   driver.completeSet({ loadKg: 40 });
 
-  expect(driver.currentSet?.targetLoadKg).toBe(80);
+  expect(driver.currentSet?.target.loadKg).toBe(80);
+});
+
+it('raises the target by a suggested rep', () => {
+  const performances = [buildPerformance(buildSets(0, [5, 5, 5]))];
+  const driver = new SessionDriver([{ loadKg: null }], { performances, bestSets: [] });
+
+  driver.completeSet();
+
+  expect(driver.currentSet?.target.reps).toBe(6);
 });
 
 it('keeps logged values within what the API accepts', () => {

@@ -6,7 +6,7 @@ import { getEntryState, getSessionExercise } from './session-plan';
 import { startSession, type StartSessionInput } from './start-session';
 
 export interface UpcomingTarget {
-  /** Holds the load of the first working set. */
+  /** Holds the target of the first working set. */
   entry: SessionPlanEntry;
   suggestion: Suggestion | null;
 }
@@ -16,11 +16,11 @@ export function getUpcomingTargets(input: Omit<StartSessionInput, 'sessionId'>):
   const { state } = startSession({ ...input, sessionId: 'preview' });
   return state.session.plan.map((entry) => {
     const { equipment, history } = getSessionExercise(state.exercises, entry.exerciseId);
-    const { amounts, suggestion } = getPrefill({
+    const { setTarget, suggestion } = getPrefill({
       target: { ...entry, loadEditedAt: getEntryState(state, entry.position).loadEditedAt },
       performances: history.performances,
       context: { ...state.settings, equipment },
     });
-    return { entry: { ...entry, loadKg: amounts.loadKg }, suggestion };
+    return { entry: { ...entry, ...setTarget }, suggestion };
   });
 }

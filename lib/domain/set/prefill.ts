@@ -26,10 +26,12 @@ export interface PrefillInput {
   isSuggestionDismissed?: boolean;
 }
 
+/** A set's target with the suggestion and last time's ramp. Today's earlier sets do not change it. */
+export type SetTarget = Pick<Target, 'loadKg' | 'reps' | 'repsMax' | 'targetSec'>;
+
 export interface Prefill {
   amounts: SetAmounts;
-  /** The load of `amounts` if the earlier sets had used their own target loads. */
-  targetLoadKg: Load;
+  setTarget: SetTarget;
   /** Null when there is none, it was dismissed or an edited target load overrides it. */
   suggestion: Suggestion | null;
   /** The corresponding set of last time, or its final set when it had fewer. */
@@ -94,7 +96,12 @@ export function getPrefill(input: PrefillInput): Prefill {
 
   const unit = context.weightUnit;
   const firstLoadKg = isLoadEdited ? target.loadKg : getFirstLoadKg(input, lastSets, suggestion);
-  const targetLoadKg = addRamp(firstLoadKg, rampSets.slice(0, doneSets.length + 1), unit);
+  const setTarget = {
+    loadKg: addRamp(firstLoadKg, rampSets.slice(0, doneSets.length + 1), unit),
+    reps: suggestion?.field === 'actualReps' ? suggestion.value : target.reps,
+    repsMax: target.repsMax,
+    targetSec: suggestion?.field === 'actualSec' ? suggestion.value : target.targetSec,
+  };
   const previousSet = doneSets.at(-1);
   const rampStep = rampSets.slice(doneSets.length - 1, doneSets.length + 1);
 
@@ -104,5 +111,5 @@ export function getPrefill(input: PrefillInput): Prefill {
     actualReps: isTimed ? null : getReps(target, lastSet, suggestion),
     actualSec: isTimed ? getSeconds(target, lastSet, suggestion) : null,
   };
-  return { amounts, targetLoadKg, suggestion, lastSet };
+  return { amounts, setTarget, suggestion, lastSet };
 }
