@@ -18,7 +18,7 @@ import { FailureScreen } from './failure-screen';
 export function ExercisesProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const locale = usePreference('locale');
-  const { data, isError, refetch } = useDatabaseQuery({
+  const { data, errorUpdateCount, refetch } = useDatabaseQuery({
     key: ['exercises'],
     tables: ['exercises', 'custom_exercises'],
     read: async (db) => ({
@@ -40,5 +40,6 @@ export function ExercisesProvider({ children }: { children: ReactNode }) {
   }, [data, locale, t]);
 
   if (directory) return <ExercisesContext value={directory}>{children}</ExercisesContext>;
-  return isError && <FailureScreen cause="readFailed" onRetry={() => refetch()} />;
+  // `isError` is false again during each repeated read.
+  return errorUpdateCount > 0 && <FailureScreen cause="readFailed" onRetry={() => refetch()} />;
 }

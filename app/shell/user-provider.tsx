@@ -21,5 +21,10 @@ export function UserProvider({ children }: { children: ReactNode }) {
   }, [user, preferencesStore]);
 
   if (user) return <UserContext value={user}>{children}</UserContext>;
-  return query.isError && <FailureScreen cause="readFailed" onRetry={() => query.refetch()} />;
+  // `isError` is false again during each repeated read.
+  return (
+    query.errorUpdateCount > 0 && (
+      <FailureScreen cause="readFailed" onRetry={() => query.refetch()} />
+    )
+  );
 }
