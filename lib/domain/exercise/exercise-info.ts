@@ -12,6 +12,8 @@ import type {
 export interface ExerciseInfo {
   id: string;
   name: string;
+  /** A custom exercise repeats `name`. */
+  englishName: string;
   /** The other names that search matches: aliases, and the English name and aliases. */
   otherNames: string[];
   description: string | null;
@@ -45,6 +47,7 @@ export function describeCatalogExercise(exercise: Exercise, locale: Locale): Exe
   return {
     id: exercise.id,
     name: getLocalized(exercise.names, locale),
+    englishName: exercise.names.en,
     otherNames: [...(exercise.aliases[locale] ?? []), ...englishNames],
     description: getLocalized(exercise.description, locale),
     formCues: getLocalized(exercise.formCues, locale),
@@ -76,6 +79,7 @@ export function describeCustomExercise(exercise: CustomExerciseFields): Exercise
   return {
     id: exercise.id,
     name: exercise.name,
+    englishName: exercise.name,
     otherNames: [],
     description: null,
     formCues: [],

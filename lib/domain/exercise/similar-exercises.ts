@@ -7,12 +7,15 @@ function getOverlap(first: readonly string[], second: readonly string[]): number
   return sharedCount === 0 ? 0 : sharedCount / (first.length + second.length - sharedCount);
 }
 
-/** Shared secondary muscles and a shared word in the name ("squat") indicate the same movement. */
+/**
+ * Shared secondary muscles and a shared word in the name ("squat") indicate the same movement.
+ * The English names are compared, since German compounds share no words.
+ */
 function getSimilarity(first: ExerciseInfo, second: ExerciseInfo): number {
   const isIsolationPair = first.secondaryMuscles.length + second.secondaryMuscles.length === 0;
   return (
     (isIsolationPair ? 1 : getOverlap(first.secondaryMuscles, second.secondaryMuscles)) +
-    getOverlap(getSearchWords(first.name), getSearchWords(second.name))
+    getOverlap(getSearchWords(first.englishName), getSearchWords(second.englishName))
   );
 }
 
