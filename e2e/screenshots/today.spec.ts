@@ -1,6 +1,7 @@
 import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import { expect, test } from '../support/fixtures';
+import { openProfile } from '../support/profile-steps';
 import { addActiveProgram } from '../support/program-rows';
 import { openProgram } from '../support/program-steps';
 import { API_URL } from '../support/environment';
@@ -71,7 +72,8 @@ test('first day of a program', async ({ app, page, account, catalog, appLocale, 
 test('break from a program', async ({ app, page, account, catalog, appLocale, t, capture }) => {
   await addActiveProgram({ account, catalog, appLocale, doneCount: 3 });
   await page.clock.install({ time: '2027-01-18T09:00:00Z' });
-  await app.open(account);
+  await openProfile(app, account, t);
+  await app.getTab('Today').tap();
   await expect(app.getButton(t('programs.goBack.action'))).toBeVisible();
   await capture('today-after-break');
 

@@ -2,6 +2,7 @@ import { getLocalized } from '@/lib/domain/exercise/exercise-info';
 
 import { getExerciseSearchField, openCatalog, openExerciseDetail } from '../support/catalog-steps';
 import { expect, test } from '../support/fixtures';
+import { openProfile } from '../support/profile-steps';
 import { dragByTouch } from '../support/touch-drag';
 import { buildCatalogWorkout } from '../support/workout-rows';
 
@@ -107,7 +108,7 @@ test('editor', async ({ app, account, catalog, appLocale, page, t, capture }) =>
 test('add to workout', async ({ app, account, catalog, appLocale, page, t, capture }) => {
   const name = getLocalized(catalog.getExercise('barbell-bench-press').names, appLocale);
   await account.copySampleHistory();
-  await app.open(account);
+  await openProfile(app, account, t);
   await app.getTab('Catalog').tap();
   await getExerciseSearchField(app, t).fill(name);
   await page.getByRole('button', { name }).first().tap();

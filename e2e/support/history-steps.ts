@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { getHistoryRows } from '@/dev/testing/builders/logged-sessions';
@@ -38,5 +39,6 @@ export function getSessionCards(app: AppPage, workoutName: string) {
 
 export async function chooseSessionAction(app: AppPage, t: TFunction, label: string) {
   await app.getButton(t('common.more')).tap();
+  await expect(app.getButton(t('history.detail.delete'))).toBeInViewport({ ratio: 0.99 });
   await app.getButton(label).tap();
 }
