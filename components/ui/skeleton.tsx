@@ -34,7 +34,7 @@ export function Skeleton({ rowCount = 4, heroHeight }: SkeletonProps) {
       style={pulseStyle}
     >
       <View className="gap-3">
-        {heroHeight && <View className="rounded-card bg-raised" style={{ height: heroHeight }} />}
+        {heroHeight && <View className="rounded-card bg-border" style={{ height: heroHeight }} />}
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 rounded-card bg-card p-3">
             <View className="h-14 w-14 rounded-field bg-border" />

@@ -80,7 +80,6 @@ export function ProgramForm({ program, library }: { program: Program | null; lib
               multiline
               value={field.state.value}
               error={field.state.meta.errors[0]}
-              style={{ minHeight: 86 }}
               onChangeText={field.handleChange}
             />
           )}
