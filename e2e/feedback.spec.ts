@@ -54,7 +54,7 @@ test('a message over the limit is refused and kept', async ({ app }) => {
   await app.getField('Message').fill(body);
   await app.getButton('Send').tap();
 
-  await expect(app.getText('Use at most 2000 characters')).toBeVisible();
+  await expect(app.getText('Use at most 2,000 characters')).toBeVisible();
   await expect(app.getField('Message')).toHaveValue(body);
 });
 

@@ -32,7 +32,7 @@ function MonthSwitcher({ month, onChangeMonth }: MonthSwitcherProps) {
         onPress={() => onChangeMonth(getMonth(month, -1))}
         className="bg-transparent"
       />
-      <Text role="heading" aria-live="polite" variant="row" className="flex-1 text-center">
+      <Text role="heading" aria-live="polite" variant="rowCompact" className="flex-1 text-center">
         {capitalizeDate(formatDate(month, 'monthYear'))}
       </Text>
       <IconButton

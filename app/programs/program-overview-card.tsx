@@ -7,6 +7,7 @@ import { mergeClassNames } from '@/components/ui/class-names';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useExercise } from '@/hooks/use-exercises';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import type { ProgramOverview } from '@/lib/domain/program/program-overview';
 import type { ProgramProgress } from '@/lib/domain/program/program-progress';
 import { joinDetails } from '@/lib/i18n/set-formatters';
@@ -36,6 +37,7 @@ interface ProgramOverviewCardProps {
 
 export function ProgramOverviewCard({ overview, progress }: ProgramOverviewCardProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const coverExercise = useExercise(overview.coverExerciseId ?? '');
   const { length, frequency, level, setup } = useProgramFacts(overview);
   return (
@@ -45,11 +47,9 @@ export function ProgramOverviewCard({ overview, progress }: ProgramOverviewCardP
       onPress={() => navigation.navigate('ProgramDetail', { programId: overview.id })}
     >
       <View className="flex-row items-center gap-3">
-        <ExerciseThumbnail exercise={coverExercise} size={COVER_SIZE} />
+        {!isLargeText && <ExerciseThumbnail exercise={coverExercise} size={COVER_SIZE} />}
         <View className="flex-1 gap-0.5">
-          <Text variant="subheading" numberOfLines={2}>
-            {overview.name}
-          </Text>
+          <Text variant="subheading">{overview.name}</Text>
           <Text variant="secondary" color="muted">
             {joinDetails(length, frequency)}
           </Text>

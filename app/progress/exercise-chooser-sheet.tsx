@@ -8,6 +8,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet, SheetBody } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useExercises } from '@/hooks/use-exercises';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TrainedExercise } from '@/lib/db/history/progress-overview-repository';
 
@@ -23,6 +24,7 @@ function ExerciseChoices({ exercises, selectedId, onSelect }: ExerciseChoicesPro
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { getExercise } = useExercises();
+  const isLargeText = useIsLargeText();
   const [searchText, setSearchText] = useState('');
   const matchingIds = useExerciseMatches(searchText);
   const matches = exercises.filter(({ exerciseId }) => matchingIds?.includes(exerciseId) ?? true);
@@ -46,7 +48,9 @@ function ExerciseChoices({ exercises, selectedId, onSelect }: ExerciseChoicesPro
             key={exerciseId}
             title={getExercise(exerciseId).name}
             subtitle={formatDate(lastDate, 'dayMonthYear')}
-            startAccessory={<ExerciseThumbnail exercise={getExercise(exerciseId)} size={44} />}
+            startAccessory={
+              !isLargeText && <ExerciseThumbnail exercise={getExercise(exerciseId)} size={44} />
+            }
             isSelected={exerciseId === selectedId}
             onPress={() => onSelect(exerciseId)}
           />

@@ -28,7 +28,7 @@ export function ResumeCard() {
           <Text variant="label" color="accent">
             {t(state.pausedAtMs === null ? 'session.inProgress' : 'session.paused')}
           </Text>
-          <Text role="heading" variant="subheading" numberOfLines={2}>
+          <Text role="heading" variant="subheading">
             {state.session.workoutName ?? t('common.freeWorkout')}
           </Text>
           <Text variant="secondary" color="muted">

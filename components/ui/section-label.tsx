@@ -9,7 +9,7 @@ export function SectionLabel({ title, detail }: { title: string; detail?: string
         {title}
       </Text>
       {detail && (
-        <Text variant="secondary" color="muted">
+        <Text variant="secondaryCompact" color="muted">
           {detail}
         </Text>
       )}

@@ -36,7 +36,7 @@ export function ActiveProgramFooter({
   }
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         label={t('programs.stop.action')}
         variant="destructive"

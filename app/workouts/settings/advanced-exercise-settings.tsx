@@ -80,7 +80,7 @@ export function AdvancedExerciseSettings(props: AdvancedExerciseSettingsProps) {
         aria-label={t('workouts.settings.advanced')}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
       >
         <Text color="secondary" className="flex-1">
           {t('workouts.settings.advanced')}
